@@ -1,0 +1,26 @@
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.sessions import router as sessions_router
+from dev.settings import get_preview_port
+from farewing.adapters import Adapters
+from farewing.app import create_app
+from farewing.settings import Settings
+
+DEV_ROUTERS = [
+    sessions_router,
+]
+
+
+def create_dev_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    """Return the production app with the `/dev` routes added and the browser preview's origin allowed."""
+    app = create_app(settings, adapters)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=[f"http://{host}:{get_preview_port()}" for host in ("127.0.0.1", "localhost")],
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    for router in DEV_ROUTERS:
+        app.include_router(router, prefix="/dev", include_in_schema=False)
+    return app

@@ -1,0 +1,53 @@
+import asyncio
+import time
+from datetime import UTC, datetime
+
+from fastapi import APIRouter, HTTPException, Request, Response
+from pydantic import BaseModel
+
+from dev.flights.offers import generate_flight_offers
+from dev.provider_profiles import PROVIDER_PROFILES, ProviderProfile
+from farewing.context import AppContext, Context
+from farewing.providers.flight_offers import FlightOfferBatch, FlightQuery
+from farewing.providers.http import ProviderError
+from farewing.providers.offers import OfferQuery
+
+provider_router = APIRouter(tags=["offers"])
+
+
+class FakeOfferProvider:
+    def __init__(self, profile: ProviderProfile, *, has_delay: bool) -> None:
+        self.code = profile.code
+        self.name = profile.name
+        self.kinds = frozenset([profile.kind])
+        self._profile = profile
+        self._delay_seconds = profile.delay_seconds if has_delay else 0
+
+    async def fetch_offers(self, query: OfferQuery) -> bytes:
+        response_time = time.monotonic() + self._delay_seconds
+        body = self._generate_batch(query).model_dump_json().encode()
+        await asyncio.sleep(response_time - time.monotonic())
+        return body
+
+    def _generate_batch(self, query: OfferQuery) -> BaseModel:
+        today = datetime.now(UTC).date()
+        if isinstance(query, FlightQuery):
+            return generate_flight_offers(self._profile, query, today)
+        raise ProviderError(f"Provider {self.code} does not sell kind {query.kind}")
+
+
+def build_fake_offer_providers(*, has_delays: bool) -> list[FakeOfferProvider]:
+    return [FakeOfferProvider(profile, has_delay=has_delays) for profile in PROVIDER_PROFILES]
+
+
+async def respond_with_offers(request: Request, context: Context, query: OfferQuery) -> Response:
+    for provider in context.adapters.offer_providers:
+        if provider.code == request.path_params["provider_code"] and query.kind in provider.kinds:
+            return Response(await provider.fetch_offers(query), media_type="application/json")
+    raise HTTPException(404)
+
+
+@provider_router.post("/offers/flight", response_model=FlightOfferBatch)
+async def search_flight_offers(query: FlightQuery, request: Request, context: AppContext) -> Response:
+    """All flight offers for the query."""
+    return await respond_with_offers(request, context, query)

@@ -1,0 +1,30 @@
+"""Everything outside the server that it talks to, except PostgreSQL and Redis."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
+from farewing.providers.offers import HttpOfferProvider, OfferProvider
+from farewing.settings import Settings
+from farewing.task_queue import CeleryTaskQueue, TaskQueue
+
+
+@dataclass(frozen=True, kw_only=True)
+class Adapters:
+    """An adapter is None, or a sequence is empty, when the operator has not configured that capability."""
+
+    task_queue: TaskQueue
+    offer_providers: Sequence[OfferProvider]
+    exchange_rate_provider: ExchangeRateProvider | None
+
+
+def build_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        task_queue=CeleryTaskQueue(settings),
+        offer_providers=[HttpOfferProvider(endpoint) for endpoint in settings.offer_providers],
+        exchange_rate_provider=(
+            HttpExchangeRateProvider(settings.exchange_rate_provider)
+            if settings.exchange_rate_provider
+            else None
+        ),
+    )

@@ -1,0 +1,59 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from farewing.adapters import Adapters
+from farewing.context import create_context
+from farewing.currency.router import router as currency_router
+from farewing.errors import ErrorResponse, add_error_handlers
+from farewing.health import router as health_router
+from farewing.locations.router import router as locations_router
+from farewing.logs import RequestLogMiddleware
+from farewing.search.fan_out import wait_for_fan_outs
+from farewing.search.router import router as search_router
+from farewing.settings import Settings
+
+MAX_BODY_BYTES = 256 * 1024
+
+ROUTERS = [
+    health_router,
+    locations_router,
+    currency_router,
+    search_router,
+]
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await wait_for_fan_outs()
+    await app.state.context.close()
+
+
+def define_api() -> FastAPI:
+    """Return the routes without a context, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Farewing API",
+        version=version("farewing"),
+        lifespan=manage_lifespan,
+        max_body_size=MAX_BODY_BYTES,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(RequestLogMiddleware)
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = define_api()
+    app.state.context = create_context(settings, adapters)
+    return app

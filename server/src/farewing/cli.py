@@ -1,0 +1,51 @@
+"""The production entry point: the `farewing` command.
+
+Each command imports its own dependencies, so that a short command does not load the whole server.
+"""
+
+import json
+
+import click
+
+
+@click.group()
+def cli() -> None:
+    """Run and operate the Farewing server."""
+
+
+@cli.command("api")
+@click.option("--host", default="127.0.0.1", show_default=True)
+@click.option("--port", default=8000, show_default=True)
+def run_api(host: str, port: int) -> None:
+    """Serve the HTTP API."""
+    from farewing.adapters import build_adapters
+    from farewing.app import create_app
+    from farewing.http_server import serve_app
+    from farewing.logs import configure_logging
+    from farewing.settings import load_settings
+
+    configure_logging()
+    settings = load_settings()
+    serve_app(create_app(settings, build_adapters(settings)), host, port)
+
+
+@cli.command("celery", context_settings={"ignore_unknown_options": True}, add_help_option=False)
+@click.argument("arguments", nargs=-1, type=click.UNPROCESSED)
+def run_celery(arguments: tuple[str, ...]) -> None:
+    """Run a Celery command: `worker` or `beat`."""
+    from farewing.adapters import build_adapters
+    from farewing.logs import configure_logging
+    from farewing.settings import load_settings
+    from farewing.worker import create_worker
+
+    configure_logging()
+    settings = load_settings()
+    create_worker(settings, build_adapters(settings)).start(list(arguments))
+
+
+@cli.command("openapi")
+def print_openapi() -> None:
+    """Print the API's OpenAPI document."""
+    from farewing.app import define_api
+
+    click.echo(json.dumps(define_api().openapi(), indent=2))

@@ -1,0 +1,6 @@
+from farewing.schemas import ApiModel
+
+
+class Currency(ApiModel):
+    code: str
+    name: str

@@ -1,0 +1,17 @@
+import gc
+
+import uvicorn
+from fastapi import FastAPI
+
+from farewing.locations.service import get_location_index
+
+# A search allocates about 50,000 short-lived objects; the default threshold of 700 rescans them repeatedly.
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
+def serve_app(app: FastAPI, host: str, port: int) -> None:
+    """Load the reference data, exclude it from garbage collection, and serve until interrupted."""
+    get_location_index()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, ws_per_message_deflate=False)

@@ -1,0 +1,91 @@
+from decimal import Decimal
+
+from farewing.currency.money import Rates, convert_amount
+from farewing.locations.airlines import get_airline
+from farewing.locations.service import get_location
+from farewing.providers.flight_offers import FlightOfferBatch, FlightQuery, ProviderFlightOffer, ProviderLeg
+from farewing.search.flights.legs import build_leg, compute_leg_id, is_possible_leg, matches_query_leg
+from farewing.search.flights.schemas import FlightFare, Itinerary, Leg
+from farewing.search.merging import MergedBatch, MergedOffer, parse_batch
+from farewing.search.schemas import OfferCatalog
+
+
+def compute_bag_fee(offer: ProviderFlightOffer, query: FlightQuery) -> Decimal | None:
+    """Return what the party pays on top of the fare for its bags, in `offer.currency`; None when unknown."""
+    extra_bag_count = max(query.checked_bags - offer.included_checked_bags, 0) * query.seat_count
+    if extra_bag_count == 0:
+        return Decimal(0)
+    return None if offer.checked_bag_fee is None else offer.checked_bag_fee * extra_bag_count
+
+
+class FlightMerger:
+    def __init__(self, query: FlightQuery, rates: Rates) -> None:
+        self._query = query
+        self._rates = rates
+        self._legs: dict[str, Leg] = {}
+        self._sent_itinerary_ids: set[str] = set()
+        self._sent_leg_ids: set[str] = set()
+        self._sent_airport_codes: set[str] = set()
+        self._sent_airline_codes: set[str] = set()
+
+    def merge_batch(self, response_body: bytes) -> MergedBatch:
+        batch = parse_batch(FlightOfferBatch, response_body)
+        valid_legs = {source.id: leg for source in batch.legs if (leg := self._normalize_leg(source))}
+        # For each leg of the query, the legs that answer it, by the provider's id.
+        candidates = [
+            {leg_id: leg for leg_id, leg in valid_legs.items() if matches_query_leg(leg, query_leg)}
+            for query_leg in self._query.legs
+        ]
+        new_records = OfferCatalog()
+        offers = []
+        for offer in batch.offers:
+            choices = zip(candidates, offer.leg_ids, strict=False)
+            legs = [legs_by_id[leg_id] for legs_by_id, leg_id in choices if leg_id in legs_by_id]
+            if len(legs) == len(offer.leg_ids) == len(candidates):
+                offers.append(self._build_offer(offer, self._add_itinerary(legs, new_records)))
+        return MergedBatch(offers, new_records, received_offer_count=len(batch.offers))
+
+    def _normalize_leg(self, leg: ProviderLeg) -> Leg | None:
+        """Return the first valid description of the same flights, or None if there is none."""
+        leg_id = compute_leg_id(leg)
+        if leg_id not in self._legs and is_possible_leg(leg):
+            self._legs[leg_id] = build_leg(leg_id, leg)
+        return self._legs.get(leg_id)
+
+    def _add_itinerary(self, legs: list[Leg], new_records: OfferCatalog) -> str:
+        leg_ids = [leg.id for leg in legs]
+        itinerary_id = "-".join(leg_ids)
+        if itinerary_id not in self._sent_itinerary_ids:
+            self._sent_itinerary_ids.add(itinerary_id)
+            new_records.itineraries.append(Itinerary(id=itinerary_id, leg_ids=leg_ids))
+            for leg in legs:
+                self._add_leg(leg, new_records)
+        return itinerary_id
+
+    def _add_leg(self, leg: Leg, new_records: OfferCatalog) -> None:
+        if leg.id in self._sent_leg_ids:
+            return
+        self._sent_leg_ids.add(leg.id)
+        new_records.legs.append(leg)
+        for flight in leg.flights:
+            airport_codes = {flight.origin, flight.destination} - self._sent_airport_codes
+            airline_codes = {
+                flight.carrier,
+                flight.operating_carrier or flight.carrier,
+            } - self._sent_airline_codes
+            self._sent_airport_codes |= airport_codes
+            self._sent_airline_codes |= airline_codes
+            new_records.airports.extend(map(get_location, airport_codes))
+            new_records.airlines.extend(map(get_airline, airline_codes))
+
+    def _build_offer(self, offer: ProviderFlightOffer, itinerary_id: str) -> MergedOffer:
+        bag_fee = compute_bag_fee(offer, self._query)
+        fare = FlightFare(
+            fare_name=offer.fare_name,
+            has_cabin_bag=offer.has_cabin_bag,
+            included_checked_bags=offer.included_checked_bags,
+            bag_fee=bag_fee and convert_amount(bag_fee, offer.currency, self._query.currency, self._rates),
+            change_rule=offer.change_rule,
+            refund_rule=offer.refund_rule,
+        )
+        return MergedOffer(offer, itinerary_id, offer.price + (bag_fee or 0), fare)

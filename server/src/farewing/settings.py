@@ -1,0 +1,57 @@
+"""Operator settings, read from environment variables of the same name in upper case."""
+
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, Field, HttpUrl, SecretStr, ValidationError
+from pydantic_settings import BaseSettings
+
+from farewing.schemas import ProductKind
+
+MIN_SECRET_LENGTH = 16
+PLACEHOLDER_FRAGMENTS = ("changeme", "change-me", "change_me", "changethis", "placeholder", "example", "xxxx")
+
+
+def reject_placeholder_secret(secret: SecretStr) -> SecretStr:
+    value = secret.get_secret_value().lower()
+    if len(value) < MIN_SECRET_LENGTH or any(fragment in value for fragment in PLACEHOLDER_FRAGMENTS):
+        raise ValueError(f"must have at least {MIN_SECRET_LENGTH} characters and not be a placeholder")
+    return secret
+
+
+Secret = Annotated[SecretStr, AfterValidator(reject_placeholder_secret)]
+
+
+class ProviderEndpoint(BaseModel):
+    """Address and key of a service that implements part of the provider API."""
+
+    url: HttpUrl
+    key: Secret
+
+
+class OfferProviderEndpoint(ProviderEndpoint):
+    code: str = Field(pattern=r"^[a-z0-9-]{1,32}$")
+    name: str
+    kinds: frozenset[ProductKind]
+
+
+class Settings(BaseSettings):
+    database_url: str
+    redis_url: str
+    redis_key_prefix: str = "farewing"
+
+    offer_providers: list[OfferProviderEndpoint] = []
+    exchange_rate_provider: ProviderEndpoint | None = None
+    provider_timeout_seconds: float = Field(default=8, gt=0, le=15)
+    searches_per_minute: int = Field(default=120, gt=0)
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line per missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [
+            f"Setting {'.'.join(map(str, detail['loc'])).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        raise SystemExit("\n".join(lines)) from None

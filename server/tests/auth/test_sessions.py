@@ -1,0 +1,38 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+import time_machine
+from sqlalchemy import select
+
+from farewing.auth.models import UserSession
+from farewing.auth.sessions import create_session_token, find_user_by_token
+from farewing.auth.users import get_or_create_user
+from tests.search.factories import build_search_request
+
+
+@pytest.fixture
+def token(context):
+    with context.database.begin() as session:
+        return create_session_token(session, get_or_create_user(session, "traveller@example.com").id)
+
+
+def test_token_identifies_its_user(context, token):
+    assert find_user_by_token(context, token).email == "traveller@example.com"
+
+
+def test_token_is_not_stored_in_plain_text(context, token):
+    with context.database() as session:
+        assert token not in session.scalars(select(UserSession.token_hash)).one()
+
+
+def test_token_expires(context, token):
+    with time_machine.travel(datetime.now(UTC) + timedelta(days=181)):
+        assert find_user_by_token(context, token) is None
+
+
+def test_unknown_token_gets_401_on_a_route_that_guests_can_use(client):
+    response = client.post(
+        "/searches", json=build_search_request(), headers={"Authorization": "Bearer unknown"}
+    )
+
+    assert response.status_code == 401
