@@ -2,13 +2,15 @@
 
 import json
 import logging
+import os
 import tempfile
 
+import alembic.config
 import click
 
 from dev.adapters import build_fake_adapters
 from dev.app import create_dev_app
-from dev.data_stores import drop_data_stores, prepare_data_stores
+from dev.data_stores import drop_data_stores, prepare_data_stores, use_temporary_data_stores
 from dev.flights.network import get_network
 from dev.provider_api import create_provider_api, define_provider_api
 from dev.seed import seed_sample_data
@@ -33,6 +35,16 @@ def prepare_instance(reset: bool) -> None:
         drop_data_stores(settings)
     prepare_data_stores(settings)
     seed_sample_data(create_context(settings, build_fake_adapters(settings, has_delays=False)))
+
+
+@cli.command("alembic", context_settings={"ignore_unknown_options": True})
+@click.argument("arguments", nargs=-1, type=click.UNPROCESSED)
+def run_alembic(arguments: tuple[str, ...]) -> None:
+    """Run an Alembic command, such as `check` or `revision --autogenerate`, on a newly migrated database."""
+    settings = build_dev_settings(f"alembic_{os.getpid()}")
+    os.environ["DATABASE_URL"] = settings.database_url
+    with use_temporary_data_stores(settings):
+        alembic.config.main(list(arguments))
 
 
 @cli.command("api")

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import type { DeviceServices, GradientProps, SecureStorage } from '@/device/services';
+
+export function createFakeSecureStorage(initialItems: Record<string, string> = {}): SecureStorage {
+  const items = new Map(Object.entries(initialItems));
+  return {
+    getItem: async key => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+  };
+}
+
+function FakeGradient({ style, children }: GradientProps) {
+  return <View style={style}>{children}</View>;
+}
+
+/** In-memory device services for Jest and stories. The browser preview replaces those that a browser has. */
+export function createFakeServices() {
+  return {
+    secureStorage: createFakeSecureStorage(),
+    regionalSettings: { locale: 'en-US', uses24HourClock: true as boolean },
+    Gradient: FakeGradient,
+  } satisfies DeviceServices;
+}

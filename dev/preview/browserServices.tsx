@@ -1,0 +1,24 @@
+import { View, type ViewStyle } from 'react-native';
+
+import type { DeviceServices, GradientProps } from '@/device/services';
+
+import { createFakeServices } from '../device/fakeServices';
+
+function BrowserGradient({ colors, direction, style, children }: GradientProps) {
+  const backgroundImage = `linear-gradient(to ${direction === 'horizontal' ? 'right' : 'bottom'}, ${colors.join(', ')})`;
+  return <View style={[{ backgroundImage } as ViewStyle, style]}>{children}</View>;
+}
+
+export function createBrowserServices(): DeviceServices {
+  const { locale, hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  return {
+    ...createFakeServices(),
+    secureStorage: {
+      getItem: async key => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      removeItem: async key => localStorage.removeItem(key),
+    },
+    regionalSettings: { locale: new Intl.Locale(locale).baseName, uses24HourClock: !hour12 },
+    Gradient: BrowserGradient,
+  };
+}

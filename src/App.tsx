@@ -1,0 +1,14 @@
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppProviders, type AppProps } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+
+export function App(props: AppProps) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <AppProviders {...props}>
+        <RootNavigator />
+      </AppProviders>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,53 @@
+import './i18n';
+
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ApiProvider } from './api/ApiProvider';
+import type { ApiConnection } from './api/client';
+import { CrashBoundary, EnvironmentLabelContext, ToastHost } from './components/common';
+import { ModalHost } from './components/modals';
+import { DeviceContext } from './device/DeviceContext';
+import type { DeviceServices } from './device/services';
+import { setRegionalSettings } from './i18n/regionalSettings';
+import { NavigationProvider } from './navigation/NavigationProvider';
+import { navigationRef } from './navigation/routes';
+import { ThemeProvider } from './theme';
+
+export interface AppProps {
+  services: DeviceServices;
+  connection: ApiConnection;
+  /** Marks a build whose data is not real. */
+  environmentLabel?: string;
+}
+
+function openSignIn() {
+  navigationRef.navigate('SignIn');
+}
+
+export function AppProviders({
+  services,
+  connection,
+  environmentLabel,
+  children,
+}: PropsWithChildren<AppProps>) {
+  setRegionalSettings(services.regionalSettings);
+  return (
+    <GestureHandlerRootView>
+      <DeviceContext value={services}>
+        <EnvironmentLabelContext value={environmentLabel}>
+          <ThemeProvider>
+            <CrashBoundary>
+              <ApiProvider connection={connection} onSignInRequired={openSignIn}>
+                <NavigationProvider>
+                  <ModalHost>{children}</ModalHost>
+                </NavigationProvider>
+              </ApiProvider>
+            </CrashBoundary>
+            <ToastHost />
+          </ThemeProvider>
+        </EnvironmentLabelContext>
+      </DeviceContext>
+    </GestureHandlerRootView>
+  );
+}

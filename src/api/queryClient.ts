@@ -1,0 +1,30 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { ApiError } from './errors';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+/** A timeout is not transient here: after 20 s the user decides whether to try again. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof ApiError) || error.code === 'not_configured') {
+    return false;
+  }
+  const status = error.status ?? 0;
+  return error.kind === 'offline' || status === 408 || status === 429 || status >= 500;
+}
+
+export function createQueryClient(): QueryClient {
+  // With networkMode "always", an offline request fails with an error that the screen shows, instead of pausing.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        staleTime: MINUTE_MS,
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,10 @@
+import LinearGradient from 'react-native-linear-gradient';
+
+import type { GradientProps } from '../services';
+
+const START_POINT = { x: 0, y: 0 };
+const END_POINTS = { horizontal: { x: 1, y: 0 }, vertical: { x: 0, y: 1 } };
+
+export function Gradient({ direction, ...props }: GradientProps) {
+  return <LinearGradient start={START_POINT} end={END_POINTS[direction]} {...props} />;
+}

@@ -1,0 +1,23 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { RegionalSettings } from '@/i18n/regionalSettings';
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface GradientProps extends PropsWithChildren {
+  colors: string[];
+  direction: 'horizontal' | 'vertical';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Everything that needs a native module. The entry point hands one implementation to `<App>`. */
+export interface DeviceServices {
+  secureStorage: SecureStorage;
+  regionalSettings: RegionalSettings;
+  Gradient: ComponentType<GradientProps>;
+}

@@ -1,0 +1,2 @@
+export { SignedOutTabScreen } from './screens/SignedOutTabScreen';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Card, Icon, Row, Text } from '@/components/ui';
+import { spacing } from '@/theme';
+
+interface TermsCardProps {
+  title: string;
+  badge?: string | null;
+  terms: { icon: LucideIcon; label: string; value: string; isFavorable?: boolean }[];
+}
+
+export function TermsCard({ title, badge, terms }: TermsCardProps) {
+  return (
+    <Card>
+      <Row gap="sm" justify="space-between" wrap>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {badge ? <Badge tone="accent" label={badge} /> : null}
+      </Row>
+      {terms.map(({ icon, label, value, isFavorable }) => (
+        <Row key={label} gap="md" accessible>
+          <Icon icon={icon} color="caption" />
+          <Row fill wrap justify="space-between" style={styles.texts}>
+            <Text color="secondary">{label}</Text>
+            <Text weight="semibold" color={isFavorable ? 'success' : 'text'}>
+              {value}
+            </Text>
+          </Row>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { columnGap: spacing.md } });

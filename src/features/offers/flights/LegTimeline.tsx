@@ -1,0 +1,150 @@
+import moment from 'moment';
+import { Fragment, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Airline, Flight, Leg, Location } from '@/api/schema';
+import { TimeText } from '@/components/common';
+import { Badge, Column, Icon, Row, Text } from '@/components/ui';
+import { countDaysBetween, formatDate, formatDuration } from '@/i18n/dates';
+import { getRegionalSettings } from '@/i18n/regionalSettings';
+import { joinDetails } from '@/i18n/text';
+import { COMPACT_FONT_SCALE, createStyles, radius, size, spacing } from '@/theme';
+
+import { FLIGHT_AMENITIES } from './amenityIcons';
+
+const DOT_SIZE = 10;
+const LONG_LAYOVER_MINUTES = 6 * 60;
+const SHORT_LAYOVER_MINUTES = 45;
+
+export interface FlightLookup {
+  airportsByCode: Record<string, Location>;
+  airlinesByCode: Record<string, Airline>;
+}
+
+export function LegTimeline({ leg, airportsByCode, airlinesByCode }: FlightLookup & { leg: Leg }) {
+  const legStart = leg.flights[0].departureAt;
+  return (
+    <Column>
+      {leg.flights.map((flight, index) => {
+        const nextFlight = leg.flights.at(index + 1);
+        return (
+          <Fragment key={flight.departureAt}>
+            <TimelineStop
+              time={flight.departureAt}
+              legStart={legStart}
+              airport={airportsByCode[flight.origin]}
+              line="flight"
+            >
+              <FlightFacts flight={flight} airlinesByCode={airlinesByCode} />
+            </TimelineStop>
+            <TimelineStop
+              time={flight.arrivalAt}
+              legStart={legStart}
+              airport={airportsByCode[flight.destination]}
+              line={nextFlight && 'layover'}
+            >
+              {nextFlight && <LayoverBadge inbound={flight} outbound={nextFlight} />}
+            </TimelineStop>
+          </Fragment>
+        );
+      })}
+    </Column>
+  );
+}
+
+interface TimelineStopProps extends PropsWithChildren {
+  time: string;
+  legStart: string;
+  airport: Location;
+  /** What follows this stop; absent for the last one. */
+  line?: 'flight' | 'layover';
+}
+
+function TimelineStop({ time, legStart, airport, line, children }: TimelineStopProps) {
+  const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const timeWidth = (getRegionalSettings().uses24HourClock ? 46 : 62) * fontScale;
+  const isOtherDay = countDaysBetween(legStart, time) !== 0;
+  return (
+    <Row gap="sm" align="stretch">
+      <TimeText isoDateTime={time} weight="bold" isCompact style={{ width: timeWidth }} />
+      <Column align="center" gap="xs">
+        <View style={styles.dot} />
+        {line && <View style={[styles.line, styles[line]]} />}
+      </Column>
+      <Column fill gap="sm" style={[styles.content, line && styles.spaced]}>
+        <Text weight="semibold">
+          {airport.city}{' '}
+          <Text color="caption">{joinDetails(airport.code, isOtherDay && formatDate(time, 'weekday'))}</Text>
+        </Text>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+function FlightFacts({ flight, airlinesByCode }: Pick<FlightLookup, 'airlinesByCode'> & { flight: Flight }) {
+  const { t } = useTranslation('flights');
+  return (
+    <Column gap="xxs">
+      <Text variant="caption" color="caption">
+        {joinDetails(
+          `${flight.carrier} ${flight.number}`,
+          formatDuration(flight.durationMinutes),
+          flight.aircraft,
+        )}
+      </Text>
+      {flight.operatingCarrier !== null && (
+        <Text variant="caption" weight="semibold" color="secondary">
+          {t('detail.operatedBy', { airline: airlinesByCode[flight.operatingCarrier].name })}
+        </Text>
+      )}
+      <Row wrap style={useStyles().amenities}>
+        {FLIGHT_AMENITIES.filter(({ amenity }) => flight.amenities.includes(amenity)).map(
+          ({ amenity, icon }) => (
+            <Row key={amenity} gap="xs">
+              <Icon icon={icon} size={size.iconSmall} color="caption" strokeWidth={1.8} />
+              <Text variant="caption" color="caption">
+                {t(`amenities.${amenity}`)}
+              </Text>
+            </Row>
+          ),
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+function LayoverBadge({ inbound, outbound }: { inbound: Flight; outbound: Flight }) {
+  const { t } = useTranslation('flights');
+  const minutes = moment(outbound.departureAt).diff(inbound.arrivalAt, 'minutes');
+  const changesAirport = inbound.destination !== outbound.origin;
+  const needsAttention = changesAirport || minutes < SHORT_LAYOVER_MINUTES || minutes >= LONG_LAYOVER_MINUTES;
+  return (
+    <Badge
+      tone={needsAttention ? 'warning' : 'success'}
+      label={joinDetails(
+        t('detail.layover', { duration: formatDuration(minutes) }),
+        changesAirport && t('detail.airportChange'),
+      )}
+    />
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    marginTop: 5,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.accent,
+  },
+  line: { flex: 1, width: 2, borderRadius: radius.pill },
+  flight: { backgroundColor: colors.accentMuted },
+  layover: { backgroundColor: colors.border },
+  content: { paddingLeft: spacing.xs },
+  spaced: { paddingBottom: spacing.sm },
+  amenities: { columnGap: spacing.sm },
+}));

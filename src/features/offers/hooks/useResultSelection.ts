@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import type { ResultFilters } from '../resultFilters';
+import type { ResultRow, ResultSort } from '../resultRows';
+
+export interface ResultSelection<Filters> {
+  sortId: ResultSort<ResultRow>['id'];
+  filters: Filters;
+}
+
+const useSelectionStore = create<Record<string, ResultSelection<ResultFilters> | undefined>>(() => ({}));
+
+/** The sort and filters of one search. They last until the app closes, so a repeated search keeps them. */
+export function useResultSelection<Filters extends ResultFilters>(searchKey: string, emptyFilters: Filters) {
+  // searchKey includes the product kind, so the stored filters have this kind's type.
+  const storedSelection = useSelectionStore(state => state[searchKey]) as
+    ResultSelection<Filters> | undefined;
+  const selection: ResultSelection<Filters> = storedSelection ?? {
+    sortId: 'cheapest',
+    filters: emptyFilters,
+  };
+
+  function setSelection(newSelection: ResultSelection<Filters>) {
+    useSelectionStore.setState({ [searchKey]: newSelection });
+  }
+
+  return [selection, setSelection] as const;
+}

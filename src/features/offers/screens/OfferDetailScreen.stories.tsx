@@ -1,0 +1,39 @@
+import type { Meta, StoryObj } from '@storybook/react';
+
+import { ApiError } from '@/api/errors';
+import { flightCriteria, memberFlightResults } from '@dev/fixtures/flightResults';
+import { noop } from '@dev/stories/noop';
+
+import type { FlightFilters } from '../flights/flightFilters';
+import { flightResultKind } from '../flights/flightResultKind';
+import type { FlightRow } from '../flights/flightRows';
+import { OfferDetailScreenView } from './OfferDetailScreen.view';
+
+const meta = {
+  title: 'Flight detail',
+  component: OfferDetailScreenView<FlightRow, FlightFilters>,
+  args: {
+    kind: flightResultKind,
+    criteria: flightCriteria,
+    itemId: 'tap',
+    results: memberFlightResults,
+    error: null,
+    isStale: false,
+    isRefreshing: false,
+    isOffline: false,
+    onBook: noop,
+    onRefresh: noop,
+    onBack: noop,
+  },
+} satisfies Meta<typeof OfferDetailScreenView<FlightRow, FlightFilters>>;
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Member: Story = {};
+export const TwoStopsWithCodeshare: Story = { args: { itemId: 'united' } };
+export const Stale: Story = { args: { itemId: 'delta', isStale: true } };
+export const Offline: Story = { args: { isOffline: true } };
+export const Loading: Story = { args: { results: undefined } };
+export const SoldOut: Story = { args: { itemId: 'withdrawn' } };
+export const Failed: Story = { args: { results: undefined, error: new ApiError('response', 500) } };

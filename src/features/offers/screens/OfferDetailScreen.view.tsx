@@ -1,0 +1,130 @@
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Offer } from '@/api/schema';
+import {
+  ErrorCard,
+  OfflineBanner,
+  PriceFooter,
+  Screen,
+  ScreenBody,
+  StackHeader,
+  StateCard,
+} from '@/components/common';
+import { Card, Column, Text } from '@/components/ui';
+import type { SearchCriteria } from '@/features/search';
+import { formatPrice } from '@/i18n/money';
+
+import { ProviderOption } from '../components/ProviderOption';
+import { RefreshNotice } from '../components/RefreshNotice';
+import { ResultsSkeleton } from '../components/ResultsEmptyState';
+import type { ResultFilters } from '../resultFilters';
+import type { ResultKind } from '../resultKind';
+import type { ResultRow } from '../resultRows';
+import { getProviderName, type SearchResults } from '../searchResults';
+
+export interface OfferDetailScreenViewProps<Row extends ResultRow, Filters extends ResultFilters> {
+  kind: ResultKind<Row, Filters>;
+  criteria: SearchCriteria;
+  itemId: string;
+  results?: SearchResults;
+  error: Error | null;
+  isStale: boolean;
+  isRefreshing: boolean;
+  isOffline: boolean;
+  onBook: (offer: Offer) => void;
+  onRefresh: () => void;
+  onBack: () => void;
+}
+
+export function OfferDetailScreenView<Row extends ResultRow, Filters extends ResultFilters>(
+  props: OfferDetailScreenViewProps<Row, Filters>,
+) {
+  const { kind, results, itemId } = props;
+  const row = useMemo(
+    () =>
+      results &&
+      kind.buildRows({ ...results, offers: results.offers.filter(offer => offer.itemId === itemId) }).at(0),
+    [kind, results, itemId],
+  );
+  return (
+    <Screen>
+      <StackHeader {...kind.describeDetail(props.criteria)} onBack={props.onBack} />
+      {props.isOffline && <OfflineBanner cachedAt={results && Date.parse(results.search.createdAt)} />}
+      {results && row ? (
+        <LoadedOffer {...props} results={results} row={row} />
+      ) : (
+        <ScreenBody>
+          <MissingOffer {...props} />
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}
+
+function MissingOffer<Row extends ResultRow, Filters extends ResultFilters>(
+  props: OfferDetailScreenViewProps<Row, Filters>,
+) {
+  const { t } = useTranslation('offers');
+  if (props.error) {
+    return <ErrorCard error={props.error} onRetry={props.onRefresh} />;
+  }
+  if (!props.results?.isComplete) {
+    return <ResultsSkeleton RowSkeleton={props.kind.RowSkeleton} />;
+  }
+  return (
+    <StateCard
+      icon={TicketX}
+      title={t('detail.gone.title')}
+      message={t('detail.gone.message')}
+      action={{ label: t('detail.gone.action'), onPress: props.onBack }}
+    />
+  );
+}
+
+function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
+  props: OfferDetailScreenViewProps<Row, Filters> & { results: SearchResults; row: Row },
+) {
+  const { kind, results, row, error, onRefresh } = props;
+  const { t } = useTranslation('offers');
+  const [selectedOfferId, setSelectedOfferId] = useState<string>();
+  const selectedOffer = row.offers.find(({ id }) => id === selectedOfferId) ?? row.offers[0];
+  return (
+    <>
+      <ScreenBody isRefreshing={props.isRefreshing} onRefresh={onRefresh}>
+        {(props.isStale || error !== null) && !props.isOffline && (
+          <RefreshNotice results={results} error={error} onRefresh={onRefresh} />
+        )}
+        <kind.ItemDetails results={results} row={row} offer={selectedOffer} />
+        <Card>
+          <Text variant="title" role="heading">
+            {t('detail.bookWith')}
+          </Text>
+          <Column gap="sm" role="radiogroup" aria-label={t('detail.bookWith')}>
+            {row.offers.map(offer => (
+              <ProviderOption
+                key={offer.id}
+                offer={offer}
+                providerName={getProviderName(results, offer)}
+                terms={kind.formatOfferTerms(offer)}
+                isSelected={offer === selectedOffer}
+                onPress={() => setSelectedOfferId(offer.id)}
+              />
+            ))}
+          </Column>
+        </Card>
+        <kind.OfferTerms results={results} row={row} offer={selectedOffer} />
+      </ScreenBody>
+      <PriceFooter
+        price={formatPrice(selectedOffer.price, selectedOffer.currency)}
+        caption={kind.formatTotalCaption(selectedOffer, props.criteria)}
+        action={{
+          label: t('detail.book'),
+          disabled: props.isOffline,
+          onPress: () => props.onBook(selectedOffer),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Plane from 'lucide-react-native/icons/plane';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Location } from '@/api/schema';
+import { ErrorCard } from '@/components/common';
+import { PopupBody } from '@/components/modals';
+import {
+  IconButton,
+  IconTile,
+  ListRow,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+  TextField,
+} from '@/components/ui';
+import { joinDetails } from '@/i18n/text';
+import { radius, size, spacing } from '@/theme';
+
+const MAX_QUERY_LENGTH = 80;
+
+interface LocationPickerViewProps {
+  text: string;
+  matches?: Location[];
+  error: Error | null;
+  recentLocations: Location[];
+  onTextChange: (text: string) => void;
+  onRetry: () => void;
+  onSelect: (location: Location) => void;
+}
+
+export function LocationPickerView(props: LocationPickerViewProps) {
+  const { t } = useTranslation(['search', 'common']);
+  const { text, onTextChange } = props;
+  return (
+    <>
+      <View style={styles.field}>
+        <TextField
+          label={t('locations.label')}
+          icon={Search}
+          value={text}
+          onChangeText={onTextChange}
+          maxLength={MAX_QUERY_LENGTH}
+          autoFocus
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="search"
+          trailing={
+            text !== '' && (
+              <IconButton
+                icon={CircleX}
+                label={t('common:clear')}
+                color="caption"
+                onPress={() => onTextChange('')}
+              />
+            )
+          }
+        />
+      </View>
+      <PopupBody>
+        <Suggestions {...props} />
+      </PopupBody>
+    </>
+  );
+}
+
+function Suggestions({ text, matches, error, recentLocations, onRetry, onSelect }: LocationPickerViewProps) {
+  const { t } = useTranslation('search');
+  const query = text.trim();
+  if (query === '' && recentLocations.length === 0) {
+    return <Message text={t('locations.hint')} />;
+  }
+  if (query === '') {
+    return (
+      <>
+        <Text variant="caption" weight="semibold" color="caption" role="heading">
+          {t('locations.recent')}
+        </Text>
+        <LocationRows locations={recentLocations} onSelect={onSelect} />
+      </>
+    );
+  }
+  if (error) {
+    return <ErrorCard error={error} onRetry={onRetry} />;
+  }
+  if (!matches) {
+    return <LocationSkeleton />;
+  }
+  if (matches.length === 0) {
+    return <Message text={t('locations.noMatch', { query })} />;
+  }
+  return <LocationRows locations={matches} onSelect={onSelect} />;
+}
+
+function LocationRows({
+  locations,
+  onSelect,
+}: {
+  locations: Location[];
+  onSelect: (location: Location) => void;
+}) {
+  const { t } = useTranslation('search');
+  return locations.map(location => (
+    <ListRow
+      key={location.code}
+      leading={<IconTile icon={location.kind === 'airport' ? Plane : Building2} />}
+      title={location.city}
+      subtitle={joinDetails(
+        location.kind === 'airport' ? location.name : t('locations.allAirports'),
+        location.region ?? location.country,
+      )}
+      value={location.code}
+      onPress={() => onSelect(location)}
+    />
+  ));
+}
+
+function LocationSkeleton() {
+  return (
+    <Skeleton>
+      {(['60%', '45%', '70%'] as const).map(width => (
+        <Row key={width} gap="md" style={styles.skeletonRow}>
+          <SkeletonBlock width={size.tile} height={size.tile} borderRadius={radius.tile} />
+          <SkeletonBlock width={width} height={spacing.lg} />
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
+function Message({ text }: { text: string }) {
+  return (
+    <Text color="caption" align="center" style={styles.message}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  message: { padding: spacing.xl },
+  skeletonRow: { height: size.row },
+});

@@ -1,0 +1,4 @@
+export { buildSearchRequest, describeSearch, getSearchKey, type SearchCriteria } from './criteria';
+export { formatPartySize } from './flights/describeFlightSearch';
+export { countCheckedBags, type FlightCriteria } from './flights/flightForm';
+export { SearchScreen } from './screens/SearchScreen';

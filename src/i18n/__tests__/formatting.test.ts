@@ -1,0 +1,52 @@
+import { countDaysBetween, formatDate, formatDateRange, formatDuration, formatTime } from '../dates';
+import { formatExactPrice, formatPrice } from '../money';
+import { setRegionalSettings } from '../regionalSettings';
+
+beforeEach(() => setRegionalSettings({ locale: 'en-US', uses24HourClock: true }));
+
+it("shows a time in its own zone instead of the phone's", () => {
+  expect(formatTime('2027-02-10T09:00:00+07:00')).toBe('09:00');
+});
+
+it("shows a date in its own zone instead of the phone's", () => {
+  expect(formatDate('2027-02-10T00:30:00+13:00')).toBe('Feb 10');
+});
+
+it('follows the 12-hour setting', () => {
+  setRegionalSettings({ locale: 'en-US', uses24HourClock: false });
+
+  expect(formatTime('2027-02-10T18:05:00-05:00')).toMatch(/^6:05\sPM$/);
+});
+
+it.each([
+  ['en-US', '2027-03-16', 'Mar 9 – 16'],
+  ['en-GB', '2027-03-16', '9 – 16 Mar'],
+  ['en-US', '2027-04-02', 'Mar 9 – Apr 2'],
+  ['en-US', '2027-03-09', 'Mar 9'],
+])('formats a range in %s that ends on %s as %s', (locale, endDate, expected) => {
+  setRegionalSettings({ locale, uses24HourClock: true });
+
+  expect(formatDateRange('2027-03-09', endDate)).toBe(expected);
+});
+
+it('counts an arrival on the previous local date as minus one day', () => {
+  expect(countDaysBetween('2027-02-10T10:00:00+13:00', '2027-02-09T19:45:00-10:00')).toBe(-1);
+});
+
+it.each([
+  [38, '38 min'],
+  [665, '11h 05m'],
+])('formats %i minutes as %s', (minutes, expected) => {
+  expect(formatDuration(minutes)).toBe(expected);
+});
+
+it('rounds a list price up', () => {
+  expect(formatPrice('488.01', 'USD')).toBe('$489');
+});
+
+it.each([
+  ['15152', 'JPY', '¥15,152'],
+  ['30.675', 'KWD', 'KWD\u00a030.675'],
+])('formats %s %s with the decimals of its currency', (amount, currency, expected) => {
+  expect(formatExactPrice(amount, currency)).toBe(expected);
+});

@@ -1,0 +1,83 @@
+/**
+ * Formats ISO dates and date-times as the wall-clock time that they spell, ignoring their UTC offset and the
+ * phone's time zone: `2027-03-09T18:05:00+07:00` is 18:05 on March 9 everywhere.
+ */
+import { t } from 'i18next';
+import moment from 'moment';
+
+import { cacheFormatters, getRegionalSettings } from './regionalSettings';
+
+const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+
+const DATE_STYLES = {
+  short: { month: 'short', day: 'numeric' },
+  withWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
+  full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const getFormatter = cacheFormatters(
+  (locale, options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...options, timeZone: 'UTC' }),
+);
+
+function parseWallClock(isoValue: string): Date {
+  return new Date(`${isoValue.slice(0, 10)}T${isoValue.slice(11, 16) || '00:00'}:00Z`);
+}
+
+export function formatDate(isoValue: string, style: keyof typeof DATE_STYLES = 'short'): string {
+  return getFormatter(DATE_STYLES[style]).format(parseWallClock(isoValue));
+}
+
+export function formatTime(isoDateTime: string): string {
+  const options: Intl.DateTimeFormatOptions = getRegionalSettings().uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+  return getFormatter(options).format(parseWallClock(isoDateTime));
+}
+
+/** Names the month once when both dates are in it: "Mar 9 – 16" or "9 – 16 Mar". Hermes lacks formatRange. */
+export function formatDateRange(startDate: string, endDate?: string | null): string {
+  const start = formatDate(startDate);
+  if (!endDate || countDaysBetween(startDate, endDate) === 0) {
+    return start;
+  }
+  const end = formatDate(endDate);
+  if (startDate.slice(0, 7) !== endDate.slice(0, 7)) {
+    return `${start} – ${end}`;
+  }
+  const [startDay, endDay] = [startDate, endDate].map(date => String(parseWallClock(date).getUTCDate()));
+  if (start.endsWith(` ${startDay}`)) {
+    return `${start} – ${endDay}`;
+  }
+  return `${start.startsWith(`${startDay} `) ? startDay : start} – ${end}`;
+}
+
+/** Formats an instant in the phone's time zone, with its date unless that is today. */
+export function formatInstant(instant: string | number): string {
+  const localValue = moment(instant).format();
+  const time = formatTime(localValue);
+  return localValue.startsWith(getToday()) ? time : `${formatDate(localValue)}, ${time}`;
+}
+
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return hours > 0
+    ? t('duration.hoursMinutes', { hours, minutes: String(minutes).padStart(2, '0') })
+    : t('duration.minutes', { minutes });
+}
+
+export function getToday(): string {
+  return moment().format(ISO_DATE_FORMAT);
+}
+
+export function addToDate(isoDate: string, amount: number, unit: 'days' | 'months' = 'days'): string {
+  return moment.utc(isoDate).add(amount, unit).format(ISO_DATE_FORMAT);
+}
+
+/** Counts calendar days from the local date of `start` to the local date of `end`. */
+export function countDaysBetween(start: string, end: string): number {
+  return moment.utc(end.slice(0, 10)).diff(moment.utc(start.slice(0, 10)), 'days');
+}

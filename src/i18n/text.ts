@@ -1,0 +1,6 @@
+export const DETAIL_SEPARATOR = ' · ';
+
+/** Joins the parts that are present: "Mar 9 · 1 adult". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
+}

@@ -1,0 +1,25 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { SignInScreen } from '@/features/auth';
+import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
+import { motion } from '@/theme';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation, animationDuration: motion.navigationMs }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Results" component={ResultsScreen} />
+      <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+
+import { SignedOutTabScreen } from '@/features/auth';
+import { SearchScreen } from '@/features/search';
+
+import type { TabName, TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar({ state, navigation }: BottomTabBarProps) {
+  return (
+    <TabBar
+      selectedTab={state.routes[state.index].name as TabName}
+      onSelect={tab => navigation.navigate(tab)}
+    />
+  );
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Trips" component={SignedOutTabScreen} />
+      <Tab.Screen name="Alerts" component={SignedOutTabScreen} />
+      <Tab.Screen name="FlightStatus" component={SignedOutTabScreen} />
+      <Tab.Screen name="Profile" component={SignedOutTabScreen} />
+    </Tab.Navigator>
+  );
+}

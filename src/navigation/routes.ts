@@ -1,0 +1,46 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  createNavigationContainerRef,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Search } from '@/api/schema';
+import type { SearchCriteria } from '@/features/search';
+
+export type TabParamList = {
+  Search: undefined;
+  Trips: undefined;
+  Alerts: undefined;
+  FlightStatus: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Results: { criteria: SearchCriteria; startedSearch?: Search };
+  OfferDetail: { criteria: SearchCriteria; itemId: string };
+  SignIn: undefined;
+};
+
+export type TabName = keyof TabParamList;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends TabName> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootScreenProps<'Tabs'>
+>;
+
+/** Navigates from outside a screen. */
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,85 @@
+export const lightColors = {
+  accentFill: '#1344FF',
+  accentPressed: '#0D34CC',
+  accent: '#1344FF',
+  accentTint: '#F0F4FF',
+  accentRange: '#E8EDFF',
+  accentMuted: '#B8C7FF',
+  onFill: '#FFFFFF',
+
+  page: '#F1F3F5',
+  card: '#FFFFFF',
+  inset: '#F8F9FA',
+  raised: '#FFFFFF',
+
+  text: '#1A1A1A',
+  secondary: '#4B5563',
+  caption: '#636B78',
+
+  border: '#E5E7EB',
+  hairline: '#F3F4F6',
+  strongBorder: '#D1D5DB',
+
+  neutral: '#4B5563',
+  neutralTint: '#F3F4F6',
+  success: '#15803D',
+  successTint: '#ECFDF3',
+  warning: '#B45309',
+  warningTint: '#FFFBEB',
+  danger: '#C81E1E',
+  dangerTint: '#FEF2F2',
+  hotel: '#6D28D9',
+  hotelTint: '#F5F3FF',
+
+  neutralFill: '#4B5563',
+  dangerFill: '#C81E1E',
+  inverseFill: '#1A1A1A',
+  backdrop: 'rgba(0, 0, 0, 0.4)',
+};
+
+export type ColorName = keyof typeof lightColors;
+export type Colors = Record<ColorName, string>;
+
+/** A colour role with a matching `${tone}Tint` background. */
+export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'hotel';
+
+export const darkColors: Colors = {
+  accentFill: '#3B63FF',
+  accentPressed: '#2F52DB',
+  accent: '#8FA8FF',
+  accentTint: '#1A2342',
+  accentRange: '#222E58',
+  accentMuted: '#3A4C94',
+  onFill: '#FFFFFF',
+
+  page: '#0C0F14',
+  card: '#171B22',
+  inset: '#20252E',
+  raised: '#20252E',
+
+  text: '#F3F4F6',
+  secondary: '#C3C9D4',
+  caption: '#9AA3B2',
+
+  border: '#2A303B',
+  hairline: '#20252E',
+  strongBorder: '#3B4350',
+
+  neutral: '#C3C9D4',
+  neutralTint: '#20252E',
+  success: '#5AD68C',
+  successTint: '#12281C',
+  warning: '#F6BE55',
+  warningTint: '#2D2310',
+  danger: '#FF8585',
+  dangerTint: '#331618',
+  hotel: '#BBA4FF',
+  hotelTint: '#231B3D',
+
+  neutralFill: '#4B5563',
+  dangerFill: '#C81E1E',
+  inverseFill: '#3B4350',
+  backdrop: 'rgba(0, 0, 0, 0.62)',
+};
+
+export const dealGradient = ['#1344FF', '#7C3AED'];
