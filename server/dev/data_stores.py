@@ -1,4 +1,4 @@
-"""Checks, creates and removes the PostgreSQL database and Redis keys of a development or test instance."""
+"""Checks, creates and removes the database, Redis keys and files of a development or test instance."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -11,6 +11,7 @@ from psycopg.sql import SQL, Identifier
 from redis import Redis, RedisError
 from sqlalchemy import make_url
 
+from dev.object_store import delete_object_directory
 from farewing.settings import Settings
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
@@ -75,6 +76,7 @@ def delete_redis_keys(settings: Settings) -> None:
 
 def drop_data_stores(settings: Settings) -> None:
     delete_redis_keys(settings)
+    delete_object_directory(settings)
     with connect_to_maintenance_database(settings) as connection:
         connection.execute(
             SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(Identifier(get_database_name(settings)))

@@ -11,6 +11,7 @@ from fastapi.testclient import TestClient
 from dev.adapters import build_fake_adapters
 from dev.app import create_dev_app
 from dev.data_stores import delete_redis_keys, use_temporary_data_stores
+from dev.object_store import delete_object_directory
 from dev.provider_api import create_provider_api
 from dev.settings import build_dev_settings
 from farewing.context import create_context
@@ -37,9 +38,10 @@ def cleanup_engine(instance_settings):
 
 @pytest.fixture
 def settings(instance_settings, cleanup_engine):
-    """Settings whose database and Redis keys are emptied after the test."""
+    """Settings whose database, Redis keys and files are emptied after the test."""
     yield instance_settings
     delete_redis_keys(instance_settings)
+    delete_object_directory(instance_settings)
     with cleanup_engine.begin() as connection:
         for table in reversed(load_metadata().sorted_tables):
             connection.execute(table.delete())

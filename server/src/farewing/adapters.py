@@ -6,6 +6,8 @@ from dataclasses import dataclass
 from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
 from farewing.settings import Settings
+from farewing.storage.object_store import ObjectStore
+from farewing.storage.s3 import S3ObjectStore
 from farewing.task_queue import CeleryTaskQueue, TaskQueue
 
 
@@ -14,6 +16,7 @@ class Adapters:
     """An adapter is None, or a sequence is empty, when the operator has not configured that capability."""
 
     task_queue: TaskQueue
+    object_store: ObjectStore | None
     offer_providers: Sequence[OfferProvider]
     exchange_rate_provider: ExchangeRateProvider | None
 
@@ -21,6 +24,7 @@ class Adapters:
 def build_adapters(settings: Settings) -> Adapters:
     return Adapters(
         task_queue=CeleryTaskQueue(settings),
+        object_store=S3ObjectStore(settings) if settings.s3_endpoint_url else None,
         offer_providers=[HttpOfferProvider(endpoint) for endpoint in settings.offer_providers],
         exchange_rate_provider=(
             HttpExchangeRateProvider(settings.exchange_rate_provider)

@@ -15,6 +15,7 @@ from farewing.logs import RequestLogMiddleware
 from farewing.search.fan_out import wait_for_fan_outs
 from farewing.search.router import router as search_router
 from farewing.settings import Settings
+from farewing.storage.router import router as photos_router
 
 MAX_BODY_BYTES = 256 * 1024
 
@@ -23,6 +24,7 @@ ROUTERS = [
     locations_router,
     currency_router,
     search_router,
+    photos_router,
 ]
 
 

@@ -2,7 +2,16 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    Field,
+    HttpUrl,
+    SecretStr,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings
 
 from farewing.schemas import ProductKind
@@ -43,6 +52,19 @@ class Settings(BaseSettings):
     exchange_rate_provider: ProviderEndpoint | None = None
     provider_timeout_seconds: float = Field(default=8, gt=0, le=15)
     searches_per_minute: int = Field(default=120, gt=0)
+
+    s3_endpoint_url: HttpUrl | None = None
+    s3_region: str = "us-east-1"
+    s3_bucket: str = "farewing"
+    s3_access_key: str | None = None
+    s3_secret_key: Secret | None = None
+
+    @field_validator("s3_access_key", "s3_secret_key")
+    @classmethod
+    def require_s3_credentials(cls, value: object, info: ValidationInfo) -> object:
+        if info.data.get("s3_endpoint_url") and not value:
+            raise ValueError("is required when S3_ENDPOINT_URL is set")
+        return value
 
 
 def load_settings() -> Settings:
