@@ -1,4 +1,5 @@
 from dev.exchange_rates import FakeExchangeRateProvider
+from dev.mailbox import FakeMailer
 from dev.object_store import build_dev_object_store
 from dev.offers import build_fake_offer_providers
 from farewing.adapters import Adapters
@@ -9,6 +10,7 @@ from farewing.task_queue import CeleryTaskQueue
 def build_fake_adapters(settings: Settings, *, has_delays: bool = True) -> Adapters:
     return Adapters(
         task_queue=CeleryTaskQueue(settings),
+        mailer=FakeMailer(settings),
         object_store=build_dev_object_store(settings),
         offer_providers=build_fake_offer_providers(has_delays=has_delays),
         exchange_rate_provider=FakeExchangeRateProvider(),

@@ -1,6 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.mailbox import router as mailbox_router
 from dev.sessions import router as sessions_router
 from dev.settings import get_preview_port
 from farewing.adapters import Adapters
@@ -9,6 +10,7 @@ from farewing.settings import Settings
 
 DEV_ROUTERS = [
     sessions_router,
+    mailbox_router,
 ]
 
 

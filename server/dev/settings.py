@@ -6,6 +6,7 @@ from farewing.settings import Settings
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/farewing_dev"
 DEFAULT_REDIS_URL = "redis://localhost:6379/0"
+ENCRYPTION_KEY = "dev-only-encryption-key"
 
 
 def get_host() -> str:
@@ -29,5 +30,6 @@ def build_dev_settings(instance_name: str | None = None) -> Settings:
     return Settings(
         database_url=database_url.render_as_string(hide_password=False),
         redis_url=os.environ.get("REDIS_URL", DEFAULT_REDIS_URL),
+        encryption_key=ENCRYPTION_KEY,
         redis_key_prefix=f"farewing-{instance_name or 'dev'}",
     )

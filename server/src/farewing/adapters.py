@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
+from farewing.providers.mailer import Mailer, SmtpMailer
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
 from farewing.settings import Settings
 from farewing.storage.object_store import ObjectStore
@@ -16,6 +17,7 @@ class Adapters:
     """An adapter is None, or a sequence is empty, when the operator has not configured that capability."""
 
     task_queue: TaskQueue
+    mailer: Mailer | None
     object_store: ObjectStore | None
     offer_providers: Sequence[OfferProvider]
     exchange_rate_provider: ExchangeRateProvider | None
@@ -24,6 +26,7 @@ class Adapters:
 def build_adapters(settings: Settings) -> Adapters:
     return Adapters(
         task_queue=CeleryTaskQueue(settings),
+        mailer=SmtpMailer(settings.outgoing_smtp) if settings.outgoing_smtp else None,
         object_store=S3ObjectStore(settings) if settings.s3_endpoint_url else None,
         offer_providers=[HttpOfferProvider(endpoint) for endpoint in settings.offer_providers],
         exchange_rate_provider=(

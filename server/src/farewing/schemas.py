@@ -1,9 +1,11 @@
 """The base class and the field types that API schemas share."""
 
+import unicodedata
 from decimal import Decimal
 from typing import Annotated, Literal
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 
@@ -35,3 +37,34 @@ DealType = Literal["none", "private", "inApp"]
 
 Amount = Annotated[Decimal, Field(ge=0, lt=10**12)]
 LocationCode = Annotated[str, StringConstraints(to_upper=True, min_length=1, max_length=16)]
+
+
+def normalize_user_text(text: str) -> str:
+    """Return `text` as one line in NFC, with each run of whitespace replaced by a space."""
+    line = " ".join(text.split())
+    if any(unicodedata.category(character) == "Cc" for character in line):
+        raise ValueError("This contains a character that we can't save.")
+    return unicodedata.normalize("NFC", line)
+
+
+def reject_empty_text(text: str) -> str:
+    if not text:
+        raise ValueError("This can't be empty.")
+    return text
+
+
+# One line typed by a user. `Field(max_length=...)` lowers the limit.
+UserText = Annotated[str, StringConstraints(max_length=200), AfterValidator(normalize_user_text)]
+RequiredUserText = Annotated[UserText, AfterValidator(reject_empty_text)]
+
+
+def normalize_email(text: str) -> str:
+    try:
+        return validate_email(text, check_deliverability=False, allow_display_name=True).normalized.lower()
+    except EmailNotValidError:
+        raise ValueError("Enter an e-mail address like name@example.com.") from None
+
+
+EmailAddress = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)
+]

@@ -1,6 +1,6 @@
 """Operator settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import (
     AfterValidator,
@@ -14,7 +14,7 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings
 
-from farewing.schemas import ProductKind
+from farewing.schemas import EmailAddress, ProductKind
 
 MIN_SECRET_LENGTH = 16
 PLACEHOLDER_FRAGMENTS = ("changeme", "change-me", "change_me", "changethis", "placeholder", "example", "xxxx")
@@ -43,10 +43,32 @@ class OfferProviderEndpoint(ProviderEndpoint):
     kinds: frozenset[ProductKind]
 
 
+class SmtpServer(BaseModel):
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None
+    sender: EmailAddress
+
+
+class AppleCredentials(BaseModel):
+    """`client_ids` are the bundle id and any Services ID. `private_key` is the PEM text of the .p8 file."""
+
+    team_id: str
+    key_id: str
+    private_key: SecretStr
+    client_ids: list[str] = Field(min_length=1)
+
+
 class Settings(BaseSettings):
     database_url: str
     redis_url: str
     redis_key_prefix: str = "farewing"
+    encryption_key: Secret
+
+    outgoing_smtp: SmtpServer | None = None
+    apple_sign_in: AppleCredentials | None = None
 
     offer_providers: list[OfferProviderEndpoint] = []
     exchange_rate_provider: ProviderEndpoint | None = None

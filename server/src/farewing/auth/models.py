@@ -17,6 +17,8 @@ class User(Base):
     email: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str] = mapped_column(default="")
     currency: Mapped[str] = mapped_column(default=DEFAULT_CURRENCY)
+    # IANA name, as last reported by the user's phone.
+    time_zone: Mapped[str] = mapped_column(server_default="UTC")
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 
@@ -26,3 +28,13 @@ class UserSession(Base):
     token_hash: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
+
+
+class AppleGrant(Base):
+    """The refresh token that account deletion revokes. Apple issues one per client id."""
+
+    __tablename__ = "apple_grants"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    client_id: Mapped[str] = mapped_column(primary_key=True)
+    encrypted_refresh_token: Mapped[str]
