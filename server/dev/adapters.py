@@ -2,6 +2,7 @@ from dev.exchange_rates import FakeExchangeRateProvider
 from dev.mailbox import FakeMailer
 from dev.object_store import build_dev_object_store
 from dev.offers import build_fake_offer_providers
+from dev.push import FakePushGateway
 from farewing.adapters import Adapters
 from farewing.settings import Settings
 from farewing.task_queue import CeleryTaskQueue
@@ -14,4 +15,5 @@ def build_fake_adapters(settings: Settings, *, has_delays: bool = True) -> Adapt
         object_store=build_dev_object_store(settings),
         offer_providers=build_fake_offer_providers(has_delays=has_delays),
         exchange_rate_provider=FakeExchangeRateProvider(),
+        push_gateway=FakePushGateway(settings),
     )

@@ -2,6 +2,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.mailbox import router as mailbox_router
+from dev.push import router as push_router
 from dev.sessions import router as sessions_router
 from dev.settings import get_preview_port
 from farewing.adapters import Adapters
@@ -11,6 +12,7 @@ from farewing.settings import Settings
 DEV_ROUTERS = [
     sessions_router,
     mailbox_router,
+    push_router,
 ]
 
 

@@ -4,6 +4,7 @@ from fastapi import Depends, FastAPI, HTTPException
 
 from dev.exchange_rates import provider_router as exchange_rates_router
 from dev.offers import provider_router as offers_router
+from dev.push import provider_router as push_router
 from farewing.adapters import Adapters
 from farewing.auth.dependencies import BearerCredentials
 from farewing.context import create_context
@@ -14,6 +15,7 @@ PROVIDER_KEY = "dev-only-provider-key"
 PROVIDER_ROUTERS = [
     offers_router,
     exchange_rates_router,
+    push_router,
 ]
 
 

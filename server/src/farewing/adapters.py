@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
 from farewing.providers.mailer import Mailer, SmtpMailer
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
+from farewing.providers.push import PushGateway, RelayPushGateway
 from farewing.settings import Settings
 from farewing.storage.object_store import ObjectStore
 from farewing.storage.s3 import S3ObjectStore
@@ -21,6 +22,7 @@ class Adapters:
     object_store: ObjectStore | None
     offer_providers: Sequence[OfferProvider]
     exchange_rate_provider: ExchangeRateProvider | None
+    push_gateway: PushGateway | None
 
 
 def build_adapters(settings: Settings) -> Adapters:
@@ -34,4 +36,5 @@ def build_adapters(settings: Settings) -> Adapters:
             if settings.exchange_rate_provider
             else None
         ),
+        push_gateway=RelayPushGateway(settings.push_relay) if settings.push_relay else None,
     )

@@ -12,6 +12,9 @@ from farewing.errors import ErrorResponse, add_error_handlers
 from farewing.health import router as health_router
 from farewing.locations.router import router as locations_router
 from farewing.logs import RequestLogMiddleware
+from farewing.notifications.router import router as notifications_router
+from farewing.realtime.hub import Hub
+from farewing.realtime.router import router as realtime_router
 from farewing.search.fan_out import wait_for_fan_outs
 from farewing.search.router import router as search_router
 from farewing.settings import Settings
@@ -25,6 +28,8 @@ ROUTERS = [
     currency_router,
     search_router,
     photos_router,
+    realtime_router,
+    notifications_router,
 ]
 
 
@@ -32,6 +37,7 @@ ROUTERS = [
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     yield
     await wait_for_fan_outs()
+    await app.state.hub.close()
     await app.state.context.close()
 
 
@@ -58,4 +64,5 @@ def define_api() -> FastAPI:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = define_api()
     app.state.context = create_context(settings, adapters)
+    app.state.hub = Hub(app.state.context)
     return app

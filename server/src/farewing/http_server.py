@@ -4,6 +4,7 @@ import uvicorn
 from fastapi import FastAPI
 
 from farewing.locations.service import get_location_index
+from farewing.realtime.schemas import MAX_MESSAGE_BYTES
 
 # A search allocates about 50,000 short-lived objects; the default threshold of 700 rescans them repeatedly.
 GC_ALLOCATION_THRESHOLD = 50_000
@@ -14,4 +15,12 @@ def serve_app(app: FastAPI, host: str, port: int) -> None:
     get_location_index()
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, ws_per_message_deflate=False)
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        access_log=False,
+        log_config=None,
+        ws_max_size=MAX_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )

@@ -9,11 +9,13 @@ from celery import Celery
 from farewing.adapters import Adapters
 from farewing.context import Context, create_context
 from farewing.currency.tasks import CURRENCY_TASKS
+from farewing.notifications.tasks import NOTIFICATION_TASKS
 from farewing.settings import Settings
 from farewing.task_queue import Task, create_celery
 
 TASKS = [
     *CURRENCY_TASKS,
+    *NOTIFICATION_TASKS,
 ]
 
 

@@ -1,0 +1,89 @@
+"""Delivers stored notifications over the WebSocket and the push gateway."""
+
+import asyncio
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+
+import structlog
+from sqlalchemy import delete, select, update
+
+from farewing.context import Context
+from farewing.notifications.models import PushToken, StoredNotification
+from farewing.notifications.push_tokens import load_devices_by_user
+from farewing.notifications.schemas import Notification, PushDevice
+from farewing.providers.http import ProviderError
+from farewing.providers.push import Push, PushReceipt
+from farewing.realtime.events import NotificationCreatedEvent
+from farewing.realtime.publishing import publish_event_async
+from farewing.realtime.topics import build_topic
+
+BATCH_SIZE = 100
+MAX_ATTEMPT_COUNT = 8
+# Longer than the gateway's timeout, so that no other worker claims an attempt that is in progress.
+FIRST_RETRY_DELAY = timedelta(seconds=30)
+
+logger = structlog.get_logger()
+
+
+async def deliver_due_notifications(context: Context) -> None:
+    while rows := await asyncio.to_thread(claim_due_notifications, context):
+        for row in rows:
+            event = NotificationCreatedEvent(
+                notification=Notification.model_validate(row, from_attributes=True)
+            )
+            await publish_event_async(context, build_topic("user", row.user_id), event)
+
+        devices_by_user = await asyncio.to_thread(
+            load_devices_by_user, context, {row.user_id for row in rows}
+        )
+        receipts = await asyncio.gather(
+            *(push_notification(context, row, devices_by_user.get(row.user_id, [])) for row in rows)
+        )
+        await asyncio.to_thread(save_receipts, context, rows, receipts)
+
+
+def claim_due_notifications(context: Context) -> Sequence[StoredNotification]:
+    """Schedule the retry before the attempt, so that it also follows a crash of the worker."""
+    now = datetime.now(UTC)
+    with context.database.begin() as session:
+        rows = session.scalars(
+            select(StoredNotification)
+            .where(StoredNotification.next_attempt_at <= now)
+            .order_by(StoredNotification.next_attempt_at, StoredNotification.sequence_number)
+            .limit(BATCH_SIZE)
+            .with_for_update(skip_locked=True)
+        ).all()
+        for row in rows:
+            retry_at = now + FIRST_RETRY_DELAY * 2**row.attempt_count
+            row.attempt_count += 1
+            row.next_attempt_at = retry_at if row.attempt_count < MAX_ATTEMPT_COUNT else None
+        return rows
+
+
+async def push_notification(
+    context: Context, row: StoredNotification, devices: list[PushDevice]
+) -> PushReceipt | None:
+    """Return None if the attempt failed."""
+    gateway = context.adapters.push_gateway
+    if gateway is None or not devices or row.is_muted or row.is_read:
+        return PushReceipt()
+    notification = Notification.model_validate(row, from_attributes=True)
+    try:
+        return await gateway.deliver_push(Push(devices=devices, notification=notification))
+    except ProviderError as error:
+        logger.warning("push_failed", attempt_count=row.attempt_count, reason=str(error))
+        return None
+
+
+def save_receipts(
+    context: Context, rows: Sequence[StoredNotification], receipts: Sequence[PushReceipt | None]
+) -> None:
+    delivered_ids = [row.id for row, receipt in zip(rows, receipts, strict=True) if receipt]
+    invalid_tokens = {token for receipt in receipts if receipt for token in receipt.invalid_tokens}
+    with context.database.begin() as session:
+        session.execute(
+            update(StoredNotification)
+            .where(StoredNotification.id.in_(delivered_ids))
+            .values(next_attempt_at=None)
+        )
+        session.execute(delete(PushToken).where(PushToken.token.in_(invalid_tokens)))

@@ -1,0 +1,30 @@
+from typing import Literal
+
+# The switches of the notification settings. The phone schedules `flightReminders` by itself.
+NotificationCategory = Literal[
+    "flightStatus", "flightReminders", "priceAlerts", "bookings", "mailImport", "polls"
+]
+
+NotificationKind = Literal[
+    "gateChange",
+    "delay",
+    "cancellation",
+    "diversion",
+    "scheduleChange",
+    "baggageBelt",
+]
+
+# The screen that a tap opens.
+NotificationTargetType = Literal[
+    "flight",
+    "trip",
+]
+
+CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
+    "gateChange": "flightStatus",
+    "delay": "flightStatus",
+    "cancellation": "flightStatus",
+    "diversion": "flightStatus",
+    "scheduleChange": "flightStatus",
+    "baggageBelt": "flightStatus",
+}

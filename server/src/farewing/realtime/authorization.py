@@ -1,0 +1,25 @@
+import re
+from collections.abc import Callable
+
+from farewing.auth.sessions import find_user_by_token
+from farewing.context import Context
+from farewing.realtime.topics import TopicKind, build_topic
+
+KEY_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,128}")
+
+
+def find_user_id(context: Context, session_token: str) -> object:
+    user = find_user_by_token(context, session_token)
+    return user.id if user else None
+
+
+# Each function maps a subscription's key to the topic's subject id, or to None if the key grants no access.
+SUBJECT_RESOLVERS: dict[TopicKind, Callable[[Context, str], object]] = {
+    "flight": lambda _, flight_key: flight_key,
+    "user": find_user_id,
+}
+
+
+def find_authorized_topic(context: Context, kind: TopicKind, key: str) -> str | None:
+    subject_id = SUBJECT_RESOLVERS[kind](context, key) if KEY_PATTERN.fullmatch(key) else None
+    return None if subject_id is None else build_topic(kind, subject_id)
