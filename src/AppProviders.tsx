@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ApiProvider } from './api/ApiProvider';
 import type { ApiConnection } from './api/client';
+import { SignOutStepsContext } from './api/SignOutStepsContext';
 import { CrashBoundary, EnvironmentLabelContext, ToastHost } from './components/common';
 import { ModalHost } from './components/modals';
 import { DeviceContext } from './device/DeviceContext';
@@ -12,6 +13,7 @@ import type { DeviceServices } from './device/services';
 import { setRegionalSettings } from './i18n/regionalSettings';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { navigationRef } from './navigation/routes';
+import { SIGN_OUT_STEPS } from './signOutSteps';
 import { ThemeProvider } from './theme';
 
 export interface AppProps {
@@ -40,7 +42,9 @@ export function AppProviders({
             <CrashBoundary>
               <ApiProvider connection={connection} onSignInRequired={openSignIn}>
                 <NavigationProvider>
-                  <ModalHost>{children}</ModalHost>
+                  <SignOutStepsContext value={SIGN_OUT_STEPS}>
+                    <ModalHost>{children}</ModalHost>
+                  </SignOutStepsContext>
                 </NavigationProvider>
               </ApiProvider>
             </CrashBoundary>

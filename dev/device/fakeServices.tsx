@@ -2,6 +2,8 @@ import { View } from 'react-native';
 
 import type { DeviceServices, GradientProps, SecureStorage } from '@/device/services';
 
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+
 export function createFakeSecureStorage(initialItems: Record<string, string> = {}): SecureStorage {
   const items = new Map(Object.entries(initialItems));
   return {
@@ -24,6 +26,7 @@ export function createFakeServices() {
   return {
     secureStorage: createFakeSecureStorage(),
     regionalSettings: { locale: 'en-US', uses24HourClock: true as boolean },
+    DateTimePicker: FakeDateTimePicker,
     Gradient: FakeGradient,
   } satisfies DeviceServices;
 }

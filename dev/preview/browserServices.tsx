@@ -3,6 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 import type { DeviceServices, GradientProps } from '@/device/services';
 
 import { createFakeServices } from '../device/fakeServices';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 
 function BrowserGradient({ colors, direction, style, children }: GradientProps) {
   const backgroundImage = `linear-gradient(to ${direction === 'horizontal' ? 'right' : 'bottom'}, ${colors.join(', ')})`;
@@ -19,6 +20,7 @@ export function createBrowserServices(): DeviceServices {
       removeItem: async key => localStorage.removeItem(key),
     },
     regionalSettings: { locale: new Intl.Locale(locale).baseName, uses24HourClock: !hour12 },
+    DateTimePicker: BrowserDateTimePicker,
     Gradient: BrowserGradient,
   };
 }

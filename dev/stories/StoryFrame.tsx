@@ -1,7 +1,6 @@
 import { composeStories } from '@storybook/react';
 import { useState, type ComponentType } from 'react';
 
-import { SESSION_TOKEN_KEY } from '@/api/session';
 import { AppProviders } from '@/AppProviders';
 import { Screen } from '@/components/common';
 import type { DeviceServices } from '@/device/services';
@@ -11,6 +10,7 @@ import { TabBar } from '@/navigation/TabBar';
 import type { Handlers } from '../api/handlers';
 import { createInMemoryApi } from '../api/inMemoryApi';
 import { createFakeSecureStorage } from '../device/fakeServices';
+import { buildSessionItems } from '../fixtures/account';
 import { noop } from './noop';
 
 /** The keys that a story's `parameters` can set. */
@@ -31,7 +31,7 @@ export function StoryFrame({ story: Story, services }: { story: ComposedStory; s
   const { tab, isSignedIn, handlers } = Story.parameters;
   const [api] = useState(() => createInMemoryApi(handlers));
   const [secureStorage] = useState(() =>
-    createFakeSecureStorage(isSignedIn ? { [SESSION_TOKEN_KEY]: 'story-token' } : {}),
+    createFakeSecureStorage(isSignedIn ? buildSessionItems('story-token') : {}),
   );
   return (
     <AppProviders services={{ ...services, secureStorage }} connection={api.connection}>

@@ -1,13 +1,14 @@
 import { CommonActions } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 
-import { SESSION_TOKEN_KEY } from '@/api/session';
+import { saveSession } from '@/api/session';
 import { App } from '@/App';
 import { navigationRef, type RootStackParamList } from '@/navigation/routes';
 
 import type { Handlers } from '../api/handlers';
 import { createInMemoryApi } from '../api/inMemoryApi';
 import { createFakeServices } from '../device/fakeServices';
+import { ACCOUNT } from '../fixtures/account';
 
 export const TEST_SESSION_TOKEN = 'test-session-token';
 
@@ -25,7 +26,7 @@ export async function renderApp({
 }: RenderAppOptions = {}) {
   const api = createInMemoryApi(handlers);
   if (isSignedIn) {
-    await services.secureStorage.setItem(SESSION_TOKEN_KEY, TEST_SESSION_TOKEN);
+    await saveSession(services.secureStorage, TEST_SESSION_TOKEN, ACCOUNT);
   }
   render(<App services={services} connection={api.connection} />);
   await screen.findByRole('tab', { name: 'Search' });

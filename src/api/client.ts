@@ -18,7 +18,11 @@ type RouteFunction<Method extends HttpMethod> = <Path extends RoutePath<Method>>
   input: RouteInput<Method, Path> & { signal?: AbortSignal },
 ) => Promise<RouteOutput<Method, Path>>;
 
-export type ApiClient = { [Method in HttpMethod]: RouteFunction<Method> } & { baseURL: string };
+export type ApiClient = { [Method in HttpMethod]: RouteFunction<Method> } & {
+  baseURL: string;
+  /** Returns a client that sends `token` instead of the current one, and whose 401 ends no session. */
+  bindToken: (token: string | null) => ApiClient;
+};
 
 interface UntypedInput {
   path?: Record<string, string | number>;
@@ -28,7 +32,11 @@ interface UntypedInput {
   signal?: AbortSignal;
 }
 
-export function createApiClient(connection: ApiConnection, onUnauthorized: () => void): ApiClient {
+export function createApiClient(
+  connection: ApiConnection,
+  onUnauthorized: () => void,
+  getToken = getSessionToken,
+): ApiClient {
   // FastAPI reads a list as `key=a&key=b`, without brackets.
   const http = axios.create({
     ...connection,
@@ -37,7 +45,7 @@ export function createApiClient(connection: ApiConnection, onUnauthorized: () =>
   });
 
   async function sendRequest(method: HttpMethod, template: string, input: UntypedInput): Promise<unknown> {
-    const token = getSessionToken();
+    const token = getToken();
     try {
       const response = await http.request({
         method,
@@ -58,7 +66,7 @@ export function createApiClient(connection: ApiConnection, onUnauthorized: () =>
       const error = convertAxiosError(cause);
       setServerReachable(error.kind !== 'offline');
       // A late 401 for a previous token must not end the current session.
-      if (error.status === 401 && token === getSessionToken()) {
+      if (error.status === 401 && token === getToken()) {
         onUnauthorized();
       }
       throw error;
@@ -71,6 +79,12 @@ export function createApiClient(connection: ApiConnection, onUnauthorized: () =>
 
   return {
     baseURL: connection.baseURL,
+    bindToken: token =>
+      createApiClient(
+        connection,
+        () => {},
+        () => token,
+      ),
     get: bindMethod('get'),
     post: bindMethod('post'),
     put: bindMethod('put'),

@@ -3,6 +3,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { RegionalSettings } from '@/i18n/regionalSettings';
 
+import type { DateTimePickerProps } from './dateTimePicker';
+
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -19,5 +21,6 @@ export interface GradientProps extends PropsWithChildren {
 export interface DeviceServices {
   secureStorage: SecureStorage;
   regionalSettings: RegionalSettings;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;
 }

@@ -11,6 +11,7 @@ const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 
 const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
+  withYear: { month: 'short', day: 'numeric', year: 'numeric' },
   withWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
   weekday: { weekday: 'short' },

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../services';
+import { DateTimePicker } from './DateTimePicker';
 import { Gradient } from './Gradient';
 import { readRegionalSettings } from './regionalSettings';
 import { secureStorage } from './secureStorage';
@@ -7,6 +8,7 @@ export function createNativeServices(): DeviceServices {
   return {
     secureStorage,
     regionalSettings: readRegionalSettings(),
+    DateTimePicker,
     Gradient,
   };
 }

@@ -1,2 +1,3 @@
+export { SignedOutCard } from './components/SignedOutCard';
 export { SignedOutTabScreen } from './screens/SignedOutTabScreen';
 export { SignInScreen } from './screens/SignInScreen';

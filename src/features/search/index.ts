@@ -2,3 +2,4 @@ export { buildSearchRequest, describeSearch, getSearchKey, type SearchCriteria }
 export { formatPartySize } from './flights/describeFlightSearch';
 export { countCheckedBags, type FlightCriteria } from './flights/flightForm';
 export { SearchScreen } from './screens/SearchScreen';
+export { clearSearchHistory } from './searchHistoryStore';

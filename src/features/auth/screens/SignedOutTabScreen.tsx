@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenBody, StateCard, TabHeader } from '@/components/common';
+import { Screen, ScreenBody, TabHeader } from '@/components/common';
 import type { TabScreenProps } from '@/navigation/routes';
 import { TAB_ICONS } from '@/navigation/TabBar';
+
+import { SignedOutCard } from '../components/SignedOutCard';
 
 export function SignedOutTabScreen({
   route,
@@ -13,11 +15,11 @@ export function SignedOutTabScreen({
     <Screen>
       <TabHeader title={t(`common:tabs.${route.name}`)} />
       <ScreenBody>
-        <StateCard
+        <SignedOutCard
           icon={TAB_ICONS[route.name]}
           title={t(`prompts.${route.name}.title`)}
           message={t(`prompts.${route.name}.message`)}
-          action={{ label: t('common:signIn'), onPress: () => navigation.navigate('SignIn') }}
+          onSignIn={() => navigation.navigate('SignIn')}
         />
       </ScreenBody>
     </Screen>

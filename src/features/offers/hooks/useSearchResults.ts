@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { useApi } from '@/api/ApiContext';
+import { useCurrency } from '@/api/currency';
 import { HOUR_MS } from '@/api/queryClient';
 import type { Search } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session';
@@ -20,9 +21,10 @@ const STALE_CHECK_INTERVAL_MS = 15_000;
 export function useSearchResults(criteria: SearchCriteria, startedSearch?: Search) {
   const api = useApi();
   const isSignedIn = useIsSignedIn();
+  const currency = useCurrency();
   const now = useNow(STALE_CHECK_INTERVAL_MS);
   const unreadSearchRef = useRef(startedSearch);
-  const request = buildSearchRequest(criteria);
+  const request = { ...buildSearchRequest(criteria), currency };
 
   const query = useQuery<SearchResults>({
     queryKey: ['searchResults', { request, isSignedIn }],

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { useApi } from '@/api/ApiContext';
+import { useCurrency } from '@/api/currency';
 import { ApiError } from '@/api/errors';
 import type { Search } from '@/api/schema';
 
@@ -12,6 +13,7 @@ import { addRecentSearch } from '../searchHistoryStore';
 export function useSubmitSearch() {
   const api = useApi();
   const navigation = useNavigation();
+  const currency = useCurrency();
 
   function openResults(criteria: SearchCriteria, startedSearch?: Search) {
     addRecentSearch(criteria);
@@ -19,7 +21,8 @@ export function useSubmitSearch() {
   }
 
   return useMutation({
-    mutationFn: (criteria: SearchCriteria) => api.post('/searches', { body: buildSearchRequest(criteria) }),
+    mutationFn: (criteria: SearchCriteria) =>
+      api.post('/searches', { body: { ...buildSearchRequest(criteria), currency } }),
     onSuccess: (search, criteria) => openResults(criteria, search),
     onError: (error, criteria) => {
       // The results screen may still have this search in its cache.

@@ -1,0 +1,8 @@
+import type { SignOutStep } from './api/SignOutStepsContext';
+import { clearSearchHistory } from './features/search';
+
+/**
+ * Removes an account's data from the phone at sign-out, at deletion, and before another account signs in. The
+ * steps run concurrently, after the session state is cleared. One that fails does not stop the others.
+ */
+export const SIGN_OUT_STEPS: SignOutStep[] = [clearSearchHistory];
