@@ -41,7 +41,5 @@ module.exports = mergeConfig(phoneConfig, {
   server: { enhanceMiddleware: addPageMiddleware },
   transformer: {
     unstable_allowRequireContext: true,
-    // The default is an absolute path, which would tie the transform cache to one checkout.
-    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
   },
 });
