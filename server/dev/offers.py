@@ -5,10 +5,14 @@ from datetime import UTC, datetime
 from fastapi import APIRouter, HTTPException, Request, Response
 from pydantic import BaseModel
 
+from dev.cars.offers import generate_car_offers
 from dev.flights.offers import generate_flight_offers
+from dev.hotels.offers import generate_hotel_offers
 from dev.provider_profiles import PROVIDER_PROFILES, ProviderProfile
 from farewing.context import AppContext, Context
+from farewing.providers.car_offers import CarOfferBatch, CarQuery
 from farewing.providers.flight_offers import FlightOfferBatch, FlightQuery
+from farewing.providers.hotel_offers import HotelOfferBatch, HotelQuery
 from farewing.providers.http import ProviderError
 from farewing.providers.offers import OfferQuery
 
@@ -33,6 +37,10 @@ class FakeOfferProvider:
         today = datetime.now(UTC).date()
         if isinstance(query, FlightQuery):
             return generate_flight_offers(self._profile, query, today)
+        if isinstance(query, HotelQuery):
+            return generate_hotel_offers(self._profile, query, today)
+        if isinstance(query, CarQuery):
+            return generate_car_offers(self._profile, query, today)
         raise ProviderError(f"Provider {self.code} does not sell kind {query.kind}")
 
 
@@ -50,4 +58,16 @@ async def respond_with_offers(request: Request, context: Context, query: OfferQu
 @provider_router.post("/offers/flight", response_model=FlightOfferBatch)
 async def search_flight_offers(query: FlightQuery, request: Request, context: AppContext) -> Response:
     """All flight offers for the query."""
+    return await respond_with_offers(request, context, query)
+
+
+@provider_router.post("/offers/hotel", response_model=HotelOfferBatch)
+async def search_hotel_offers(query: HotelQuery, request: Request, context: AppContext) -> Response:
+    """All hotel offers for the query."""
+    return await respond_with_offers(request, context, query)
+
+
+@provider_router.post("/offers/car", response_model=CarOfferBatch)
+async def search_car_offers(query: CarQuery, request: Request, context: AppContext) -> Response:
+    """All car offers for the query."""
     return await respond_with_offers(request, context, query)

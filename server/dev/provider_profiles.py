@@ -32,4 +32,15 @@ PROVIDER_PROFILES = [
     ProviderProfile("maplewing", "Maplewing", "flight", 1.2, "CAD", 0.35, bookable_in_app=True),
     ProviderProfile("tabikaze", "Tabikaze", "flight", 1.6, "JPY", 0.3),
     ProviderProfile("roamkite", "Roamkite", "flight", 2.0, "USD", 0.12, reports_bag_fees=False),
+    ProviderProfile(
+        "staywell", "Staywell", "hotel", 0.2, "USD", 0.8, bookable_in_app=True, deal_type="private"
+    ),
+    ProviderProfile("roomly", "Roomly", "hotel", 0.4, "USD", 0.65, bookable_in_app=True, deal_type="inApp"),
+    ProviderProfile("nestaria", "Nestaria", "hotel", 0.7, "EUR", 0.6, bookable_in_app=True),
+    ProviderProfile("pillowfinch", "Pillowfinch", "hotel", 1.1, "GBP", 0.5),
+    ProviderProfile("innkite", "Innkite", "hotel", 1.6, "USD", 0.4),
+    ProviderProfile("drivano", "Drivano", "car", 0.2, "USD", 0.8, bookable_in_app=True, deal_type="inApp"),
+    ProviderProfile("keyhop", "Keyhop", "car", 0.5, "EUR", 0.7, bookable_in_app=True, deal_type="private"),
+    ProviderProfile("wheelfinch", "Wheelfinch", "car", 0.9, "USD", 0.6),
+    ProviderProfile("motorlark", "Motorlark", "car", 1.4, "GBP", 0.5),
 ]

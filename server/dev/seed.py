@@ -1,9 +1,11 @@
 """Sample rows. Every step is idempotent, because it runs at each start of the development server."""
 
 from dev.exchange_rates import build_daily_rates
+from dev.hotels.photo_seed import seed_hotel_photos
 from farewing.context import Context
 from farewing.currency.service import save_rates
 
 
 def seed_sample_data(context: Context) -> None:
     save_rates(context, build_daily_rates())
+    seed_hotel_photos(context)

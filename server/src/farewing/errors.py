@@ -85,6 +85,14 @@ def build_error_response(error: ApiError) -> Response:
     return Response(body.model_dump_json(), error.status_code, error.headers, "application/json")
 
 
+def build_field_path(error_location: tuple[str | int, ...], body: object) -> str:
+    path = error_location[1:]
+    # For a body that is a union discriminated by `kind`, pydantic starts the path with that field's value.
+    if path and isinstance(body, dict) and path[0] == body.get("kind"):
+        path = path[1:]
+    return ".".join(map(str, path)) or "body"
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> Response:
@@ -93,7 +101,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> Response:
         field_errors = {
-            ".".join(map(str, detail["loc"][1:])) or "body": detail["msg"].removeprefix("Value error, ")
+            build_field_path(detail["loc"], error.body): detail["msg"].removeprefix("Value error, ")
             for detail in error.errors()
         }
         return build_error_response(InvalidInputError(field_errors))

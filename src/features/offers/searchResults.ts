@@ -21,6 +21,8 @@ export function appendPage(
     legs: [...previous.legs, ...page.legs],
     airports: [...previous.airports, ...page.airports],
     airlines: [...previous.airlines, ...page.airlines],
+    hotels: [...previous.hotels, ...page.hotels],
+    cars: [...previous.cars, ...page.cars],
   };
 }
 

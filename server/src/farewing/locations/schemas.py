@@ -6,10 +6,10 @@ from farewing.schemas import ApiModel
 
 
 class Location(ApiModel):
-    """An airport, or a city that stands for all of its airports."""
+    """An airport, a city that stands for all of its airports, or a town, which has no airport codes."""
 
     code: str
-    kind: Literal["airport", "city"]
+    kind: Literal["airport", "city", "town"]
     name: str
     city: str
     region: str | None = Field(description="State or province, in countries where addresses name one.")

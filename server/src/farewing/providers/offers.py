@@ -1,6 +1,7 @@
 """The offer search of the provider API: the parts that all product kinds share."""
 
 from typing import Annotated, Protocol
+from zoneinfo import ZoneInfo
 
 from pydantic import Field, StringConstraints
 
@@ -8,7 +9,10 @@ from farewing.providers.http import ProviderClient
 from farewing.schemas import Amount, ApiModel, DealType, ProductKind
 from farewing.settings import OfferProviderEndpoint
 
-ShortText = Annotated[str, StringConstraints(min_length=1, max_length=120)]
+# PostgreSQL stores no NUL character, and an offer's text is copied there with a booking or a poll.
+STORABLE_TEXT_PATTERN = r"^[^\x00]*$"
+
+ShortText = Annotated[str, StringConstraints(min_length=1, max_length=120, pattern=STORABLE_TEXT_PATTERN)]
 
 
 class OfferQuery(ApiModel):
@@ -22,6 +26,18 @@ class ProviderOffer(ApiModel):
     currency: str = Field(pattern=r"^[A-Z]{3}$")
     deal_type: DealType = "none"
     bookable_in_app: bool = False
+
+
+class ProviderBusiness(ApiModel):
+    """A hotel or a rental branch."""
+
+    id: str = Field(description="Unique within the response.")
+    name: ShortText
+    address: str = Field(min_length=1, max_length=300, pattern=STORABLE_TEXT_PATTERN)
+    lat: float = Field(ge=-90, le=90)
+    lon: float = Field(ge=-180, le=180)
+    tz: ZoneInfo | None = Field(default=None, description="Defaults to that of the searched location.")
+    rating: float | None = Field(default=None, ge=0, le=10, description="Customers' rating out of 10.")
 
 
 class OfferProvider(Protocol):

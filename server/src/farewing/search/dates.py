@@ -1,4 +1,4 @@
-from datetime import date, datetime, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from farewing.locations.schemas import Location
@@ -14,3 +14,15 @@ def find_date_error(travel_date: date, location: Location, now: datetime) -> str
     if travel_date > local_today + BOOKING_HORIZON:
         return "You can search up to a year ahead."
     return None
+
+
+def build_local_datetime(local_date: date, local_time: time, zone: ZoneInfo) -> datetime:
+    """A `local_time` that the start of summer time skips moves forward by the length of the gap."""
+    return datetime.combine(local_date, local_time, zone).astimezone(UTC).astimezone(zone)
+
+
+def localize_deadline(deadline: datetime | None, zone_name: str, now: datetime) -> datetime | None:
+    """Return `deadline` in the zone, or None when it has passed or is too distant to be valid."""
+    if deadline is None or not now < deadline < now + 2 * BOOKING_HORIZON:
+        return None
+    return deadline.astimezone(ZoneInfo(zone_name))

@@ -1,6 +1,7 @@
 """Asks all providers at once and stores each response as it arrives."""
 
 import asyncio
+import uuid
 from collections.abc import AsyncIterator, Sequence
 from datetime import UTC, datetime, timedelta
 
@@ -23,7 +24,7 @@ PROCESSING_ALLOWANCE = timedelta(seconds=5)
 logger = structlog.get_logger()
 
 # The event loop holds only weak references to tasks.
-_running_fan_outs: set[asyncio.Task[None]] = set()
+_running_fan_outs: dict[uuid.UUID, asyncio.Task[None]] = {}
 
 
 def get_max_fan_out_duration(context: Context) -> timedelta:
@@ -31,15 +32,26 @@ def get_max_fan_out_duration(context: Context) -> timedelta:
     return timedelta(seconds=context.settings.provider_timeout_seconds) + PROCESSING_ALLOWANCE
 
 
+def is_search_overdue(context: Context, search: Search) -> bool:
+    return datetime.now(UTC) > search.created_at + get_max_fan_out_duration(context)
+
+
 def start_fan_out(context: Context, search: Search, providers: Sequence[OfferProvider], rates: Rates) -> None:
     task = asyncio.create_task(run_fan_out(context, search, providers, rates))
-    _running_fan_outs.add(task)
-    task.add_done_callback(_running_fan_outs.discard)
+    _running_fan_outs[search.id] = task
+    task.add_done_callback(lambda _: _running_fan_outs.pop(search.id))
+
+
+async def wait_for_fan_out(search_id: uuid.UUID) -> None:
+    """Return at once unless the fan-out is running on the current event loop."""
+    task = _running_fan_outs.get(search_id)
+    if task and task.get_loop() is asyncio.get_running_loop():
+        await asyncio.wait([task])
 
 
 async def wait_for_fan_outs() -> None:
     loop = asyncio.get_running_loop()
-    if tasks := [task for task in _running_fan_outs.copy() if task.get_loop() is loop]:
+    if tasks := [task for task in _running_fan_outs.copy().values() if task.get_loop() is loop]:
         await asyncio.wait(tasks)
 
 
@@ -67,7 +79,7 @@ async def fetch_batches(
     search: Search, providers: Sequence[OfferProvider], rates: Rates, timeout_seconds: float
 ) -> AsyncIterator[OfferBatch]:
     """Yield exactly one batch per provider, in order of arrival."""
-    merger = create_merger(search.query, rates)
+    merger = create_merger(search.query, rates, search.created_at)
 
     async def fetch_batch(provider: OfferProvider) -> OfferBatch:
         structlog.contextvars.bind_contextvars(provider=provider.code)

@@ -3,7 +3,7 @@
 import gzip
 import uuid
 from collections.abc import Iterable
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 from async_lru import alru_cache
 from pydantic.alias_generators import to_camel
@@ -11,7 +11,7 @@ from pydantic.alias_generators import to_camel
 from farewing.context import Context
 from farewing.errors import NotFoundError
 from farewing.search import store
-from farewing.search.fan_out import get_max_fan_out_duration
+from farewing.search.fan_out import is_search_overdue
 from farewing.search.schemas import OfferCatalog, ProviderStatus, Search, SearchProgress
 from farewing.search.store import StoredBatch
 
@@ -40,7 +40,7 @@ async def load_compressed_page(
             "These results have expired. Search again for current prices.", code="search_expired"
         )
 
-    is_overdue = datetime.now(UTC) > search.created_at + get_max_fan_out_duration(context)
+    is_overdue = is_search_overdue(context, search)
     should_wait = cursor < len(search.providers) and not is_overdue
     batches = await store.read_batches(context, search_id, cursor, LONG_POLL_TIMEOUT if should_wait else None)
     # Without new batches, the progress is that of the batch at `cursor`.

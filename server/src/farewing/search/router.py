@@ -9,7 +9,8 @@ from farewing.auth.dependencies import OptionalUser
 from farewing.context import AppContext
 from farewing.search import pages, service
 from farewing.search.dependencies import enforce_search_rate_limit
-from farewing.search.schemas import OfferPage, Search, SearchRequest
+from farewing.search.schemas import OfferPage, OfferSnapshot, Search, SearchRequest
+from farewing.search.snapshots import OfferId, capture_offer
 
 router = APIRouter(tags=["search"])
 
@@ -39,3 +40,10 @@ async def list_offers(
     else:
         body = gzip.decompress(body)
     return Response(body, headers=headers, media_type="application/json")
+
+
+@router.get("/offers/{offer_id}", dependencies=[Depends(enforce_search_rate_limit)])
+async def get_offer(offer_id: OfferId, context: AppContext, user: OptionalUser) -> OfferSnapshot:
+    """One offer with the records of its item. To a guest, a deal is not found."""
+    captured_offer = await capture_offer(context, offer_id, include_deals=user is not None)
+    return captured_offer.snapshot

@@ -9,13 +9,19 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from farewing.locations.schemas import Airline, Location
+from farewing.providers.car_offers import CarQuery
 from farewing.providers.flight_offers import FlightQuery
+from farewing.providers.hotel_offers import HotelQuery
 from farewing.schemas import ApiModel, ApiRecord, DealType, ProductKind
+from farewing.search.cars.schemas import Car, CarRate, CarSearchRequest
 from farewing.search.flights.schemas import FlightFare, FlightSearchRequest, Itinerary, Leg
+from farewing.search.hotels.schemas import Hotel, HotelRate, HotelSearchRequest
 
-SearchRequest = FlightSearchRequest
-SearchQuery = FlightQuery
-OfferPayload = FlightFare
+SearchRequest = Annotated[
+    FlightSearchRequest | HotelSearchRequest | CarSearchRequest, Field(discriminator="kind")
+]
+SearchQuery = Annotated[FlightQuery | HotelQuery | CarQuery, Field(discriminator="kind")]
+OfferPayload = Annotated[FlightFare | HotelRate | CarRate, Field(discriminator="kind")]
 
 ProviderState = Literal["pending", "answered", "failed", "timedOut"]
 
@@ -68,6 +74,17 @@ class OfferCatalog(ApiModel):
     legs: list[Leg] = []
     airports: list[Location] = []
     airlines: list[Airline] = []
+    hotels: list[Hotel] = []
+    cars: list[Car] = []
+
+
+class OfferSnapshot(OfferCatalog):
+    """One offer with the catalog records of its item. Legs are in travel order."""
+
+    offer: Offer
+    query: SearchQuery
+    locations: list[Location] = Field(description="The locations that `query` names.")
+    provider_name: str
 
 
 class SearchProgress(ApiModel):

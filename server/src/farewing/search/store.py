@@ -12,7 +12,7 @@ from datetime import timedelta
 from typing import Any
 
 from pydantic import TypeAdapter
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 
 from farewing.context import Context
 from farewing.search.batches import OfferBatch
@@ -70,6 +70,13 @@ async def set_lease_duration(context: Context, query: SearchQuery, duration: tim
 async def find_search(context: Context, search_id: uuid.UUID) -> Search | None:
     summary_json = await context.async_redis.get(build_search_key(context, search_id, "summary"))
     return Search.model_validate_json(summary_json) if summary_json else None
+
+
+async def find_provider_reference(context: Context, offer: Offer) -> str | None:
+    references_key = build_search_key(context, offer.query_id, "references")
+    references_json = await context.async_redis.hget(references_key, offer.provider_code)
+    references: dict[str, str] = from_json(references_json or "{}")
+    return references.get(offer.id)
 
 
 class BatchWriter:

@@ -44,7 +44,7 @@ export const FLIGHT_SORTS: ResultSort<FlightRow>[] = [
 ];
 
 export function getFare(offer: Offer): FlightFare {
-  return offer.payload;
+  return offer.payload as FlightFare;
 }
 
 export function summarizeLeg(leg: Leg, airlinesByCode: Record<string, Airline>): LegSummary {
