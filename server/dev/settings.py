@@ -31,5 +31,6 @@ def build_dev_settings(instance_name: str | None = None) -> Settings:
         database_url=database_url.render_as_string(hide_password=False),
         redis_url=os.environ.get("REDIS_URL", DEFAULT_REDIS_URL),
         encryption_key=ENCRYPTION_KEY,
+        public_url=os.environ.get("PUBLIC_URL", f"http://{get_host()}:{get_api_port()}"),
         redis_key_prefix=f"farewing-{instance_name or 'dev'}",
     )

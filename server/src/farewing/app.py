@@ -19,6 +19,8 @@ from farewing.search.fan_out import wait_for_fan_outs
 from farewing.search.router import router as search_router
 from farewing.settings import Settings
 from farewing.storage.router import router as photos_router
+from farewing.web.pages import static_files
+from farewing.web.router import router as app_links_router
 
 MAX_BODY_BYTES = 256 * 1024
 
@@ -27,6 +29,7 @@ ROUTERS = [
     locations_router,
     currency_router,
     search_router,
+    app_links_router,
     photos_router,
     realtime_router,
     notifications_router,
@@ -58,6 +61,7 @@ def define_api() -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", static_files)
     return app
 
 

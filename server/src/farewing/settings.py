@@ -66,6 +66,8 @@ class Settings(BaseSettings):
     redis_url: str
     redis_key_prefix: str = "farewing"
     encryption_key: Secret
+    public_url: HttpUrl
+    android_certificate_fingerprints: list[str] = []
 
     outgoing_smtp: SmtpServer | None = None
     apple_sign_in: AppleCredentials | None = None
