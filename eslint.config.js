@@ -1,6 +1,13 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
-const NATIVE_LIBRARIES = ['react-native-keychain', 'react-native-linear-gradient', 'react-native-localize'];
+const NATIVE_LIBRARIES = [
+  '@react-native-clipboard/clipboard',
+  'expo-calendar',
+  'react-native-share',
+  'react-native-keychain',
+  'react-native-linear-gradient',
+  'react-native-localize',
+];
 
 const importRules = {
   devCode: { regex: '^@dev/|/dev/', message: 'Production code must not import dev/.' },

@@ -2,7 +2,11 @@ import { View } from 'react-native';
 
 import type { DeviceServices, GradientProps, SecureStorage } from '@/device/services';
 
+import { createFakeCalendar } from './fakeCalendar';
+import { createFakeClipboard } from './fakeClipboard';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { createFakeLinks } from './fakeLinks';
+import { createFakeShare } from './fakeShare';
 
 export function createFakeSecureStorage(initialItems: Record<string, string> = {}): SecureStorage {
   const items = new Map(Object.entries(initialItems));
@@ -27,6 +31,10 @@ export function createFakeServices() {
     secureStorage: createFakeSecureStorage(),
     regionalSettings: { locale: 'en-US', uses24HourClock: true as boolean },
     DateTimePicker: FakeDateTimePicker,
+    calendar: createFakeCalendar(),
+    clipboard: createFakeClipboard(),
+    links: createFakeLinks(),
+    share: createFakeShare(),
     Gradient: FakeGradient,
   } satisfies DeviceServices;
 }

@@ -2,8 +2,10 @@ import { View, type ViewStyle } from 'react-native';
 
 import type { DeviceServices, GradientProps } from '@/device/services';
 
+import { createFakeLinks } from '../device/fakeLinks';
 import { createFakeServices } from '../device/fakeServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserClipboard, browserShare } from './browserSharing';
 
 function BrowserGradient({ colors, direction, style, children }: GradientProps) {
   const backgroundImage = `linear-gradient(to ${direction === 'horizontal' ? 'right' : 'bottom'}, ${colors.join(', ')})`;
@@ -21,6 +23,9 @@ export function createBrowserServices(): DeviceServices {
     },
     regionalSettings: { locale: new Intl.Locale(locale).baseName, uses24HourClock: !hour12 },
     DateTimePicker: BrowserDateTimePicker,
+    clipboard: browserClipboard,
+    links: createFakeLinks(new URLSearchParams(location.search).get('link')),
+    share: browserShare,
     Gradient: BrowserGradient,
   };
 }

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from './errors';
+import { enableQueryPersistence } from './persistedQueries';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -16,7 +17,7 @@ export function isTransientError(error: unknown): boolean {
 
 export function createQueryClient(): QueryClient {
   // With networkMode "always", an offline request fails with an error that the screen shows, instead of pausing.
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -27,4 +28,6 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  enableQueryPersistence(queryClient);
+  return queryClient;
 }

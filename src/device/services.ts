@@ -3,7 +3,11 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { RegionalSettings } from '@/i18n/regionalSettings';
 
+import type { DeviceCalendar } from './calendar';
+import type { Clipboard } from './clipboard';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { IncomingLinks } from './links';
+import type { ShareSheet } from './share';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -21,6 +25,10 @@ export interface GradientProps extends PropsWithChildren {
 export interface DeviceServices {
   secureStorage: SecureStorage;
   regionalSettings: RegionalSettings;
+  calendar: DeviceCalendar;
+  clipboard: Clipboard;
+  links: IncomingLinks;
+  share: ShareSheet;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;
 }
