@@ -35,6 +35,11 @@ export const lightColors = {
   dangerFill: '#C81E1E',
   inverseFill: '#1A1A1A',
   backdrop: 'rgba(0, 0, 0, 0.4)',
+
+  mapWater: '#D9E4FA',
+  mapLand: '#FAFBFD',
+  mapCropWater: '#B4C8F7',
+  mapCropLand: '#EDF1FB',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -80,6 +85,11 @@ export const darkColors: Colors = {
   dangerFill: '#C81E1E',
   inverseFill: '#3B4350',
   backdrop: 'rgba(0, 0, 0, 0.62)',
+
+  mapWater: '#0F1626',
+  mapLand: '#272E3B',
+  mapCropWater: '#1A2342',
+  mapCropLand: '#38435C',
 };
 
 export const dealGradient = ['#1344FF', '#7C3AED'];
