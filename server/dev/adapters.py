@@ -1,3 +1,4 @@
+from dev.apple import FakeAppleIdProvider
 from dev.exchange_rates import FakeExchangeRateProvider
 from dev.mailbox import FakeMailer
 from dev.object_store import build_dev_object_store
@@ -11,6 +12,7 @@ from farewing.task_queue import CeleryTaskQueue
 def build_fake_adapters(settings: Settings, *, has_delays: bool = True) -> Adapters:
     return Adapters(
         task_queue=CeleryTaskQueue(settings),
+        apple_id_provider=FakeAppleIdProvider(settings),
         mailer=FakeMailer(settings),
         object_store=build_dev_object_store(settings),
         offer_providers=build_fake_offer_providers(has_delays=has_delays),

@@ -1,6 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.apple import router as apple_router
 from dev.mailbox import router as mailbox_router
 from dev.push import router as push_router
 from dev.sessions import router as sessions_router
@@ -12,6 +13,7 @@ from farewing.settings import Settings
 DEV_ROUTERS = [
     sessions_router,
     mailbox_router,
+    apple_router,
     push_router,
 ]
 

@@ -2,10 +2,12 @@
 
 from dev.exchange_rates import build_daily_rates
 from dev.hotels.photo_seed import seed_hotel_photos
+from dev.sample_account import seed_sample_account
 from farewing.context import Context
 from farewing.currency.service import save_rates
 
 
 def seed_sample_data(context: Context) -> None:
     save_rates(context, build_daily_rates())
+    seed_sample_account(context)
     seed_hotel_photos(context)

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
-from farewing.auth.schemas import Account, AccountSession
-from farewing.auth.sessions import create_session_token
+from farewing.auth.schemas import AccountSession
+from farewing.auth.sessions import start_account_session
 from farewing.auth.users import get_or_create_user
 from farewing.context import AppContext
 from farewing.schemas import ApiModel
@@ -17,7 +17,4 @@ class DevSessionRequest(ApiModel):
 def create_dev_session(request: DevSessionRequest, context: AppContext) -> AccountSession:
     """Sign in as `email` without verification, creating the user if needed."""
     with context.database.begin() as session:
-        user = get_or_create_user(session, request.email)
-        return AccountSession(
-            token=create_session_token(session, user.id), account=Account.model_validate(user)
-        )
+        return start_account_session(session, get_or_create_user(session, request.email))

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from farewing.providers.apple import AppleIdProvider, HttpAppleIdProvider
 from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
 from farewing.providers.mailer import Mailer, SmtpMailer
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
@@ -19,6 +20,7 @@ class Adapters:
 
     task_queue: TaskQueue
     mailer: Mailer | None
+    apple_id_provider: AppleIdProvider | None
     object_store: ObjectStore | None
     offer_providers: Sequence[OfferProvider]
     exchange_rate_provider: ExchangeRateProvider | None
@@ -28,6 +30,7 @@ class Adapters:
 def build_adapters(settings: Settings) -> Adapters:
     return Adapters(
         task_queue=CeleryTaskQueue(settings),
+        apple_id_provider=HttpAppleIdProvider(settings.apple_sign_in) if settings.apple_sign_in else None,
         mailer=SmtpMailer(settings.outgoing_smtp) if settings.outgoing_smtp else None,
         object_store=S3ObjectStore(settings) if settings.s3_endpoint_url else None,
         offer_providers=[HttpOfferProvider(endpoint) for endpoint in settings.offer_providers],

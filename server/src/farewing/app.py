@@ -5,7 +5,9 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from farewing.accounts.router import router as accounts_router
 from farewing.adapters import Adapters
+from farewing.auth.router import router as auth_router
 from farewing.context import create_context
 from farewing.currency.router import router as currency_router
 from farewing.errors import ErrorResponse, add_error_handlers
@@ -26,6 +28,8 @@ MAX_BODY_BYTES = 256 * 1024
 
 ROUTERS = [
     health_router,
+    auth_router,
+    accounts_router,
     locations_router,
     currency_router,
     search_router,

@@ -6,7 +6,9 @@ from functools import cache
 
 from celery import Celery
 
+from farewing.accounts.tasks import ACCOUNT_TASKS
 from farewing.adapters import Adapters
+from farewing.auth.tasks import AUTH_TASKS
 from farewing.context import Context, create_context
 from farewing.currency.tasks import CURRENCY_TASKS
 from farewing.notifications.tasks import NOTIFICATION_TASKS
@@ -14,6 +16,8 @@ from farewing.settings import Settings
 from farewing.task_queue import Task, create_celery
 
 TASKS = [
+    *ACCOUNT_TASKS,
+    *AUTH_TASKS,
     *CURRENCY_TASKS,
     *NOTIFICATION_TASKS,
 ]

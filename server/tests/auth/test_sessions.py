@@ -8,6 +8,7 @@ from farewing.auth.models import UserSession
 from farewing.auth.sessions import create_session_token, find_user_by_token
 from farewing.auth.users import get_or_create_user
 from tests.search.factories import build_search_request
+from tests.sign_in import sign_in
 
 
 @pytest.fixture
@@ -36,3 +37,20 @@ def test_unknown_token_gets_401_on_a_route_that_guests_can_use(client):
     )
 
     assert response.status_code == 401
+
+
+def test_sign_out_ends_only_the_calling_session(client):
+    sessions = [sign_in(client), sign_in(client)]
+
+    client.delete("/auth/session", headers=sessions[0])
+
+    assert [client.get("/account", headers=headers).status_code for headers in sessions] == [401, 200]
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(179, 1), (181, 0)])
+def test_periodic_task_deletes_only_expired_sessions(context, worker, token, age_days, expected_count):
+    with time_machine.travel(datetime.now(UTC) + timedelta(days=age_days)):
+        worker.run_task("auth.delete_expired_sessions")
+
+    with context.database() as session:
+        assert len(session.scalars(select(UserSession)).all()) == expected_count

@@ -18,7 +18,7 @@ class Traveller(Base):
     birth_date: Mapped[date]
     # ISO 3166-1 alpha-2.
     nationality: Mapped[str]
-    encrypted_passport_no: Mapped[str | None]
+    encrypted_passport_no: Mapped[str | None] = mapped_column(info={"is_exported": True})
     passport_expiry: Mapped[date | None]
     created_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
 

@@ -5,11 +5,14 @@ import secrets
 import uuid
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from farewing.auth.models import User, UserSession
+from farewing.auth.schemas import Account, AccountSession
 from farewing.context import Context
+from farewing.realtime.publishing import close_topic
+from farewing.realtime.topics import build_topic
 
 SESSION_LIFETIME = timedelta(days=180)
 
@@ -25,6 +28,10 @@ def create_session_token(session: Session, user_id: uuid.UUID) -> str:
     return token
 
 
+def start_account_session(session: Session, user: User) -> AccountSession:
+    return AccountSession(token=create_session_token(session, user.id), account=Account.model_validate(user))
+
+
 def find_user_by_token(context: Context, token: str) -> User | None:
     with context.database() as session:
         return session.scalar(
@@ -32,3 +39,14 @@ def find_user_by_token(context: Context, token: str) -> User | None:
             .join(UserSession)
             .where(UserSession.token_hash == hash_token(token), UserSession.expires_at > datetime.now(UTC))
         )
+
+
+def end_session(context: Context, user_id: uuid.UUID, token: str) -> None:
+    with context.database.begin() as session:
+        session.execute(delete(UserSession).where(UserSession.token_hash == hash_token(token)))
+    close_topic(context, build_topic("user", user_id))
+
+
+def delete_expired_sessions(context: Context) -> None:
+    with context.database.begin() as session:
+        session.execute(delete(UserSession).where(UserSession.expires_at <= datetime.now(UTC)))

@@ -1,0 +1,39 @@
+"""Verification of Apple's identity token."""
+
+import hashlib
+from dataclasses import dataclass
+from datetime import timedelta
+
+import jwt
+
+from farewing.providers.apple import APPLE_ISSUER, AppleIdProvider
+
+MAX_CLOCK_SKEW = timedelta(seconds=30)
+
+
+@dataclass(frozen=True)
+class AppleIdentity:
+    subject: str
+    client_id: str
+    verified_email: str | None
+
+
+async def verify_identity_token(provider: AppleIdProvider, token: str, nonce: str) -> AppleIdentity:
+    """Raise jwt.InvalidTokenError unless Apple issued `token` for one of our client ids and for `nonce`."""
+    key = await provider.fetch_signing_key(jwt.get_unverified_header(token).get("kid", ""))
+    if key is None:
+        raise jwt.InvalidTokenError("Unknown kid")
+    claims = jwt.decode(
+        token,
+        key,
+        algorithms=["RS256"],
+        issuer=APPLE_ISSUER,
+        audience=provider.client_ids,
+        leeway=MAX_CLOCK_SKEW,
+        options={"require": ["exp", "sub", "nonce"]},
+    )
+    if claims["nonce"] != hashlib.sha256(nonce.encode()).hexdigest():
+        raise jwt.InvalidTokenError("The nonce claim is not the SHA-256 of nonce")
+    # Apple sends this claim as a Boolean or as a string.
+    is_email_verified = claims.get("email_verified") in (True, "true")
+    return AppleIdentity(claims["sub"], claims["aud"], claims.get("email") if is_email_verified else None)

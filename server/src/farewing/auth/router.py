@@ -1,0 +1,42 @@
+from datetime import timedelta
+
+from fastapi import APIRouter, Depends
+
+from farewing.auth import apple_sign_in, email_sign_in, sessions
+from farewing.auth.dependencies import BearerCredentials, CurrentUser
+from farewing.auth.schemas import AccountSession, AppleSignInRequest, EmailSignInRequest, SignInCodeRequest
+from farewing.context import AppContext
+from farewing.rate_limit import ClientAddress, RateLimit, enforce_rate_limit
+
+SIGN_IN_LIMIT = RateLimit("sign-ins", 60, timedelta(minutes=1))
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+async def limit_sign_ins(context: AppContext, client_address: ClientAddress) -> None:
+    await enforce_rate_limit(context, SIGN_IN_LIMIT, client_address)
+
+
+@router.post("/apple", dependencies=[Depends(limit_sign_ins)])
+async def sign_in_with_apple(request: AppleSignInRequest, context: AppContext) -> AccountSession:
+    return await apple_sign_in.sign_in_with_apple(context, request)
+
+
+@router.post("/email/code", status_code=204)
+async def send_sign_in_code(
+    request: SignInCodeRequest, context: AppContext, client_address: ClientAddress
+) -> None:
+    await email_sign_in.send_sign_in_code(context, request.email, client_address)
+
+
+@router.post("/email", dependencies=[Depends(limit_sign_ins)])
+async def sign_in_with_email(request: EmailSignInRequest, context: AppContext) -> AccountSession:
+    """Creates the account if the address has none."""
+    return await email_sign_in.sign_in_with_email(context, request)
+
+
+@router.delete("/session", status_code=204)
+def sign_out(context: AppContext, user: CurrentUser, credentials: BearerCredentials) -> None:
+    """End the calling session. The user's other sessions continue."""
+    assert credentials is not None
+    sessions.end_session(context, user.id, credentials.credentials)

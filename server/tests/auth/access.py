@@ -1,0 +1,1 @@
+PUBLIC_ROUTES = ["POST /auth/apple", "POST /auth/email", "POST /auth/email/code"]
