@@ -1,3 +1,4 @@
+from dev.airports.security_waits import FakeSecurityWaitProvider
 from dev.apple import FakeAppleIdProvider
 from dev.exchange_rates import FakeExchangeRateProvider
 from dev.mailbox import FakeMailer
@@ -17,5 +18,6 @@ def build_fake_adapters(settings: Settings, *, has_delays: bool = True) -> Adapt
         object_store=build_dev_object_store(settings),
         offer_providers=build_fake_offer_providers(has_delays=has_delays),
         exchange_rate_provider=FakeExchangeRateProvider(),
+        security_wait_provider=FakeSecurityWaitProvider(),
         push_gateway=FakePushGateway(settings),
     )

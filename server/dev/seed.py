@@ -8,6 +8,10 @@ from farewing.currency.service import save_rates
 
 
 def seed_sample_data(context: Context) -> None:
+    # Imported here, so that the API and the worker start without the geometry libraries.
+    from dev.airports.seed import seed_sample_airports
+
     save_rates(context, build_daily_rates())
     seed_sample_account(context)
     seed_hotel_photos(context)
+    seed_sample_airports(context)

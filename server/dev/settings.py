@@ -7,6 +7,7 @@ from farewing.settings import Settings
 DEFAULT_DATABASE_URL = "postgresql://localhost/farewing_dev"
 DEFAULT_REDIS_URL = "redis://localhost:6379/0"
 ENCRYPTION_KEY = "dev-only-encryption-key"
+OPERATOR_KEY = "dev-only-operator-key"
 
 
 def get_host() -> str:
@@ -31,6 +32,7 @@ def build_dev_settings(instance_name: str | None = None) -> Settings:
         database_url=database_url.render_as_string(hide_password=False),
         redis_url=os.environ.get("REDIS_URL", DEFAULT_REDIS_URL),
         encryption_key=ENCRYPTION_KEY,
+        operator_key=OPERATOR_KEY,
         public_url=os.environ.get("PUBLIC_URL", f"http://{get_host()}:{get_api_port()}"),
         redis_key_prefix=f"farewing-{instance_name or 'dev'}",
     )

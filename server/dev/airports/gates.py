@@ -13,6 +13,8 @@ def list_gates(prefix: str, first_number: int, last_number: int) -> tuple[str, .
     return tuple(f"{prefix}{number}" for number in range(first_number, last_number + 1))
 
 
+SAMPLE_CHECKPOINT_NAME = "Main checkpoint"
+
 SAMPLE_TERMINALS = {
     "BOS": SampleTerminal("C", list_gates("C", 11, 20)),
     "LIS": SampleTerminal("1", list_gates("S", 11, 16) + list_gates("N", 41, 46)),

@@ -8,6 +8,7 @@ from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchange
 from farewing.providers.mailer import Mailer, SmtpMailer
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
 from farewing.providers.push import PushGateway, RelayPushGateway
+from farewing.providers.security_waits import HttpSecurityWaitProvider, SecurityWaitProvider
 from farewing.settings import Settings
 from farewing.storage.object_store import ObjectStore
 from farewing.storage.s3 import S3ObjectStore
@@ -24,6 +25,7 @@ class Adapters:
     object_store: ObjectStore | None
     offer_providers: Sequence[OfferProvider]
     exchange_rate_provider: ExchangeRateProvider | None
+    security_wait_provider: SecurityWaitProvider | None
     push_gateway: PushGateway | None
 
 
@@ -37,6 +39,11 @@ def build_adapters(settings: Settings) -> Adapters:
         exchange_rate_provider=(
             HttpExchangeRateProvider(settings.exchange_rate_provider)
             if settings.exchange_rate_provider
+            else None
+        ),
+        security_wait_provider=(
+            HttpSecurityWaitProvider(settings.security_wait_provider)
+            if settings.security_wait_provider
             else None
         ),
         push_gateway=RelayPushGateway(settings.push_relay) if settings.push_relay else None,

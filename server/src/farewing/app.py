@@ -7,6 +7,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from farewing.accounts.router import router as accounts_router
 from farewing.adapters import Adapters
+from farewing.airports.router import router as airports_router
 from farewing.auth.router import router as auth_router
 from farewing.context import create_context
 from farewing.currency.router import router as currency_router
@@ -33,6 +34,7 @@ ROUTERS = [
     locations_router,
     currency_router,
     search_router,
+    airports_router,
     app_links_router,
     photos_router,
     realtime_router,

@@ -7,6 +7,8 @@ import json
 
 import click
 
+from farewing.airports.commands import export_airports, import_airport
+
 
 @click.group()
 def cli() -> None:
@@ -49,3 +51,7 @@ def print_openapi() -> None:
     from farewing.app import define_api
 
     click.echo(json.dumps(define_api().openapi(), indent=2))
+
+
+cli.add_command(import_airport)
+cli.add_command(export_airports)

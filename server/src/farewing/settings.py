@@ -66,6 +66,7 @@ class Settings(BaseSettings):
     redis_url: str
     redis_key_prefix: str = "farewing"
     encryption_key: Secret
+    operator_key: Secret | None = None
     public_url: HttpUrl
     android_certificate_fingerprints: list[str] = []
 
@@ -74,6 +75,7 @@ class Settings(BaseSettings):
 
     offer_providers: list[OfferProviderEndpoint] = []
     exchange_rate_provider: ProviderEndpoint | None = None
+    security_wait_provider: ProviderEndpoint | None = None
     push_relay: ProviderEndpoint | None = None
     provider_timeout_seconds: float = Field(default=8, gt=0, le=15)
     searches_per_minute: int = Field(default=120, gt=0)

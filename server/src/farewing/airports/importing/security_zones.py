@@ -1,0 +1,158 @@
+"""Derives which walkways are before and after security.
+
+Removing the checkpoints does not separate the two sides, because exit lanes are mapped as ordinary walkways.
+The boundary is instead a minimum cut between the gates and the landside landmarks, in which checkpoint links
+are nearly free to cut. A node that changes side between equally small cuts has an unknown zone.
+"""
+
+from collections import Counter
+from collections.abc import Collection
+from enum import IntEnum
+from functools import partial
+from itertools import pairwise
+
+import networkx as nx
+from networkx.algorithms.flow import boykov_kolmogorov
+
+from farewing.airports.importing.checkpoints import CheckpointSite
+from farewing.airports.importing.spatial_index import SpatialIndex
+from farewing.airports.importing.walkways import Link, Node, Walkways, iterate_links, measure_distance
+
+# Each capacity is the strength of a piece of evidence. One landmark that is attached to the wrong walkway
+# cannot outweigh a mapped link, and one gate cannot cut a corridor on both sides.
+CHECKPOINT_LINK_CAPACITY = 1
+INFERRED_LINK_CAPACITY = 20
+ONE_WAY_LINK_CAPACITY = 400
+LANDMARK_CAPACITY = 600
+MAPPED_LINK_CAPACITY = 1000
+GATE_CAPACITY = 1600
+# The way from a gate or a landmark to its nearest checkpoint stays on one side.
+APPROACH_CAPACITY = 300
+
+# An approach avoids the surroundings of the other side's evidence, and with them the exit lanes.
+AVOIDED_RADIUS_METERS = 40
+AVOIDANCE_FACTOR = 5
+
+MAX_CHECKPOINT_DISTANCE_METERS = 30
+
+SOURCE = "airside"
+SINK = "landside"
+
+Capacities = Counter[tuple[Node | str, Node | str]]
+
+
+class Zone(IntEnum):
+    LANDSIDE = 0
+    UNKNOWN = 1
+    AIRSIDE = 2
+
+
+def get_link_capacity(link: Link) -> int:
+    if link.checkpoint_index is not None:
+        return CHECKPOINT_LINK_CAPACITY
+    if link.is_inferred:
+        return INFERRED_LINK_CAPACITY
+    return ONE_WAY_LINK_CAPACITY if link.entry_node and link.kind == "walk" else MAPPED_LINK_CAPACITY
+
+
+def measure_distances(
+    walkways: Walkways, sources: Collection[Node], cutoff: float | None = None
+) -> dict[Node, float]:
+    return dict(
+        nx.multi_source_dijkstra_path_length(
+            walkways, set(sources), cutoff, weight=lambda start, end, _: measure_distance(start, end)
+        )
+    )
+
+
+def find_approaches(
+    walkways: Walkways,
+    checkpoint_nodes: set[Node],
+    nodes: Collection[Node],
+    other_side_nodes: Collection[Node],
+) -> list[list[Node]]:
+    """Return the path from the nearest checkpoint to each of `nodes` that is connected to one."""
+    avoided_nodes = (
+        measure_distances(walkways, other_side_nodes, AVOIDED_RADIUS_METERS) if other_side_nodes else {}
+    )
+
+    def compute_weight(start: Node, end: Node, _: object) -> float:
+        return measure_distance(start, end) * (AVOIDANCE_FACTOR if end in avoided_nodes else 1)
+
+    paths = nx.multi_source_dijkstra_path(walkways, checkpoint_nodes, weight=compute_weight)
+    return [paths[node] for node in nodes if node in paths]
+
+
+def build_capacities(
+    walkways: Walkways, sites: list[CheckpointSite], gate_nodes: list[Node], landside_nodes: list[Node]
+) -> Capacities:
+    capacities: Capacities = Counter()
+    for start, end, link in iterate_links(walkways):
+        capacities[start, end] = capacities[end, start] = get_link_capacity(link)
+
+    checkpoint_nodes = {node for site in sites for node in site.nodes}
+    gate_paths = find_approaches(walkways, checkpoint_nodes, gate_nodes, landside_nodes)
+    landside_paths = find_approaches(walkways, checkpoint_nodes, landside_nodes, gate_nodes)
+    for path in gate_paths:
+        capacities[SOURCE, path[0]] += APPROACH_CAPACITY
+        capacities[SOURCE, path[-1]] += GATE_CAPACITY
+    for path in landside_paths:
+        capacities[path[0], SINK] += APPROACH_CAPACITY
+        capacities[path[-1], SINK] += LANDMARK_CAPACITY
+    for path in gate_paths + landside_paths:
+        for start, end in pairwise(path):
+            capacities.update({(start, end): APPROACH_CAPACITY, (end, start): APPROACH_CAPACITY})
+
+    # Where no landmark is mapped, a checkpoint's far end from the gates is the only sign of the landside.
+    gate_distances = measure_distances(walkways, gate_nodes)
+    landside_ends = {path[0] for path in landside_paths}
+    for site in sites:
+        if (nodes := site.nodes & gate_distances.keys()) and nodes.isdisjoint(landside_ends):
+            capacities[max(nodes, key=gate_distances.__getitem__), SINK] += (
+                LANDMARK_CAPACITY if landside_ends else 2 * GATE_CAPACITY
+            )
+    return capacities
+
+
+def derive_zones(
+    walkways: Walkways, sites: list[CheckpointSite], gate_nodes: list[Node], landside_nodes: list[Node]
+) -> dict[Node, Zone]:
+    """Return the zone of every node. It is unknown throughout a network that has no checkpoint."""
+    if not any(site.nodes for site in sites):
+        return dict.fromkeys(walkways, Zone.UNKNOWN)
+    capacities = build_capacities(walkways, sites, gate_nodes, landside_nodes)
+    network: nx.DiGraph[Node | str] = nx.DiGraph()
+    network.add_nodes_from([SOURCE, SINK])
+    network.add_edges_from((*edge, {"capacity": capacity}) for edge, capacity in capacities.items())
+    residual = boykov_kolmogorov(network, SOURCE, SINK)
+    residual.remove_edges_from(
+        [(start, end) for start, end, edge in residual.edges(data=True) if edge["flow"] >= edge["capacity"]]
+    )
+    return (
+        dict.fromkeys(walkways, Zone.UNKNOWN)
+        | dict.fromkeys(nx.descendants(residual, SOURCE), Zone.AIRSIDE)
+        | dict.fromkeys(nx.ancestors(residual, SINK), Zone.LANDSIDE)
+    )
+
+
+def link_uncrossed_checkpoints(
+    walkways: Walkways, zones: dict[Node, Zone], sites: list[CheckpointSite], index: SpatialIndex
+) -> None:
+    """Join the two sides through each checkpoint that was mapped without a walkway across it."""
+    crossed_indexes = {
+        link.checkpoint_index for start, end, link in iterate_links(walkways) if zones[start] != zones[end]
+    }
+    for checkpoint_index, site in enumerate(sites):
+        center = Node(site.checkpoint.x, site.checkpoint.y, site.checkpoint.level)
+        nodes = [
+            node
+            for _, node in index.find_nodes(site.geometry, [center.level], MAX_CHECKPOINT_DISTANCE_METERS)
+        ]
+        nodes.sort(key=partial(measure_distance, center), reverse=True)
+        nearest_nodes = {zones[node]: node for node in nodes if zones[node] != Zone.UNKNOWN}
+        if checkpoint_index not in crossed_indexes and len(nearest_nodes) == 2 and center not in walkways:
+            zones[center] = Zone.UNKNOWN
+            for node in nearest_nodes.values():
+                walkways.add_edge(
+                    center, node, link=Link(is_inferred=True, checkpoint_index=checkpoint_index)
+                )
