@@ -1,0 +1,3 @@
+export type { ChartPoint } from './geometry';
+export * from './PriceChart';
+export * from './Sparkline';
