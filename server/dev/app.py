@@ -2,12 +2,14 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.apple import router as apple_router
+from dev.fare_history import backfill_requested_fares
 from dev.mailbox import router as mailbox_router
 from dev.push import router as push_router
 from dev.sessions import router as sessions_router
 from dev.settings import get_preview_port
 from farewing.adapters import Adapters
 from farewing.app import create_app
+from farewing.forecast.router import read_forecast_request
 from farewing.settings import Settings
 
 DEV_ROUTERS = [
@@ -29,4 +31,5 @@ def create_dev_app(settings: Settings, adapters: Adapters) -> FastAPI:
     )
     for router in DEV_ROUTERS:
         app.include_router(router, prefix="/dev", include_in_schema=False)
+    app.dependency_overrides[read_forecast_request] = backfill_requested_fares
     return app

@@ -1,6 +1,7 @@
 """Sample rows. Every step is idempotent, because it runs at each start of the development server."""
 
 from dev.exchange_rates import build_daily_rates
+from dev.fare_history import seed_training_fares
 from dev.hotels.photo_seed import seed_hotel_photos
 from dev.sample_account import seed_sample_account
 from farewing.context import Context
@@ -12,6 +13,7 @@ def seed_sample_data(context: Context) -> None:
     from dev.airports.seed import seed_sample_airports
 
     save_rates(context, build_daily_rates())
+    seed_training_fares(context)
     seed_sample_account(context)
     seed_hotel_photos(context)
     seed_sample_airports(context)

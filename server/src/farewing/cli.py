@@ -8,6 +8,7 @@ import json
 import click
 
 from farewing.airports.commands import export_airports, import_airport
+from farewing.forecast.commands import backtest_forecast
 
 
 @click.group()
@@ -55,3 +56,6 @@ def print_openapi() -> None:
 
 cli.add_command(import_airport)
 cli.add_command(export_airports)
+
+
+cli.add_command(backtest_forecast)

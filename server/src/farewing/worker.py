@@ -11,6 +11,7 @@ from farewing.adapters import Adapters
 from farewing.auth.tasks import AUTH_TASKS
 from farewing.context import Context, create_context
 from farewing.currency.tasks import CURRENCY_TASKS
+from farewing.forecast.tasks import FORECAST_TASKS
 from farewing.notifications.tasks import NOTIFICATION_TASKS
 from farewing.settings import Settings
 from farewing.task_queue import Task, create_celery
@@ -19,6 +20,7 @@ TASKS = [
     *ACCOUNT_TASKS,
     *AUTH_TASKS,
     *CURRENCY_TASKS,
+    *FORECAST_TASKS,
     *NOTIFICATION_TASKS,
 ]
 

@@ -21,5 +21,9 @@ def run_backtest(train_path: Path, test_path: Path, advice_path: Path) -> str:
     ]
     with advice_path.open("w", encoding="utf-8", newline="") as advice_file:
         csv.writer(advice_file).writerows([ADVICE_COLUMNS, *advice_rows])
-    source = "the fitted policy" if policy else "the default rule (no policy could be fitted to the training fares)"
+    source = (
+        "the fitted policy"
+        if policy
+        else "the default rule (no policy could be fitted to the training fares)"
+    )
     return f"Wrote {len(advice_rows)} rows of advice from {source}"

@@ -60,7 +60,10 @@ def iterate_fares(path: Path) -> Iterator[tuple[str, FareDates, float]]:
     first_records: dict[str, dict[str, str]] = {}
     for line_number, line in enumerate(lines[header_line_number:], start=header_line_number + 1):
         try:
-            fields = [field.strip() for field in next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))]
+            fields = [
+                field.strip()
+                for field in next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))
+            ]
             if not any(fields) or line == lines[header_line_number - 1]:
                 continue
             if len(fields) < len(columns) or any(fields[len(columns) :]):
@@ -86,7 +89,9 @@ def validate_route(record: dict[str, str], first_record: dict[str, str]) -> None
 def parse_fare_dates(record: dict[str, str]) -> FareDates:
     dates = FareDates(parse_date(record, "departure_date"), parse_date(record, "observed_date"))
     if dates.observed_date > dates.departure_date:
-        raise ValueError(f"observed_date {dates.observed_date} is after departure_date {dates.departure_date}")
+        raise ValueError(
+            f"observed_date {dates.observed_date} is after departure_date {dates.departure_date}"
+        )
     return dates
 
 

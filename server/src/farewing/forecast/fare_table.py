@@ -45,7 +45,12 @@ class FareTable:
         return np.flatnonzero(self.keys == encode_key(dates))
 
     def look_up_prices(
-        self, rows: Integers, *, departure_offsets: ArrayLike = 0, days_ago: ArrayLike = 0, max_age_days: int = 0
+        self,
+        rows: Integers,
+        *,
+        departure_offsets: ArrayLike = 0,
+        days_ago: ArrayLike = 0,
+        max_age_days: int = 0,
     ) -> Floats:
         """Return a matrix with a row per item of `rows` and a column per offset from that row's dates.
 

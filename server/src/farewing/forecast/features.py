@@ -36,9 +36,14 @@ def compute_log_ratios(table: FareTable, rows: Integers) -> Floats:
     prices = table.prices[rows, np.newaxis]
     is_within_week = np.abs(NEIGHBOR_OFFSETS) <= 7
 
-    neighbor_prices = table.look_up_prices(rows, departure_offsets=NEIGHBOR_OFFSETS, max_age_days=MAX_FARE_AGE_DAYS)
+    neighbor_prices = table.look_up_prices(
+        rows, departure_offsets=NEIGHBOR_OFFSETS, max_age_days=MAX_FARE_AGE_DAYS
+    )
     earlier_neighbor_prices = table.look_up_prices(
-        rows, departure_offsets=NEIGHBOR_OFFSETS[is_within_week], days_ago=TREND_DAYS, max_age_days=MAX_FARE_AGE_DAYS
+        rows,
+        departure_offsets=NEIGHBOR_OFFSETS[is_within_week],
+        days_ago=TREND_DAYS,
+        max_age_days=MAX_FARE_AGE_DAYS,
     )
     neighbor_ratios = np.log(prices / neighbor_prices)
     history_ratios = np.log(prices / table.look_up_prices(rows, days_ago=np.arange(VOLATILITY_DAYS + 1)))

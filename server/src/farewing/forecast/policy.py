@@ -57,7 +57,9 @@ def apply_default_rule(table: FareTable, rows: Integers) -> tuple[Booleans, Floa
     return is_wait, np.where(is_wait, RULE_WAIT_CONFIDENCE, RULE_BUY_CONFIDENCE)
 
 
-def compute_recommendations(policy: FittedPolicy | None, table: FareTable, rows: Integers) -> list[Recommendation]:
+def compute_recommendations(
+    policy: FittedPolicy | None, table: FareTable, rows: Integers
+) -> list[Recommendation]:
     """Return a recommendation for each of `rows` that has MIN_HISTORY_DAY_COUNT days of history."""
     rows = rows[count_history_days(table, rows) >= MIN_HISTORY_DAY_COUNT]
     wait_flags, confidences = apply_policy(policy, table, rows) if policy else apply_default_rule(table, rows)

@@ -16,7 +16,9 @@ async def read_forecast_request(request: Annotated[ForecastRequest, Query()]) ->
 
 @router.get("/forecast")
 async def get_forecast(
-    request: Annotated[ForecastRequest, Depends(read_forecast_request)], context: AppContext, user: OptionalUser
+    request: Annotated[ForecastRequest, Depends(read_forecast_request)],
+    context: AppContext,
+    user: OptionalUser,
 ) -> PriceForecast:
     """Buy-or-wait advice and the last 90 days of fares for a one-way or round trip."""
     return await service.get_forecast(context, request, user)

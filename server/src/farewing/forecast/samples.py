@@ -42,7 +42,9 @@ def build_market_samples(table: FareTable) -> Samples:
     lead_days = table.lead_days
     final_rows = np.searchsorted(table.keys, table.keys + lead_days) - 1
     rows = np.flatnonzero(
-        (lead_days >= 1) & (lead_days <= MAX_TRAINING_LEAD_DAYS) & (lead_days[final_rows] <= MAX_FARE_AGE_DAYS)
+        (lead_days >= 1)
+        & (lead_days <= MAX_TRAINING_LEAD_DAYS)
+        & (lead_days[final_rows] <= MAX_FARE_AGE_DAYS)
     )
     next_week_rows = np.searchsorted(table.keys, table.keys[rows] + BUY_HORIZON_DAYS)
     return Samples(

@@ -40,7 +40,9 @@ class PriceForecast(ApiModel):
     )
     confidence: float | None = Field(description="The probability that `advice` is right.")
     currency: str
-    history: list[DailyPrice] = Field(description="The lowest public one-adult fare by UTC date, oldest first.")
+    history: list[DailyPrice] = Field(
+        description="The lowest public one-adult fare by UTC date, oldest first."
+    )
     history_start_date: datetime.date
     history_end_date: datetime.date
     min_history_day_count: int

@@ -19,7 +19,12 @@ from farewing.forecast.features import (
     POLICY_FORMAT_VERSION,
 )
 from farewing.forecast.models import ForecastPolicy
-from farewing.forecast.policy import MIN_HISTORY_DAY_COUNT, FittedPolicy, Recommendation, compute_recommendations
+from farewing.forecast.policy import (
+    MIN_HISTORY_DAY_COUNT,
+    FittedPolicy,
+    Recommendation,
+    compute_recommendations,
+)
 from farewing.forecast.schemas import DailyPrice, ForecastRequest, PriceForecast
 from farewing.search.flights.query import build_flight_query
 from farewing.search.flights.schemas import FlightSearchRequest
@@ -27,7 +32,9 @@ from farewing.search.flights.schemas import FlightSearchRequest
 
 def build_fare_key(request: ForecastRequest) -> FareKey:
     """Raise InvalidInputError for a route or dates that a flight search would refuse."""
-    build_flight_query(FlightSearchRequest(kind="flight", **dict(request)), DEFAULT_CURRENCY, datetime.now(UTC))
+    build_flight_query(
+        FlightSearchRequest(kind="flight", **dict(request)), DEFAULT_CURRENCY, datetime.now(UTC)
+    )
     return FareKey(request.origin, request.destination, request.start_date, request.end_date, request.cabin)
 
 
@@ -80,11 +87,19 @@ def find_recommendation(
         return None
 
     neighbors = load_neighbor_observations(
-        session, key, MAX_NEIGHBOR_OFFSET_DAYS, latest_date - timedelta(days=NEIGHBOR_HISTORY_DAYS), latest_date
+        session,
+        key,
+        MAX_NEIGHBOR_OFFSET_DAYS,
+        latest_date - timedelta(days=NEIGHBOR_HISTORY_DAYS),
+        latest_date,
     )
-    prices = {FareDates(fare.key.departure_date, fare.observed_date): float(fare.price_usd) for fare in neighbors}
+    prices = {
+        FareDates(fare.key.departure_date, fare.observed_date): float(fare.price_usd) for fare in neighbors
+    }
     for observed_date, price_usd in prices_usd.items():
         prices[FareDates(key.departure_date, observed_date)] = float(price_usd)
     table = build_fare_table(f"{key.origin}-{key.destination}", prices)
-    [recommendation] = compute_recommendations(policy, table, table.find_rows(FareDates(key.departure_date, latest_date)))
+    [recommendation] = compute_recommendations(
+        policy, table, table.find_rows(FareDates(key.departure_date, latest_date))
+    )
     return recommendation

@@ -47,11 +47,15 @@ def load_training_tables(session: Session, today: date) -> list[FareTable]:
             select(DailyFare.departure_date, DailyFare.observed_date, DailyFare.lowest_price_usd)
             .filter_by(**market._asdict())
             .where(
-                DailyFare.departure_date.between(first_date, today + timedelta(days=MAX_NEIGHBOR_OFFSET_DAYS)),
+                DailyFare.departure_date.between(
+                    first_date, today + timedelta(days=MAX_NEIGHBOR_OFFSET_DAYS)
+                ),
                 lead_days.between(0, MAX_TRAINING_LEAD_DAYS + HISTORY_DAYS),
             )
         )
-        prices = {FareDates(row.departure_date, row.observed_date): float(row.lowest_price_usd) for row in rows}
+        prices = {
+            FareDates(row.departure_date, row.observed_date): float(row.lowest_price_usd) for row in rows
+        }
         # Both directions share a name, so that cross-validation holds them out together.
         tables.append(build_fare_table("-".join(sorted([market.origin, market.destination])), prices))
         fare_count += len(prices)
