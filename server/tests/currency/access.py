@@ -1,0 +1,3 @@
+PUBLIC_ROUTES = ["GET /currencies"]
+
+UNOWNED_TABLES = ["exchange_rates"]

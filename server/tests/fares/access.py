@@ -1,0 +1,1 @@
+UNOWNED_TABLES = ["daily_fares", "searched_fares"]

@@ -1,0 +1,1 @@
+PUBLIC_ROUTES = ["POST /searches", "GET /offers", "GET /offers/{offer_id}"]
