@@ -1,6 +1,7 @@
 from dev.airports.security_waits import FakeSecurityWaitProvider
 from dev.apple import FakeAppleIdProvider
 from dev.exchange_rates import FakeExchangeRateProvider
+from dev.flight_status.feed import FakeFlightStatusProvider
 from dev.mailbox import FakeMailer
 from dev.object_store import build_dev_object_store
 from dev.offers import build_fake_offer_providers
@@ -19,5 +20,6 @@ def build_fake_adapters(settings: Settings, *, has_delays: bool = True) -> Adapt
         offer_providers=build_fake_offer_providers(has_delays=has_delays),
         exchange_rate_provider=FakeExchangeRateProvider(),
         security_wait_provider=FakeSecurityWaitProvider(),
+        flight_status_provider=FakeFlightStatusProvider(settings),
         push_gateway=FakePushGateway(settings),
     )

@@ -3,7 +3,9 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.apple import router as apple_router
 from dev.fare_history import backfill_requested_fares
+from dev.flight_status.router import router as flight_status_router
 from dev.mailbox import router as mailbox_router
+from dev.page.router import router as page_router
 from dev.push import router as push_router
 from dev.sessions import router as sessions_router
 from dev.settings import get_preview_port
@@ -17,6 +19,8 @@ DEV_ROUTERS = [
     mailbox_router,
     apple_router,
     push_router,
+    flight_status_router,
+    page_router,
 ]
 
 

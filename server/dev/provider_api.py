@@ -4,6 +4,7 @@ from fastapi import Depends, FastAPI, HTTPException
 
 from dev.airports.security_waits import provider_router as security_waits_router
 from dev.exchange_rates import provider_router as exchange_rates_router
+from dev.flight_status.feed import provider_router as flight_status_router
 from dev.offers import provider_router as offers_router
 from dev.push import provider_router as push_router
 from farewing.adapters import Adapters
@@ -18,6 +19,7 @@ PROVIDER_ROUTERS = [
     exchange_rates_router,
     security_waits_router,
     push_router,
+    flight_status_router,
 ]
 
 

@@ -2,6 +2,7 @@
 
 from dev.exchange_rates import build_daily_rates
 from dev.fare_history import seed_training_fares
+from dev.flight_status.seed import seed_flight_statuses
 from dev.hotels.photo_seed import seed_hotel_photos
 from dev.sample_account import seed_sample_account
 from farewing.context import Context
@@ -17,3 +18,4 @@ def seed_sample_data(context: Context) -> None:
     seed_sample_account(context)
     seed_hotel_photos(context)
     seed_sample_airports(context)
+    seed_flight_statuses(context)

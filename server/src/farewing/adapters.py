@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from farewing.providers.apple import AppleIdProvider, HttpAppleIdProvider
 from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
+from farewing.providers.flight_status import FlightStatusProvider, HttpFlightStatusProvider
 from farewing.providers.mailer import Mailer, SmtpMailer
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
 from farewing.providers.push import PushGateway, RelayPushGateway
@@ -26,6 +27,7 @@ class Adapters:
     offer_providers: Sequence[OfferProvider]
     exchange_rate_provider: ExchangeRateProvider | None
     security_wait_provider: SecurityWaitProvider | None
+    flight_status_provider: FlightStatusProvider | None
     push_gateway: PushGateway | None
 
 
@@ -44,6 +46,11 @@ def build_adapters(settings: Settings) -> Adapters:
         security_wait_provider=(
             HttpSecurityWaitProvider(settings.security_wait_provider)
             if settings.security_wait_provider
+            else None
+        ),
+        flight_status_provider=(
+            HttpFlightStatusProvider(settings.flight_status_provider)
+            if settings.flight_status_provider
             else None
         ),
         push_gateway=RelayPushGateway(settings.push_relay) if settings.push_relay else None,

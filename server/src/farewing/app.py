@@ -12,6 +12,7 @@ from farewing.auth.router import router as auth_router
 from farewing.context import create_context
 from farewing.currency.router import router as currency_router
 from farewing.errors import ErrorResponse, add_error_handlers
+from farewing.flight_status.router import router as flight_status_router
 from farewing.forecast.router import router as forecast_router
 from farewing.health import router as health_router
 from farewing.locations.router import router as locations_router
@@ -41,6 +42,7 @@ ROUTERS = [
     photos_router,
     realtime_router,
     notifications_router,
+    flight_status_router,
 ]
 
 

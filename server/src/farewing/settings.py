@@ -76,6 +76,7 @@ class Settings(BaseSettings):
     offer_providers: list[OfferProviderEndpoint] = []
     exchange_rate_provider: ProviderEndpoint | None = None
     security_wait_provider: ProviderEndpoint | None = None
+    flight_status_provider: ProviderEndpoint | None = None
     push_relay: ProviderEndpoint | None = None
     provider_timeout_seconds: float = Field(default=8, gt=0, le=15)
     searches_per_minute: int = Field(default=120, gt=0)

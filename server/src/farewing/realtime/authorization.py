@@ -1,9 +1,13 @@
 import re
 from collections.abc import Callable
 
+from sqlalchemy import select
+
 from farewing.auth.sessions import find_user_by_token
 from farewing.context import Context
+from farewing.locations.flight_numbers import parse_flight_key
 from farewing.realtime.topics import TopicKind, build_topic
+from farewing.trips.models import Trip
 
 KEY_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,128}")
 
@@ -13,9 +17,15 @@ def find_user_id(context: Context, session_token: str) -> object:
     return user.id if user else None
 
 
+def find_shared_trip_id(context: Context, share_token: str) -> object:
+    with context.database() as session:
+        return session.scalar(select(Trip.id).where(Trip.share_token == share_token))
+
+
 # Each function maps a subscription's key to the topic's subject id, or to None if the key grants no access.
 SUBJECT_RESOLVERS: dict[TopicKind, Callable[[Context, str], object]] = {
-    "flight": lambda _, flight_key: flight_key,
+    "flight": lambda _, flight_key: parse_flight_key(flight_key),
+    "trip": find_shared_trip_id,
     "user": find_user_id,
 }
 

@@ -4,6 +4,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from farewing.flight_status.schemas import FlightStatus
 from farewing.notifications.schemas import Notification
 from farewing.schemas import ApiModel
 
@@ -21,4 +22,20 @@ class NotificationsReadEvent(ApiModel):
     type: Literal["notificationsRead"] = "notificationsRead"
 
 
-RealtimeEvent = Annotated[NotificationCreatedEvent | NotificationsReadEvent, Field(discriminator="type")]
+class FlightStatusEvent(ApiModel):
+    """Topic `flight`, under each key of the flight."""
+
+    type: Literal["flightStatus"] = "flightStatus"
+    status: FlightStatus
+
+
+class TripsChangedEvent(ApiModel):
+    """Topics `user` and `trip`. It carries no data, so it cannot reveal a private field to a viewer."""
+
+    type: Literal["tripsChanged"] = "tripsChanged"
+
+
+RealtimeEvent = Annotated[
+    NotificationCreatedEvent | NotificationsReadEvent | FlightStatusEvent | TripsChangedEvent,
+    Field(discriminator="type"),
+]

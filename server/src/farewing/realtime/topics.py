@@ -1,6 +1,6 @@
 from typing import Literal
 
-TopicKind = Literal["flight", "user"]
+TopicKind = Literal["flight", "trip", "user"]
 
 
 def build_topic(kind: TopicKind, subject_id: object) -> str:

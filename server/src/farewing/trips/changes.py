@@ -7,6 +7,11 @@ from sqlalchemy.orm import Session
 
 from farewing.auth.models import User
 from farewing.context import Context
+from farewing.flight_status.watching import watch_trip_flights
+from farewing.realtime.events import TripsChangedEvent
+from farewing.realtime.publishing import close_topic, publish_event
+from farewing.realtime.topics import build_topic
+from farewing.trips.models import Trip
 
 
 @contextmanager
@@ -17,4 +22,21 @@ def change_trips(context: Context, user_id: uuid.UUID) -> Iterator[Session]:
     """
     with context.database.begin() as session:
         session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+        previous_tokens = load_share_tokens(session, user_id)
         yield session
+        watch_trip_flights(session, user_id)
+        current_tokens = load_share_tokens(session, user_id)
+
+    publish_event(context, build_topic("user", user_id), TripsChangedEvent())
+    for trip_id, share_token in previous_tokens.items():
+        if current_tokens.get(trip_id) == share_token:
+            publish_event(context, build_topic("trip", trip_id), TripsChangedEvent())
+        else:
+            close_topic(context, build_topic("trip", trip_id))
+
+
+def load_share_tokens(session: Session, user_id: uuid.UUID) -> dict[uuid.UUID, str | None]:
+    statement = select(Trip.id, Trip.share_token).where(
+        Trip.user_id == user_id, Trip.share_token.is_not(None)
+    )
+    return {row.id: row.share_token for row in session.execute(statement)}

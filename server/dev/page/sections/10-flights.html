@@ -1,0 +1,34 @@
+<section>
+  <h2>Flight status</h2>
+  <p>Changes the fake feed and polls the flight at once. Empty fields stay as they are.</p>
+  <form data-action="/dev/flights/changes">
+    <label>Flight <select name="flightKey" required data-source="/dev/flights" data-value="flightKey" data-label="flightKey"></select></label>
+    <label>Departure gate <input name="depGate" placeholder="C17" /></label>
+    <label>Arrival gate <input name="arrGate" placeholder="N43" /></label>
+    <label>Baggage belt <input name="baggageBelt" placeholder="7" /></label>
+    <label>Delay in minutes <input name="delayMin" type="number" min="0" max="1440" /></label>
+    <label>Schedule change in minutes <input name="scheduleShiftMin" type="number" min="-1440" max="1440" placeholder="-120" /></label>
+    <label>Divert to <input name="divertedTo" placeholder="DTW" maxlength="3" /></label>
+    <label>Cancellation
+      <select name="isCancelled">
+        <option value="">Unchanged</option>
+        <option value="true">Cancelled</option>
+        <option value="false">Not cancelled</option>
+      </select>
+    </label>
+    <button>Inject flight change</button>
+  </form>
+  <table data-source="/dev/flights">
+    <thead>
+      <tr>
+        <th data-field="flightKey">Flight</th>
+        <th data-field="destination.city">To</th>
+        <th data-field="state">State</th>
+        <th data-field="delayMin">Delay</th>
+        <th data-field="depGate">From gate</th>
+        <th data-field="arrGate">To gate</th>
+        <th data-field="baggageBelt">Belt</th>
+      </tr>
+    </thead>
+  </table>
+</section>
