@@ -26,13 +26,14 @@ INSERT_FARES = text("""
                              lowest_price_usd, latest_price, latest_currency, latest_observed_at)
     SELECT :origin, :destination, :cabin, :trip_days, :departure_date, observed_date,
            price, price, 'USD', CAST(observed_date AS timestamp) AT TIME ZONE 'UTC'
-    FROM unnest(CAST(:observed_dates AS date[]), CAST(:prices AS numeric(12, 2)[])) AS fare(observed_date, price)
+    FROM unnest(CAST(:observed_dates AS date[]), CAST(:prices AS numeric(12, 2)[]))
+         AS fare(observed_date, price)
     ON CONFLICT DO NOTHING
 """)
 
 
 def insert_past_fares(session: Session, key: FareKey, day_count: int, today: date) -> None:
-    """Insert the missing fares of the `day_count` days before `today`, or before departure if that is earlier."""
+    """Insert the missing fares of the `day_count` days before the earlier of `today` and departure."""
     legs = [MarketLeg(key.origin, key.destination, key.departure_date)]
     if key.return_date:
         legs.append(MarketLeg(key.destination, key.origin, key.return_date))

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SignInScreen } from '@/features/auth';
+import { ForecastScreen } from '@/features/forecast';
 import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
 import { motion } from '@/theme';
 
@@ -18,6 +19,7 @@ export function RootNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Results" component={ResultsScreen} />
+      <Stack.Screen name="Forecast" component={ForecastScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
     </Stack.Navigator>

@@ -7,7 +7,7 @@ import {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Search } from '@/api/schema';
-import type { SearchCriteria } from '@/features/search';
+import type { FlightCriteria, SearchCriteria } from '@/features/search';
 
 export type TabParamList = {
   Search: undefined;
@@ -20,6 +20,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Results: { criteria: SearchCriteria; startedSearch?: Search };
+  Forecast: { criteria: FlightCriteria };
   OfferDetail: { criteria: SearchCriteria; itemId: string };
   SignIn: undefined;
 };

@@ -23,7 +23,7 @@ MAX_LOSS = 1.0
 
 
 def fit_gain_weights(samples: Samples, is_selected: Booleans) -> list[float]:
-    """Policy iteration: regress the gain of waiting under the current policy, then wait where it is positive."""
+    """Policy iteration: regress the gain of waiting under the current policy, then follow the result."""
     features = samples.features[is_selected]
     is_wait = samples.lead_days > INITIAL_WAIT_LEAD_DAYS
     for _ in range(ITERATION_COUNT):

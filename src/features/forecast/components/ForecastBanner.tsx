@@ -1,0 +1,19 @@
+import type { FlightCriteria } from '@/features/search';
+
+import { useForecast } from '../hooks/useForecast';
+import { ForecastBannerView } from './ForecastBanner.view';
+
+/** For a one-way or round trip. */
+export function ForecastBanner({ criteria, onPress }: { criteria: FlightCriteria; onPress: () => void }) {
+  const { data, isFetching, refetch } = useForecast(criteria);
+  const { adults, children, infants } = criteria.party;
+  return (
+    <ForecastBannerView
+      forecast={data}
+      isLoading={isFetching}
+      isSingleTraveller={adults + children + infants === 1}
+      onPress={onPress}
+      onRetry={() => refetch()}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { ForecastBanner } from './components/ForecastBanner';
+export { ForecastScreen } from './screens/ForecastScreen';
