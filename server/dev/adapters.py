@@ -1,6 +1,7 @@
 from dev.airports.security_waits import FakeSecurityWaitProvider
 from dev.apple import FakeAppleIdProvider
 from dev.exchange_rates import FakeExchangeRateProvider
+from dev.fares import build_fake_fare_providers
 from dev.flight_status.feed import FakeFlightStatusProvider
 from dev.mailbox import FakeMailer
 from dev.object_store import build_dev_object_store
@@ -18,6 +19,7 @@ def build_fake_adapters(settings: Settings, *, has_delays: bool = True) -> Adapt
         mailer=FakeMailer(settings),
         object_store=build_dev_object_store(settings),
         offer_providers=build_fake_offer_providers(has_delays=has_delays),
+        fare_providers=build_fake_fare_providers(has_delays=has_delays),
         exchange_rate_provider=FakeExchangeRateProvider(),
         security_wait_provider=FakeSecurityWaitProvider(),
         flight_status_provider=FakeFlightStatusProvider(settings),

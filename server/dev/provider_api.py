@@ -4,6 +4,7 @@ from fastapi import Depends, FastAPI, HTTPException
 
 from dev.airports.security_waits import provider_router as security_waits_router
 from dev.exchange_rates import provider_router as exchange_rates_router
+from dev.fares import provider_router as fares_router
 from dev.flight_status.feed import provider_router as flight_status_router
 from dev.offers import provider_router as offers_router
 from dev.push import provider_router as push_router
@@ -16,6 +17,7 @@ PROVIDER_KEY = "dev-only-provider-key"
 
 PROVIDER_ROUTERS = [
     offers_router,
+    fares_router,
     exchange_rates_router,
     security_waits_router,
     push_router,

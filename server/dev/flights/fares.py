@@ -3,6 +3,7 @@
 import math
 from collections.abc import Sequence
 from datetime import date
+from functools import lru_cache
 from typing import NamedTuple
 
 from dev.flights.network import get_distance_km, get_rank
@@ -38,13 +39,18 @@ def compute_lead_time_factor(days_to_departure: int) -> float:
     )
 
 
-def compute_leg_fare_usd(leg: MarketLeg, observed_date: date) -> float:
-    airports = [get_location(code).airport_codes[0] for code in (leg.origin, leg.destination)]
+@lru_cache(maxsize=10_000)
+def compute_base_fare_usd(*airports: str) -> float:
     fare = (36 + 0.033 * get_distance_km(*airports)) * sample_uniform(0.88, 1.18, "market", sorted(airports))
     small_airport_surcharge = sum(45 for code in airports if get_rank(code) < 0.02)
+    return fare + small_airport_surcharge
+
+
+def compute_leg_fare_usd(leg: MarketLeg, observed_date: date) -> float:
+    airports = [get_location(code).airport_codes[0] for code in (leg.origin, leg.destination)]
     demand = sample_smooth_noise(observed_date.toordinal() / 8, "demand", airports, leg.date.toordinal())
     return (
-        (fare + small_airport_surcharge)
+        compute_base_fare_usd(*airports)
         * compute_season_factor(leg)
         * WEEKDAY_FACTORS[leg.date.weekday()]
         * compute_lead_time_factor((leg.date - observed_date).days)

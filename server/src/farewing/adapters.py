@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from farewing.providers.apple import AppleIdProvider, HttpAppleIdProvider
 from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
+from farewing.providers.fares import FareProvider, HttpFareProvider
 from farewing.providers.flight_status import FlightStatusProvider, HttpFlightStatusProvider
 from farewing.providers.mailer import Mailer, SmtpMailer
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
@@ -25,6 +26,7 @@ class Adapters:
     apple_id_provider: AppleIdProvider | None
     object_store: ObjectStore | None
     offer_providers: Sequence[OfferProvider]
+    fare_providers: Sequence[FareProvider]
     exchange_rate_provider: ExchangeRateProvider | None
     security_wait_provider: SecurityWaitProvider | None
     flight_status_provider: FlightStatusProvider | None
@@ -38,6 +40,11 @@ def build_adapters(settings: Settings) -> Adapters:
         mailer=SmtpMailer(settings.outgoing_smtp) if settings.outgoing_smtp else None,
         object_store=S3ObjectStore(settings) if settings.s3_endpoint_url else None,
         offer_providers=[HttpOfferProvider(endpoint) for endpoint in settings.offer_providers],
+        fare_providers=[
+            HttpFareProvider(endpoint)
+            for endpoint in settings.offer_providers
+            if "flight" in endpoint.kinds and endpoint.serves_fares
+        ],
         exchange_rate_provider=(
             HttpExchangeRateProvider(settings.exchange_rate_provider)
             if settings.exchange_rate_provider

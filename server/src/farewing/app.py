@@ -12,6 +12,7 @@ from farewing.auth.router import router as auth_router
 from farewing.context import create_context
 from farewing.currency.router import router as currency_router
 from farewing.errors import ErrorResponse, add_error_handlers
+from farewing.fares.router import router as fares_router
 from farewing.flight_status.router import router as flight_status_router
 from farewing.forecast.router import router as forecast_router
 from farewing.health import router as health_router
@@ -36,6 +37,7 @@ ROUTERS = [
     locations_router,
     currency_router,
     search_router,
+    fares_router,
     forecast_router,
     airports_router,
     app_links_router,

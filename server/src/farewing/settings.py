@@ -41,6 +41,7 @@ class OfferProviderEndpoint(ProviderEndpoint):
     code: str = Field(pattern=r"^[a-z0-9-]{1,32}$")
     name: str
     kinds: frozenset[ProductKind]
+    serves_fares: bool = True
 
 
 class SmtpServer(BaseModel):

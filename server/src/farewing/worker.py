@@ -11,6 +11,7 @@ from farewing.adapters import Adapters
 from farewing.auth.tasks import AUTH_TASKS
 from farewing.context import Context, create_context
 from farewing.currency.tasks import CURRENCY_TASKS
+from farewing.fares.tasks import FARE_TASKS
 from farewing.flight_status.tasks import FLIGHT_STATUS_TASKS
 from farewing.forecast.tasks import FORECAST_TASKS
 from farewing.notifications.tasks import NOTIFICATION_TASKS
@@ -21,6 +22,7 @@ TASKS = [
     *ACCOUNT_TASKS,
     *AUTH_TASKS,
     *CURRENCY_TASKS,
+    *FARE_TASKS,
     *FORECAST_TASKS,
     *NOTIFICATION_TASKS,
     *FLIGHT_STATUS_TASKS,

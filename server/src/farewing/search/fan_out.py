@@ -9,6 +9,7 @@ import structlog
 
 from farewing.context import Context
 from farewing.currency.money import Rates
+from farewing.fares.recording import record_search
 from farewing.providers.http import ProviderError
 from farewing.providers.offers import OfferProvider
 from farewing.search import store
@@ -66,6 +67,7 @@ async def run_fan_out(
         if len(batches) == len(providers):
             await store.set_lease_duration(context, search.query, get_reuse_duration(batches))
         await writer.append_batch(batch)
+    await record_search(context, search, batches, rates)
 
 
 def get_reuse_duration(batches: Sequence[OfferBatch]) -> timedelta:

@@ -7,6 +7,7 @@ from farewing.context import Context
 from farewing.currency.money import DEFAULT_CURRENCY
 from farewing.currency.service import get_rates
 from farewing.errors import NotConfiguredError
+from farewing.fares.flexible_search import resolve_flexible_month
 from farewing.providers.offers import OfferProvider
 from farewing.schemas import ProductKind
 from farewing.search import store
@@ -20,6 +21,8 @@ OFFER_FRESHNESS = timedelta(minutes=15)
 async def start_search(context: Context, request: SearchRequest, user: User | None) -> Search:
     """Return a running or recent identical search, or start a new one in the background."""
     currency = request.currency or (user.currency if user else DEFAULT_CURRENCY)
+    if request.kind == "flight":
+        request = await resolve_flexible_month(context, request, currency)
     query = build_query(request, currency, datetime.now(UTC))
     providers = get_providers(context, query.kind)
     rates = await get_rates(context)

@@ -43,6 +43,7 @@ def build_flight_query(request: FlightSearchRequest, currency: str, now: datetim
         infants=request.infants,
         cabin=request.cabin or "economy",
         checked_bags=request.checked_bags,
+        max_budget=request.max_budget,
     )
 
 

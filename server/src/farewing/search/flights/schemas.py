@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from farewing.currency.money import CurrencyCode
+from farewing.fares.schemas import Budget, Month, Nights
 from farewing.providers.flight_offers import FareRule, FlightAmenity
 from farewing.schemas import ApiModel, ApiRecord, Cabin, LocationCode
 
@@ -27,6 +28,15 @@ class FlightSearchRequest(ApiModel):
     start_date: datetime.date | None = None
     end_date: datetime.date | None = None
     legs: list[SearchLeg] | None = Field(default=None, min_length=1, max_length=MAX_LEG_COUNT)
+    flexible_month: Month | None = Field(
+        default=None, description="In place of dates: search the cheapest departure of this month."
+    )
+    nights: Nights | None = Field(
+        default=None, description="With `flexibleMonth`: the length of a round trip."
+    )
+    max_budget: Budget | None = Field(
+        default=None, description="Highest total price of an offer, in `currency`."
+    )
     passengers: int = Field(default=1, ge=1, le=9, description="Includes `children` and `infants`.")
     children: int = Field(default=0, ge=0, le=8)
     infants: int = Field(default=0, ge=0, le=8)

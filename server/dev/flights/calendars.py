@@ -1,0 +1,110 @@
+"""One fake provider's lowest fares. Each equals the cheapest public offer of the matching search."""
+
+import heapq
+from datetime import date, timedelta
+from functools import cache, lru_cache
+
+from dev.exchange_rates import convert_from_usd
+from dev.flights.fares import MarketLeg, compute_market_fare_usd, get_provider_markup
+from dev.flights.itineraries import LegRequest, list_market_itineraries
+from dev.flights.network import (
+    MAX_SHORT_HAUL_KM,
+    MIN_TRUNK_AIRPORT_RANK,
+    MIN_TRUNK_DISTANCE_KM,
+    get_distance_km,
+    get_rank,
+    select_destinations,
+)
+from dev.provider_profiles import ProviderProfile
+from farewing.locations.catalog import get_catalog
+from farewing.locations.service import get_location
+from farewing.providers.fares import FareBatch, FareCalendarQuery, FareQuery, ProviderFare
+from farewing.schemas import Cabin
+
+WORLDWIDE_DESTINATION_COUNT = 120
+REGIONAL_DESTINATION_COUNT = 90
+# On a shorter trip, the last return flight can leave before the first outbound one arrives.
+MIN_ALWAYS_POSSIBLE_NIGHTS = 3
+SHORT_TRIP_KM_PER_NIGHT = 3000
+
+
+def build_market_legs(
+    origin: str, destination: str, departure_date: date, nights: int | None
+) -> list[MarketLeg]:
+    legs = [MarketLeg(origin, destination, departure_date)]
+    if nights is not None:
+        legs.append(MarketLeg(destination, origin, departure_date + timedelta(days=nights)))
+    return legs
+
+
+def build_fare(profile: ProviderProfile, legs: list[MarketLeg], cabin: Cabin, today: date) -> ProviderFare:
+    price_usd = compute_market_fare_usd(legs, cabin, today) * get_provider_markup(profile, legs[0])
+    return ProviderFare(
+        destination=legs[0].destination,
+        departure_date=legs[0].date,
+        price=convert_from_usd(price_usd, profile.currency),
+        currency=profile.currency,
+    )
+
+
+def has_itineraries(legs: list[MarketLeg]) -> bool:
+    if len(legs) == 1 or (legs[1].date - legs[0].date).days >= MIN_ALWAYS_POSSIBLE_NIGHTS:
+        return True
+    leg_requests = tuple(
+        LegRequest(
+            tuple(get_location(leg.origin).airport_codes),
+            tuple(get_location(leg.destination).airport_codes),
+            leg.date,
+        )
+        for leg in legs
+    )
+    return bool(list_market_itineraries(leg_requests))
+
+
+def generate_fare_calendar(profile: ProviderProfile, query: FareCalendarQuery, today: date) -> FareBatch:
+    trips = [
+        build_market_legs(query.origin, query.destination, departure_date, query.nights)
+        for departure_date in query.list_departure_dates()
+    ]
+    return FareBatch(
+        fares=[build_fare(profile, legs, query.cabin, today) for legs in trips if has_itineraries(legs)]
+    )
+
+
+@cache
+def list_city_codes() -> list[str]:
+    """Return one code per well-served city: its metropolitan code, or else its busiest airport."""
+    entries = [entry for entry in get_catalog().values() if entry.rank >= MIN_TRUNK_AIRPORT_RANK]
+    entries.sort(key=lambda entry: (entry.location.kind == "city", entry.rank))
+    return list({(entry.location.city, entry.location.tz): entry.location.code for entry in entries}.values())
+
+
+def list_destinations(origin: str, nights: int | None) -> list[str]:
+    codes = [code for code in list_city_codes() if get_distance_km(origin, code) > MIN_TRUNK_DISTANCE_KM]
+    if nights is not None and nights < MIN_ALWAYS_POSSIBLE_NIGHTS:
+        codes = [code for code in codes if get_distance_km(origin, code) <= nights * SHORT_TRIP_KM_PER_NIGHT]
+    worldwide_codes = heapq.nlargest(WORLDWIDE_DESTINATION_COUNT, codes, key=get_rank)
+    regional_codes = select_destinations(origin, codes, 0, MAX_SHORT_HAUL_KM, REGIONAL_DESTINATION_COUNT)
+    return sorted({*worldwide_codes, *regional_codes})
+
+
+@lru_cache(maxsize=64)
+def list_cheapest_trips(
+    origin: str, departure_dates: tuple[date, ...], nights: int | None, today: date
+) -> list[list[MarketLeg]]:
+    """Return the cheapest trip to each destination, which is the same for every provider and cabin."""
+    return [
+        min(
+            (
+                build_market_legs(origin, destination, departure_date, nights)
+                for departure_date in departure_dates
+            ),
+            key=lambda legs: compute_market_fare_usd(legs, "economy", today),
+        )
+        for destination in list_destinations(origin, nights)
+    ]
+
+
+def generate_destination_fares(profile: ProviderProfile, query: FareQuery, today: date) -> FareBatch:
+    trips = list_cheapest_trips(query.origin, tuple(query.list_departure_dates()), query.nights, today)
+    return FareBatch(fares=[build_fare(profile, legs, query.cabin, today) for legs in trips])

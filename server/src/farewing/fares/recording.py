@@ -1,0 +1,67 @@
+"""Adds a finished flight search to the fare history."""
+
+import asyncio
+from collections.abc import Sequence
+from datetime import datetime
+
+import structlog
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import SQLAlchemyError
+
+from farewing.context import Context
+from farewing.currency.money import Rates
+from farewing.fares.history import FareKey, FareQuote, build_key_values, record_fares
+from farewing.fares.models import SearchedFare
+from farewing.fares.tasks import REFRESH_FARES_TASK
+from farewing.providers.flight_offers import FlightQuery
+from farewing.search.batches import OfferBatch
+from farewing.search.schemas import Search
+
+logger = structlog.get_logger()
+
+
+def find_query_key(query: FlightQuery) -> FareKey | None:
+    """Return None for a multi-city query."""
+    first_leg, *other_legs = query.legs
+    key = FareKey(first_leg.origin, first_leg.destination, first_leg.date, None, query.cabin)
+    if not other_legs:
+        return key
+    if [(leg.origin, leg.destination) for leg in other_legs] == [(key.destination, key.origin)]:
+        return key._replace(return_date=other_legs[0].date)
+    return None
+
+
+def find_lowest_quote(key: FareKey, query: FlightQuery, batches: Sequence[OfferBatch]) -> FareQuote | None:
+    """Return None unless `query` is for one adult without bags: a party's total does not divide into fares."""
+    if (query.adults, query.children, query.infants, query.checked_bags) != (1, 0, 0, 0):
+        return None
+    public_offers = (offer for batch in batches for offer in batch.offers if offer.deal_type == "none")
+    offer = min(public_offers, key=lambda offer: offer.price, default=None)
+    return FareQuote(key, offer.charge_price, offer.charge_currency, offer.fetched_at) if offer else None
+
+
+def save_searched_fare(
+    context: Context, key: FareKey, searched_at: datetime, quote: FareQuote | None, rates: Rates
+) -> None:
+    with context.database.begin() as session:
+        session.execute(
+            insert(SearchedFare)
+            .values(**build_key_values(key), searched_at=searched_at, refresh_due_at=searched_at)
+            .on_conflict_do_update(constraint="pk_searched_fares", set_={"searched_at": searched_at})
+        )
+        record_fares(session, [quote] if quote else [], rates)
+    if quote is None:
+        context.adapters.task_queue.enqueue_task(REFRESH_FARES_TASK.name)
+
+
+async def record_search(
+    context: Context, search: Search, batches: Sequence[OfferBatch], rates: Rates
+) -> None:
+    if search.query.kind != "flight" or not any(batch.offers for batch in batches):
+        return
+    if key := find_query_key(search.query):
+        quote = find_lowest_quote(key, search.query, batches)
+        try:
+            await asyncio.to_thread(save_searched_fare, context, key, search.created_at, quote, rates)
+        except SQLAlchemyError:
+            logger.exception("search_fare_not_recorded")

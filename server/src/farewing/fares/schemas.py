@@ -1,0 +1,53 @@
+import datetime
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import Field, StringConstraints
+
+from farewing.currency.money import CurrencyCode
+from farewing.locations.schemas import Location
+from farewing.schemas import Amount, ApiModel, Cabin, LocationCode
+
+Month = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
+Nights = Annotated[int, Field(ge=0, le=365)]
+Budget = Annotated[Amount, Field(decimal_places=4)]
+
+
+class FareRequest(ApiModel):
+    origin: LocationCode
+    month: Month = Field(description="Of departure, as YYYY-MM.")
+    nights: Nights | None = Field(default=None, description="Length of a round trip. Omit for one way.")
+    cabin: Cabin = "economy"
+    currency: CurrencyCode | None = Field(default=None, description="Defaults to the user's, or USD.")
+
+
+class FareCalendarRequest(FareRequest):
+    destination: LocationCode
+
+
+class BudgetSearchRequest(FareRequest):
+    max_budget: Budget | None = Field(default=None, description="Highest one-adult fare, in `currency`.")
+
+
+class DatedFare(ApiModel):
+    departure_date: datetime.date
+    return_date: datetime.date | None
+    price: Decimal = Field(description="Lowest public fare for one adult, without checked bags.")
+
+
+class DestinationFare(DatedFare):
+    destination: Location
+
+
+class FareResponse(ApiModel):
+    currency: str
+    checked_at: datetime.datetime = Field(description="No fare is older than this.")
+    unanswered_providers: list[str] = Field(description="Names of the sites whose fares are missing.")
+
+
+class FareCalendar(FareResponse):
+    fares: list[DatedFare] = Field(description="By departure date. A date without flights is absent.")
+
+
+class BudgetSearchResult(FareResponse):
+    fares: list[DestinationFare] = Field(description="One per city, cheapest first.")
