@@ -1,10 +1,13 @@
 """Sample rows. Every step is idempotent, because it runs at each start of the development server."""
 
+from datetime import UTC, datetime
+
 from dev.exchange_rates import build_daily_rates
 from dev.fare_history import seed_training_fares
 from dev.flight_status.seed import seed_flight_statuses
 from dev.hotels.photo_seed import seed_hotel_photos
 from dev.sample_account import seed_sample_account
+from dev.sample_trips import seed_sample_trips
 from farewing.context import Context
 from farewing.currency.service import save_rates
 
@@ -16,6 +19,7 @@ def seed_sample_data(context: Context) -> None:
     save_rates(context, build_daily_rates())
     seed_training_fares(context)
     seed_sample_account(context)
+    seed_sample_trips(context, datetime.now(UTC))
     seed_hotel_photos(context)
     seed_sample_airports(context)
     seed_flight_statuses(context)

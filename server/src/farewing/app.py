@@ -25,6 +25,8 @@ from farewing.search.fan_out import wait_for_fan_outs
 from farewing.search.router import router as search_router
 from farewing.settings import Settings
 from farewing.storage.router import router as photos_router
+from farewing.trips.router import router as trips_router
+from farewing.trips.shared_router import router as shared_trips_router
 from farewing.web.pages import static_files
 from farewing.web.router import router as app_links_router
 
@@ -40,6 +42,8 @@ ROUTERS = [
     fares_router,
     forecast_router,
     airports_router,
+    trips_router,
+    shared_trips_router,
     app_links_router,
     photos_router,
     realtime_router,

@@ -64,8 +64,10 @@ def is_same_segment(first: SegmentDraft, second: SegmentDraft) -> bool:
     """Compare two segments of one kind without regard to their confirmation codes."""
     if first.kind == "flight" or second.kind == "flight":
         return bool(list_segment_keys([first]) & list_segment_keys([second]))
+    known_cities = {segment.start_location.city for segment in (first, second) if segment.start_location.code}
     return (
-        first.start_at.date() == second.start_at.date()
+        len(known_cities) <= 1
+        and first.start_at.date() == second.start_at.date()
         and first.end_at.date() == second.end_at.date()
         and is_similar_name(first.name, second.name)
     )

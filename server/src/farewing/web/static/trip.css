@@ -1,0 +1,12 @@
+.trip-heading { display: grid; justify-items: start; gap: 6px; }
+.trip-heading .row { margin-top: 8px; }
+
+.timeline { padding: 0; list-style: none; }
+.timeline li { display: grid; grid-template-columns: 60px 22px 1fr; }
+.time { display: flex; flex-direction: column; padding-top: 12px; text-align: right; }
+.rail { position: relative; background: linear-gradient(var(--border), var(--border)) center / 2px 100% no-repeat; }
+.rail::before { content: ""; position: absolute; top: 17px; left: 6px; width: 10px; height: 10px; border-radius: 50%; background: var(--accent-fill); }
+.timeline article { margin-bottom: 8px; }
+.timeline h3 { margin: 8px 0 2px; }
+.cancelled h3 { color: var(--caption); text-decoration: line-through; }
+.cancelled .rail::before { background: var(--strong-border); }

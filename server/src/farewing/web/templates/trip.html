@@ -1,0 +1,77 @@
+{% extends "base.html" %}
+
+{% macro day_label(value) %}{{ value.strftime("%a, %b") }} {{ value.day }}{% endmacro %}
+
+{% macro flight_card(flight) %}
+{% set day_offset = (flight.end_at.date() - flight.start_at.date()).days %}
+<h3>{{ flight.start_location.city }} to {{ flight.end_location.city }}</h3>
+<p class="caption tabular">
+  {{ flight.start_location.code }} – {{ flight.end_location.code }} ·
+  lands {{ flight.end_at.strftime("%H:%M") }}{% if day_offset %} on {{ day_label(flight.end_at) }}{% endif %} ·
+  {{ format_duration(flight.end_at - flight.start_at) }}
+</p>
+<p class="caption">
+  {{ flight.airline.name }}
+  {% if flight.operating_number %} · operated as {{ flight.operating_carrier }} {{ flight.operating_number }}{% endif %}
+  {% if flight.departure_terminal %} · Terminal {{ flight.departure_terminal }}{% endif %}
+</p>
+{% endmacro %}
+
+{% macro stay_card(segment, end_label) %}
+<h3>{{ segment.name }}</h3>
+<p class="caption">{{ segment.start_location.address or segment.start_location.name }}</p>
+<p class="caption tabular">
+  {{ end_label }} {{ day_label(segment.end_at) }}, {{ segment.end_at.strftime("%H:%M") }}
+  {% if segment.end_location.name != segment.start_location.name %} · {{ segment.end_location.name }}{% endif %}
+</p>
+{% endmacro %}
+
+{% block head %}
+<link rel="stylesheet" href="/static/trip.css">
+{% endblock %}
+
+{% block content %}
+<section class="card trip-heading">
+  <span class="badge accent">Shared trip</span>
+  <h1>{{ title }}</h1>
+  <p class="secondary">{{ dates }} · all times are local</p>
+  <div class="row">
+    <a class="button small" href="{{ subscription_url }}">Subscribe in my calendar</a>
+    <a class="button small" href="{{ feed_url }}" download="trip.ics">Download</a>
+  </div>
+</section>
+
+<section class="card stack">
+  {% for day, segments in days %}
+  <h2>{{ day.strftime("%A, %B") }} {{ day.day }}</h2>
+  <ol class="timeline">
+    {% for segment in segments %}
+    <li class="{{ 'cancelled' if segment.is_cancelled else '' }}">
+      <div class="time">
+        <strong class="tabular">{{ segment.start_at.strftime("%H:%M") }}</strong>
+        <span class="caption">{{ segment.start_location.city }}</span>
+      </div>
+      <div class="rail"></div>
+      <article class="inset">
+        <div class="row spread">
+          {% if segment.kind == "flight" %}
+          <span class="badge accent">{{ segment.carrier }} {{ segment.number }}</span>
+          {% elif segment.kind == "hotel" %}
+          <span class="badge hotel">Check-in</span>
+          {% else %}
+          <span class="badge success">Car pick-up</span>
+          {% endif %}
+          {% if segment.is_cancelled %}<span class="badge danger">Cancelled</span>{% endif %}
+        </div>
+        {% if segment.kind == "flight" %}
+        {{ flight_card(segment) }}
+        {% else %}
+        {{ stay_card(segment, "Check-out" if segment.kind == "hotel" else "Drop-off") }}
+        {% endif %}
+      </article>
+    </li>
+    {% endfor %}
+  </ol>
+  {% endfor %}
+</section>
+{% endblock %}
