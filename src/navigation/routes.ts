@@ -21,7 +21,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Results: { criteria: SearchCriteria; startedSearch?: Search };
   Forecast: { criteria: FlightCriteria };
-  OfferDetail: { criteria: SearchCriteria; itemId: string };
+  OfferDetail: { criteria: SearchCriteria; itemId: string; offerId?: string };
   SignIn: undefined;
 };
 

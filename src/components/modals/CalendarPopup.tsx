@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { MonthGrid } from '@/components/common';
 import { Row, Text } from '@/components/ui';
-import { formatDate, getToday } from '@/i18n/dates';
+import { addToDate, formatDate, getToday } from '@/i18n/dates';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { CalendarDay } from './CalendarDay';
@@ -22,6 +22,8 @@ interface CalendarProps {
   startLabel: string;
   /** Without it, the calendar picks a single date. */
   endLabel?: string;
+  /** The fewest days from the start of a range to its end. */
+  minNightCount?: number;
   onConfirm: (range: DateRange) => void;
 }
 
@@ -33,7 +35,15 @@ export function CalendarPopup({ isOpen, title, onClose, ...calendarProps }: Popu
   );
 }
 
-function Calendar({ value, minDate, maxDate, startLabel, endLabel, onConfirm }: CalendarProps) {
+function Calendar({
+  value,
+  minDate,
+  maxDate,
+  startLabel,
+  endLabel,
+  minNightCount = 0,
+  onConfirm,
+}: CalendarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRange = endLabel !== undefined;
@@ -43,7 +53,7 @@ function Calendar({ value, minDate, maxDate, startLabel, endLabel, onConfirm }: 
   const isChoosingEnd = isRange && startDate !== null && endDate === null;
 
   function selectDate(date: string) {
-    if (isChoosingEnd && date >= startDate) {
+    if (isChoosingEnd && date >= addToDate(startDate, minNightCount)) {
       setEndDate(date);
     } else {
       setStartDate(date);
