@@ -4,6 +4,7 @@ Each command imports its own dependencies, so that a short command does not load
 """
 
 import json
+from pathlib import Path
 
 import click
 
@@ -59,3 +60,15 @@ cli.add_command(export_airports)
 
 
 cli.add_command(backtest_forecast)
+
+
+@cli.command("parse-mail")
+@click.argument(
+    "files", nargs=-1, required=True, type=click.Path(exists=True, dir_okay=False, path_type=Path)
+)
+def parse_mail(files: tuple[Path, ...]) -> None:
+    """Print the bookings in each message file as one line of JSON."""
+    from farewing.mail.extraction.report import build_report
+
+    for file in files:
+        click.echo(json.dumps(build_report(file.read_bytes())))

@@ -1,0 +1,28 @@
+"""HTML to text, with one line per block or table row."""
+
+import re
+
+from selectolax.lexbor import LexborHTMLParser
+
+BLOCK_SELECTOR = (
+    "address,article,blockquote,br,center,dd,div,dt,h1,h2,h3,h4,h5,h6,hr,li,p,pre,section,table,tr"
+)
+# Private-use characters mark the structure while the source's own white space is collapsed.
+LINE_MARKER = "\ue000"
+CELL_MARKER = "\ue001"
+
+
+def render_html(tree: LexborHTMLParser) -> str:
+    """Return the text of `tree`, which is modified."""
+    tree.strip_tags(["script", "style", "title", "del", "s", "strike"])
+    for node in tree.css("pre"):
+        for child in list(node.iter(include_text=True)):
+            if child.is_text_node:
+                child.replace_with(re.sub(r" {2,}|\t", CELL_MARKER, child.text()).replace("\n", LINE_MARKER))
+    for node in tree.css(BLOCK_SELECTOR):
+        node.insert_before(LINE_MARKER)
+        node.insert_after(LINE_MARKER)
+    for node in tree.css("td,th,img"):
+        node.insert_after(CELL_MARKER)
+    text = " ".join(tree.text().split())
+    return text.replace(LINE_MARKER, "\n").replace(CELL_MARKER, "\t")

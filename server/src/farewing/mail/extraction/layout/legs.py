@@ -1,0 +1,212 @@
+"""Groups a flight number with two locations and two times, in whatever order the layout has them.
+
+Every grouping near a flight number is scored by compactness, labels and plausible duration. The result is
+the set of non-overlapping groupings with the highest total score.
+"""
+
+import heapq
+import math
+from bisect import bisect_left
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date, datetime, time
+from functools import lru_cache
+from itertools import product
+
+from farewing.locations.catalog import get_catalog
+from farewing.mail.extraction.limits import MAX_FLIGHT_NUMBER_COUNT
+from farewing.mail.extraction.tokens.document import Document, TokenType, select_between
+from farewing.mail.extraction.tokens.types import DateToken, FlightToken, LocationToken, TimeToken, Token
+from farewing.mail.extraction.validation import compute_arrival, compute_duration_cost, get_duration_range
+
+DEPARTURE_LABELS = frozenset({"departure", "start"})
+ARRIVAL_LABELS = frozenset({"arrival", "end"})
+UNRELATED_LABELS = frozenset(
+    {"other_time", "other_date", "check_in", "check_out", "pickup", "previous", "traveller", "address"}
+)
+# Score before costs, and the highest accepted cost, by the number of times in the grouping.
+BASE_SCORES = (2.5, 4.5, 10.0)
+MAX_COSTS = (2.0, 3.0, 7.0)
+COST_PER_POSITION = 1 / 200
+MAX_DISTANCE = 700
+NEIGHBOR_COUNT = 6
+CANDIDATES_PER_FLIGHT = 24
+# The flights of one message share a layout.
+SAME_ORDER_BONUS = 0.8
+
+
+@dataclass(eq=False)
+class Leg:
+    flight: FlightToken
+    origin: LocationToken
+    destination: LocationToken
+    # Departure and arrival, departure alone, or neither.
+    times: tuple[TimeToken, ...]
+    # The airports of `origin` and `destination` that best fit `times`.
+    route: tuple[str, str]
+    start_position: int
+    end_position: int
+    cost: float
+    # Whether `times` fit a nonstop flight on `route`.
+    is_verified: bool
+
+    @property
+    def score(self) -> float:
+        return BASE_SCORES[len(self.times)] - self.cost
+
+    @property
+    def tokens(self) -> list[Token]:
+        return sorted(
+            [self.flight, self.origin, self.destination, *self.times], key=lambda token: token.start
+        )
+
+
+def select_neighbors(tokens: list[TokenType], position: int) -> list[TokenType]:
+    index = bisect_left(tokens, position, key=lambda token: token.position)
+    neighbors = tokens[max(index - NEIGHBOR_COUNT, 0) : index + NEIGHBOR_COUNT]
+    return [token for token in neighbors if abs(token.position - position) <= MAX_DISTANCE]
+
+
+def compute_role_cost(token: Token, role_labels: frozenset[str], opposite_labels: frozenset[str]) -> float:
+    if token.labels & UNRELATED_LABELS:
+        return token.penalty + (3.5 if isinstance(token, TimeToken) else 1)
+    if token.labels & role_labels:
+        return token.penalty / 2 - 0.3
+    return token.penalty + (1.5 if token.labels & opposite_labels else 0)
+
+
+def compute_pair_cost(tokens: tuple[Token, ...]) -> float:
+    roles = [(DEPARTURE_LABELS, ARRIVAL_LABELS), (ARRIVAL_LABELS, DEPARTURE_LABELS)]
+    return sum(compute_role_cost(token, *role) for token, role in zip(tokens, roles, strict=False))
+
+
+def generate_pairs(tokens: list[TokenType]) -> Iterator[tuple[TokenType, TokenType]]:
+    for index, first in enumerate(tokens):
+        for second in tokens[index + 1 : index + 5]:
+            yield first, second
+
+
+@lru_cache(maxsize=4096)
+def select_route(
+    origins: tuple[str, ...], destinations: tuple[str, ...], times: tuple[time, ...], approximate_date: date
+) -> tuple[float, tuple[str, str]]:
+    """Return the cost and the airports of the best route. `times` decide between cities of one name."""
+    catalog = get_catalog()
+    routes = [(math.inf, (origins[0], destinations[0]))]
+    for origin, destination in product(origins[:4], destinations[:4]):
+        if duration_range := get_duration_range(origin, destination):
+            cost = 1.0 * (origin != origins[0]) + 1.0 * (destination != destinations[0])
+            if cost and not (catalog[origin].rank and catalog[destination].rank):
+                continue
+            if len(times) == 2:
+                departure = datetime.combine(approximate_date, times[0])
+                _, minutes = compute_arrival(origin, destination, departure, times[1])
+                cost += compute_duration_cost(duration_range, minutes)
+            routes.append((cost, (origin, destination)))
+    return min(routes)
+
+
+def compute_skip_cost(leg: Leg, token: Token) -> float:
+    """Return the cost of `token` standing within `leg` without being part of it."""
+    if token.labels & UNRELATED_LABELS or token in (leg.origin, leg.destination, *leg.times):
+        return 0
+    confidence = max(1 - token.penalty, 0)
+    if isinstance(token, FlightToken):
+        is_same_flight = token.number == leg.flight.number or "operated_by" in token.labels
+        return 0 if is_same_flight else confidence * (1.5 if token.start < leg.flight.start else 0.8)
+    if isinstance(token, TimeToken):
+        if any(token.time == own_token.time for own_token in leg.times):
+            return 0
+        return confidence * (1.0 if not leg.times or token.start < leg.times[0].start else 0.5)
+    if isinstance(token, LocationToken):
+        if token.overlaps(leg.destination):
+            return 1.0 if token.start < leg.origin.start and not token.labels & ARRIVAL_LABELS else 0
+        return 0 if token.overlaps(leg.origin) else confidence * 0.8
+    return 0
+
+
+def generate_legs(
+    flight: FlightToken, locations: list[LocationToken], times: list[TimeToken], approximate_date: date
+) -> Iterator[Leg]:
+    time_groups: list[tuple[TimeToken, ...]] = [
+        *generate_pairs(times),
+        *((token,) for token in times if not token.penalty or token.labels),
+        (),
+    ]
+    time_options = [
+        (
+            group,
+            compute_pair_cost(group),
+            tuple(token.time for token in group),
+            [token.position for token in group],
+        )
+        for group in time_groups
+    ]
+    flight_cost = flight.penalty + (1.5 if "operated_by" in flight.labels else 0)
+    for origin, destination in generate_pairs(locations):
+        if origin.overlaps(destination):
+            continue
+        route_cost = flight_cost + compute_pair_cost((origin, destination))
+        route_positions = [flight.position, origin.position, destination.position]
+        for group, time_cost, clock_times, time_positions in time_options:
+            start, end = min(route_positions + time_positions), max(route_positions + time_positions)
+            cost = route_cost + time_cost + (end - start) * COST_PER_POSITION
+            if cost <= MAX_COSTS[len(group)]:
+                fit_cost, route = select_route(
+                    origin.airport_codes, destination.airport_codes, clock_times, approximate_date
+                )
+                if cost + fit_cost <= MAX_COSTS[len(group)]:
+                    is_verified = len(group) == 2 and fit_cost < 3
+                    yield Leg(
+                        flight, origin, destination, group, route, start, end, cost + fit_cost, is_verified
+                    )
+
+
+def find_candidate_legs(document: Document, sent_date: date) -> list[Leg]:
+    locations, times = document.get_tokens(LocationToken), document.get_tokens(TimeToken)
+    dates = document.get_tokens(DateToken)
+    candidates = []
+    for flight in document.get_tokens(FlightToken)[:MAX_FLIGHT_NUMBER_COUNT]:
+        distances = {
+            abs(token.position - flight.position): token.date
+            for token in select_neighbors(dates, flight.position)
+        }
+        legs = generate_legs(
+            flight,
+            select_neighbors(locations, flight.position),
+            select_neighbors(times, flight.position),
+            distances[min(distances)] if distances else sent_date,
+        )
+        for leg in heapq.nlargest(CANDIDATES_PER_FLIGHT, legs, key=lambda leg: leg.score):
+            enclosed_tokens = select_between(document.tokens, leg.start_position, leg.end_position)
+            leg.cost += sum(compute_skip_cost(leg, token) for token in enclosed_tokens)
+            if leg.cost <= MAX_COSTS[len(leg.times)]:
+                candidates.append(leg)
+    return candidates
+
+
+def select_legs(candidates: list[Leg]) -> list[Leg]:
+    """Return the non-overlapping legs with the highest total score, by weighted interval scheduling."""
+    orders = {leg: tuple(map(type, leg.tokens)) for leg in candidates}
+    totals: dict[Leg, float] = {}
+    predecessors: dict[Leg, Leg | None] = {}
+    best_by_order: dict[tuple[type[Token], ...], Leg] = {}
+    open_legs = sorted(candidates, key=lambda leg: -leg.end_position)
+    for leg in sorted(candidates, key=lambda leg: leg.start_position):
+        while open_legs[-1].end_position < leg.start_position:
+            closed_leg = open_legs.pop()
+            best_leg = best_by_order.get(orders[closed_leg], closed_leg)
+            best_by_order[orders[closed_leg]] = max(best_leg, closed_leg, key=totals.__getitem__)
+        options = {
+            other: totals[other] + SAME_ORDER_BONUS * (order == orders[leg])
+            for order, other in best_by_order.items()
+        }
+        predecessors[leg] = max(options, key=options.__getitem__, default=None)
+        totals[leg] = leg.score + max(options.values(), default=0)
+
+    selected_legs = []
+    last_leg = max(totals, key=totals.__getitem__, default=None)
+    while last_leg:
+        selected_legs.append(last_leg)
+        last_leg = predecessors[last_leg]
+    return selected_legs[::-1]

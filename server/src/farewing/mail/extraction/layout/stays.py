@@ -1,0 +1,134 @@
+"""Hotel stays and car rentals from a tokenized document."""
+
+from collections.abc import Iterable
+from itertools import islice
+
+from farewing.mail.extraction.layout import names
+from farewing.mail.extraction.layout.periods import (
+    Period,
+    find_date_ranges,
+    find_labelled_periods,
+    find_night_counts,
+)
+from farewing.mail.extraction.layout.references import Reference, find_references, select_reference
+from farewing.mail.extraction.results import CarSegment, HotelSegment
+from farewing.mail.extraction.tokens.document import Document, select_between
+from farewing.mail.extraction.tokens.types import FlightToken, KeywordToken
+
+KINDS_BY_PRODUCT = {
+    "hotel": {"hotel", "lodging", "nights"},
+    "car": {"car", "rental_company"},
+    "other": {"flight", "aviation", "surface", "other_product"},
+}
+CONTEXT_DISTANCE = 1500
+REFERENCE_DISTANCE = 300
+MAX_STAY_COUNT = 20
+
+
+def classify_period(document: Document, period: Period) -> dict[str, float]:
+    """Return the evidence for each product. A keyword counts for less the further away it is."""
+    start, end = period.start_token.position, period.end_token.position
+    scores = dict.fromkeys(KINDS_BY_PRODUCT, 0.0)
+    for token in select_between(document.tokens, start - CONTEXT_DISTANCE, end + CONTEXT_DISTANCE):
+        weight = 1 / (1 + (max(start - token.position, token.position - end, 0) / 150) ** 2)
+        if isinstance(token, FlightToken) and token.penalty < 1:
+            scores["other"] += 2 * weight
+        elif isinstance(token, KeywordToken):
+            for product, kinds in KINDS_BY_PRODUCT.items():
+                scores[product] += weight * bool(token.kinds & kinds)
+    return scores
+
+
+def select_periods(
+    document: Document, product: str, periods: Iterable[Period], min_share: float
+) -> list[Period]:
+    """Keep the periods for which `product` has more than `min_share` of the evidence."""
+    selected_periods = []
+    for period in islice(periods, MAX_STAY_COUNT):
+        scores = classify_period(document, period)
+        if scores[product] > min_share * max(sum(scores.values()), min_share / 2) or (
+            min_share < 0.2 and not any(scores.values())
+        ):
+            selected_periods.append(period)
+    return selected_periods
+
+
+def find_unlabelled_periods(document: Document, product: str) -> list[Period]:
+    """Offers also quote date ranges, so these count only in a document with a booking reference."""
+    if not find_references(document):
+        return []
+    periods = [*find_labelled_periods(document, {"start"}, {"end"}), *find_date_ranges(document)]
+    if product == "car":
+        periods = [period for period in periods if period.start.time and period.end.time]
+    return select_periods(
+        document, product, sorted(periods, key=lambda period: period.start_token.start), 0.65
+    )[:1]
+
+
+def find_hotel_periods(document: Document) -> list[Period]:
+    start_kinds, end_kinds = {"check_in", "arrival"}, {"check_out", "departure"}
+    return (
+        select_periods(document, "hotel", find_labelled_periods(document, {"check_in"}, {"check_out"}), 0.1)
+        or select_periods(document, "hotel", find_labelled_periods(document, start_kinds, end_kinds), 0.55)
+        or find_unlabelled_periods(document, "hotel")
+        or (
+            select_periods(document, "hotel", find_night_counts(document), 0.55)
+            if find_references(document)
+            else []
+        )
+    )
+
+
+def find_car_periods(document: Document) -> list[Period]:
+    return (
+        select_periods(document, "car", find_labelled_periods(document, {"pickup"}, {"dropoff"}), 0.25)
+        or select_periods(document, "car", find_labelled_periods(document, {"departure"}, {"dropoff"}), 0.65)
+        or find_unlabelled_periods(document, "car")
+    )
+
+
+def get_confirmation_code(references: list[Reference], period: Period) -> str | None:
+    start, end = period.start_token.position, period.end_token.position
+    return select_reference(references, start, end, end + REFERENCE_DISTANCE, is_flight=False)
+
+
+def build_hotel(document: Document, period: Period, confirmation_code: str | None) -> HotelSegment:
+    name = names.find_hotel_name(document, period.start_token)
+    address = names.find_hotel_address(document, period.start_token, name)
+    return HotelSegment(
+        confirmation_code=confirmation_code,
+        name=name,
+        address=address,
+        location_code=names.find_location_code(address, name, document.get_line(0)),
+        start=period.start,
+        end=period.end,
+    )
+
+
+def build_car(document: Document, period: Period, confirmation_code: str | None) -> CarSegment:
+    pickup_location = names.find_rental_location(document, period.start_token, "pickup")
+    return CarSegment(
+        confirmation_code=confirmation_code,
+        company=names.find_rental_company(document, period.start_token),
+        pickup_location=pickup_location,
+        dropoff_location=names.find_rental_location(document, period.end_token, "dropoff"),
+        location_code=names.find_location_code(pickup_location, document.get_line(0)),
+        start=period.start,
+        end=period.end,
+    )
+
+
+def read_stays(document: Document) -> list[HotelSegment | CarSegment]:
+    if not document.get_keywords("reference", "weak_reference", "agency_reference", "confirmed"):
+        return []
+    references = find_references(document)
+    return [
+        *(
+            build_hotel(document, period, get_confirmation_code(references, period))
+            for period in find_hotel_periods(document)
+        ),
+        *(
+            build_car(document, period, get_confirmation_code(references, period))
+            for period in find_car_periods(document)
+        ),
+    ]
