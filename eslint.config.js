@@ -1,6 +1,9 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 const NATIVE_LIBRARIES = [
+  '@invertase/react-native-apple-authentication',
+  '@react-native-community/datetimepicker',
+  'expo-file-system',
   '@react-native-clipboard/clipboard',
   'expo-calendar',
   'react-native-share',

@@ -3,6 +3,7 @@ import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from '
 
 import type { ApiConnection } from '@/api/client';
 
+import { createAccountHandlers } from './accountHandlers';
 import { createForecastHandlers } from './forecastHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createSearchHandlers } from './searchHandlers';
@@ -27,6 +28,7 @@ export interface InMemoryApi {
 function createDefaultHandlers(): Handlers {
   return {
     'get /health': () => ({ status: 'ok' }),
+    ...createAccountHandlers(),
     ...createSearchHandlers(),
     ...createForecastHandlers(),
   };

@@ -2,9 +2,11 @@ import { View } from 'react-native';
 
 import type { DeviceServices, GradientProps, SecureStorage } from '@/device/services';
 
+import { createFakeAppleSignIn } from './fakeAppleSignIn';
 import { createFakeCalendar } from './fakeCalendar';
 import { createFakeClipboard } from './fakeClipboard';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { createFakeFileShare } from './fakeFileShare';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeShare } from './fakeShare';
 
@@ -31,8 +33,10 @@ export function createFakeServices() {
     secureStorage: createFakeSecureStorage(),
     regionalSettings: { locale: 'en-US', uses24HourClock: true as boolean },
     DateTimePicker: FakeDateTimePicker,
+    appleSignIn: createFakeAppleSignIn(),
     calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
+    fileShare: createFakeFileShare(),
     links: createFakeLinks(),
     share: createFakeShare(),
     Gradient: FakeGradient,

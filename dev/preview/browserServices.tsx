@@ -5,6 +5,7 @@ import type { DeviceServices, GradientProps } from '@/device/services';
 import { createFakeLinks } from '../device/fakeLinks';
 import { createFakeServices } from '../device/fakeServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileShare } from './browserFileShare';
 import { browserClipboard, browserShare } from './browserSharing';
 
 function BrowserGradient({ colors, direction, style, children }: GradientProps) {
@@ -25,6 +26,7 @@ export function createBrowserServices(): DeviceServices {
     DateTimePicker: BrowserDateTimePicker,
     clipboard: browserClipboard,
     links: createFakeLinks(new URLSearchParams(location.search).get('link')),
+    fileShare: browserFileShare,
     share: browserShare,
     Gradient: BrowserGradient,
   };

@@ -3,9 +3,11 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { RegionalSettings } from '@/i18n/regionalSettings';
 
+import type { AppleSignIn } from './appleSignIn';
 import type { DeviceCalendar } from './calendar';
 import type { Clipboard } from './clipboard';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { FileShare } from './fileShare';
 import type { IncomingLinks } from './links';
 import type { ShareSheet } from './share';
 
@@ -25,8 +27,10 @@ export interface GradientProps extends PropsWithChildren {
 export interface DeviceServices {
   secureStorage: SecureStorage;
   regionalSettings: RegionalSettings;
+  appleSignIn: AppleSignIn;
   calendar: DeviceCalendar;
   clipboard: Clipboard;
+  fileShare: FileShare;
   links: IncomingLinks;
   share: ShareSheet;
   DateTimePicker: ComponentType<DateTimePickerProps>;

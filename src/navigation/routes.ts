@@ -23,6 +23,9 @@ export type RootStackParamList = {
   Forecast: { criteria: FlightCriteria };
   OfferDetail: { criteria: SearchCriteria; itemId: string; offerId?: string };
   SignIn: undefined;
+  Travellers: undefined;
+  TravellerForm: { travellerId: string } | undefined;
+  Credits: undefined;
 };
 
 export type TabName = keyof TabParamList;

@@ -95,4 +95,4 @@ export const darkColors: Colors = {
 export const dealGradient = ['#1344FF', '#7C3AED'];
 
 /** Backgrounds for a white initial, in both themes. */
-export const avatarColors = ['#6D28D9', '#0B5CAD', '#B45309', '#047857', '#BE185D', '#0E7490'];
+export const avatarColors = ['#6D28D9', '#B45309', '#0B5CAD', '#047857', '#BE185D', '#0E7490'];

@@ -2,5 +2,6 @@ export * from './CalendarPopup';
 export * from './ConfirmDialog';
 export { ModalHost, useModalBehavior } from './ModalHost';
 export * from './OptionPopup';
+export * from './OptionSearchPopup';
 export * from './Popup';
 export * from './Sheet';

@@ -1,7 +1,9 @@
 import type { DeviceServices } from '../services';
+import { appleSignIn } from './appleSignIn';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
+import { fileShare } from './fileShare';
 import { Gradient } from './Gradient';
 import { links } from './links';
 import { readRegionalSettings } from './regionalSettings';
@@ -13,8 +15,10 @@ export function createNativeServices(): DeviceServices {
     secureStorage,
     regionalSettings: readRegionalSettings(),
     DateTimePicker,
+    appleSignIn,
     calendar,
     clipboard,
+    fileShare,
     links,
     share,
     Gradient,

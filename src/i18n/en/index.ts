@@ -7,4 +7,6 @@ export { default as forecast } from './forecast.json';
 export { default as hotels } from './hotels.json';
 export { default as offers } from './offers.json';
 export { default as photos } from './photos.json';
+export { default as profile } from './profile.json';
 export { default as search } from './search.json';
+export { default as travellers } from './travellers.json';
