@@ -15,6 +15,7 @@ const DATE_STYLES = {
   withWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
   weekday: { weekday: 'short' },
+  month: { month: 'long' },
   monthAndYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -38,8 +38,8 @@ export const lightColors = {
 
   mapWater: '#D9E4FA',
   mapLand: '#FAFBFD',
-  mapCropWater: '#B4C8F7',
-  mapCropLand: '#EDF1FB',
+  mapCropWater: '#A9C0F5',
+  mapCropLand: '#E3EAFB',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -93,6 +93,9 @@ export const darkColors: Colors = {
 };
 
 export const dealGradient = ['#1344FF', '#7C3AED'];
+
+/** Darkens the bottom of a picture, even a pale map, enough for white text. */
+export const heroGradient = ['rgba(10, 18, 48, 0)', 'rgba(10, 18, 48, 0.62)', 'rgba(10, 18, 48, 0.8)'];
 
 /** Backgrounds for a white initial, in both themes. */
 export const avatarColors = ['#6D28D9', '#B45309', '#0B5CAD', '#047857', '#BE185D', '#0E7490'];

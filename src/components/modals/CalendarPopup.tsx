@@ -35,7 +35,7 @@ export function CalendarPopup({ isOpen, title, onClose, ...calendarProps }: Popu
   );
 }
 
-function Calendar({
+export function Calendar({
   value,
   minDate,
   maxDate,

@@ -2,6 +2,7 @@ export { default as auth } from './auth.json';
 export { default as cars } from './cars.json';
 export { default as charts } from './charts.json';
 export { default as common } from './common.json';
+export { default as fares } from './fares.json';
 export { default as flights } from './flights.json';
 export { default as forecast } from './forecast.json';
 export { default as hotels } from './hotels.json';
