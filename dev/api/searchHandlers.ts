@@ -1,11 +1,28 @@
+import { guestCarResults, memberCarResults } from '../fixtures/carResults';
 import { guestFlightResults, memberFlightResults } from '../fixtures/flightResults';
+import { guestHotelResults, memberHotelResults } from '../fixtures/hotelResults';
 import { LOCATIONS } from '../fixtures/locations';
-import type { Handlers } from './handlers';
+import { findOfferSnapshot } from '../fixtures/offerSnapshots';
+import { TOWNS } from '../fixtures/towns';
+import { refuseWith, type Handlers } from './handlers';
+
+const GUEST_RESULTS = { flight: guestFlightResults, hotel: guestHotelResults, car: guestCarResults };
+const MEMBER_RESULTS = { flight: memberFlightResults, hotel: memberHotelResults, car: memberCarResults };
+
+const FLIGHT_LOCATIONS = Object.values(LOCATIONS);
+const TOWNS_AND_AIRPORTS = [
+  ...Object.values(TOWNS),
+  ...FLIGHT_LOCATIONS.filter(({ kind }) => kind === 'airport'),
+];
+
+const refuseAsExpired = refuseWith(404, {
+  message: 'These results have expired. Search again for current prices.',
+});
 
 export function createSearchHandlers(): Handlers {
   return {
-    'get /locations': ({ query: { query } }) =>
-      Object.values(LOCATIONS).filter(({ code, city }) =>
+    'get /locations': ({ query: { query, kind = 'flight' } }) =>
+      (kind === 'flight' ? FLIGHT_LOCATIONS : TOWNS_AND_AIRPORTS).filter(({ code, city }) =>
         `${code} ${city}`.toLowerCase().includes(query.toLowerCase()),
       ),
     'get /currencies': () => [
@@ -13,7 +30,11 @@ export function createSearchHandlers(): Handlers {
       { code: 'JPY', name: 'Japanese Yen' },
       { code: 'USD', name: 'US Dollar' },
     ],
-    'post /searches': () => guestFlightResults.search,
-    'get /offers': ({ token }) => (token ? memberFlightResults : guestFlightResults),
+    'post /searches': ({ body }) => GUEST_RESULTS[body.kind].search,
+    'get /offers': ({ query, token }) =>
+      Object.values(token ? MEMBER_RESULTS : GUEST_RESULTS).find(
+        ({ search }) => search.id === query.queryId,
+      ) ?? refuseAsExpired(),
+    'get /offers/{offer_id}': ({ path }) => findOfferSnapshot(path.offer_id) ?? refuseAsExpired(),
   };
 }

@@ -1,4 +1,6 @@
 /** Filter operations that every product kind shares. */
+import type { Offer } from '@/api/schema';
+
 import type { ResultRow } from './resultRows';
 
 /** Each filter is a list of accepted values, a limit or a flag. An empty list, null and false accept everything. */
@@ -14,6 +16,21 @@ export function matchesPriceRange(price: number, { minPrice, maxPrice }: ResultF
 
 export function acceptsValue<Value>(acceptedValues: Value[], value: Value): boolean {
   return acceptedValues.length === 0 || acceptedValues.includes(value);
+}
+
+/** Keeps the accepted offers of each row, so that the row advertises the cheapest of those. */
+export function filterRowOffers<Row extends ResultRow>(
+  rows: Row[],
+  acceptsOffer: (offer: Offer) => boolean,
+): Row[] {
+  return rows.flatMap(row => {
+    const offers = row.offers.filter(acceptsOffer);
+    if (offers.length === 0) {
+      return [];
+    }
+    // An unchanged row keeps its identity, so that its memoized card does not render again.
+    return offers.length === row.offers.length ? row : { ...row, offers, price: Number(offers[0].price) };
+  });
 }
 
 export function toggleValue<Value>(values: Value[], value: Value): Value[] {

@@ -26,12 +26,15 @@ export interface OfferDetailProps<Row> {
   results: SearchResults;
   row: Row;
   offer: Offer;
+  onOfferChange: (offer: Offer) => void;
 }
 
 /** What differs between product kinds on the Results and Offer Detail screens. */
 export interface ResultKind<Row extends ResultRow, Filters extends ResultFilters> {
   buildRows(results: SearchResults): Row[];
   formatCount(count: number): string;
+  /** Says what the prices in the list include. */
+  formatPriceNote?(): string;
 
   sorts: ResultSort<Row>[];
   /** Follows the top row's price in each sort tab. */
@@ -46,7 +49,10 @@ export interface ResultKind<Row extends ResultRow, Filters extends ResultFilters
   RowCard: ComponentType<{ row: Row; onPress: (row: Row) => void }>;
   RowSkeleton: ComponentType;
 
+  /** `criteria` is always of this kind. */
   describeDetail(criteria: SearchCriteria): { title: string; subtitle: string };
+  /** Identifies a variant of the item, such as a room. The provider list shows one variant at a time. */
+  getVariantId?(offer: Offer): string;
   /** The terms that follow "Book here" in a provider's row. */
   formatOfferTerms(offer: Offer): string;
   formatTotalCaption(offer: Offer, criteria: SearchCriteria): string;

@@ -1,13 +1,18 @@
 /** A submitted search of any kind, and the operations that differ by kind. */
-import type { FlightSearchRequest } from '@/api/schema';
+import type { CarSearchRequest, FlightSearchRequest, HotelSearchRequest } from '@/api/schema';
 
+import { buildCarRequest, type CarCriteria } from './cars/carForm';
+import { describeCarSearch } from './cars/describeCarSearch';
 import { describeFlightSearch } from './flights/describeFlightSearch';
 import { buildFlightRequest, type FlightCriteria } from './flights/flightForm';
+import { describeHotelSearch } from './hotels/describeHotelSearch';
+import { buildHotelRequest, type HotelCriteria } from './hotels/hotelForm';
 
 export const BOOKING_HORIZON_DAYS = 364;
 
-export type SearchCriteria = FlightCriteria;
-export type SearchRequest = FlightSearchRequest;
+export type SearchCriteria = FlightCriteria | HotelCriteria | CarCriteria;
+export type SearchKind = SearchCriteria['kind'];
+export type SearchRequest = FlightSearchRequest | HotelSearchRequest | CarSearchRequest;
 
 export interface SearchDescription {
   title: string;
@@ -16,11 +21,25 @@ export interface SearchDescription {
 }
 
 export function buildSearchRequest(criteria: SearchCriteria): SearchRequest {
-  return buildFlightRequest(criteria);
+  switch (criteria.kind) {
+    case 'flight':
+      return buildFlightRequest(criteria);
+    case 'hotel':
+      return buildHotelRequest(criteria);
+    case 'car':
+      return buildCarRequest(criteria);
+  }
 }
 
 export function describeSearch(criteria: SearchCriteria): SearchDescription {
-  return describeFlightSearch(criteria);
+  switch (criteria.kind) {
+    case 'flight':
+      return describeFlightSearch(criteria);
+    case 'hotel':
+      return describeHotelSearch(criteria);
+    case 'car':
+      return describeCarSearch(criteria);
+  }
 }
 
 /** Equal for criteria that send the same request. */

@@ -1,16 +1,28 @@
 import { create } from 'zustand';
 
+import { buildCarForm } from './cars/carForm';
 import type { SearchCriteria } from './criteria';
-import { buildFlightForm, EMPTY_FLIGHT_FORM, type FlightForm } from './flights/flightForm';
+import { buildFlightForm, type FlightForm } from './flights/flightForm';
+import { buildHotelForm } from './hotels/hotelForm';
+import { EMPTY_SEARCH_FORMS, type SearchForms } from './searchForms';
 
-export const useSearchFormStore = create<{ flightForm: FlightForm }>(() => ({
-  flightForm: EMPTY_FLIGHT_FORM,
-}));
+export const useSearchFormStore = create<SearchForms>(() => EMPTY_SEARCH_FORMS);
+
+export function updateSearchForms(changes: Partial<SearchForms>): void {
+  useSearchFormStore.setState(changes);
+}
 
 export function setFlightForm(flightForm: FlightForm): void {
-  useSearchFormStore.setState({ flightForm });
+  updateSearchForms({ kind: 'flight', flightForm });
 }
 
 export function fillSearchForm(criteria: SearchCriteria): void {
-  setFlightForm(buildFlightForm(criteria));
+  switch (criteria.kind) {
+    case 'flight':
+      return setFlightForm(buildFlightForm(criteria));
+    case 'hotel':
+      return updateSearchForms({ kind: 'hotel', hotelForm: buildHotelForm(criteria) });
+    case 'car':
+      return updateSearchForms({ kind: 'car', carForm: buildCarForm(criteria) });
+  }
 }

@@ -8,7 +8,14 @@ import { spacing } from '@/theme';
 
 import type { SearchResults } from '../searchResults';
 
-export function SearchProgress({ results, countLabel }: { results: SearchResults; countLabel: string }) {
+interface SearchProgressProps {
+  results: SearchResults;
+  countLabel: string;
+  /** Replaces the count of sites once the search is complete. */
+  priceNote?: string;
+}
+
+export function SearchProgress({ results, countLabel, priceNote }: SearchProgressProps) {
   const { t } = useTranslation('offers');
   const total = results.providers.length;
   const progressLabel = t('sitesChecked', {
@@ -22,7 +29,7 @@ export function SearchProgress({ results, countLabel }: { results: SearchResults
           {countLabel}
         </Text>
         {DETAIL_SEPARATOR}
-        {progressLabel}
+        {results.isComplete && priceNote ? priceNote : progressLabel}
       </Text>
       {results.isComplete ? (
         <EnvironmentBadge />

@@ -4,13 +4,21 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, Icon, Row, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
+export interface Term {
+  icon: LucideIcon;
+  label: string;
+  value: string;
+  isFavorable?: boolean;
+}
+
 interface TermsCardProps {
   title: string;
   badge?: string | null;
-  terms: { icon: LucideIcon; label: string; value: string; isFavorable?: boolean }[];
+  terms: Term[];
+  footnote?: string;
 }
 
-export function TermsCard({ title, badge, terms }: TermsCardProps) {
+export function TermsCard({ title, badge, terms, footnote }: TermsCardProps) {
   return (
     <Card>
       <Row gap="sm" justify="space-between" wrap>
@@ -30,6 +38,11 @@ export function TermsCard({ title, badge, terms }: TermsCardProps) {
           </Row>
         </Row>
       ))}
+      {footnote !== undefined && (
+        <Text variant="caption" color="caption">
+          {footnote}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, OptionTile, Row } from '@/components/ui';
-import { formatPrice } from '@/i18n/money';
+import { Chip, Row } from '@/components/ui';
 
 import { FilterSection } from '../components/FilterSection';
 import { PriceFilter } from '../components/PriceFilter';
+import { TileFilter } from '../components/TileFilter';
 import { findLowestPrices, toggleValue } from '../resultFilters';
 import { AirlineFilter } from './AirlineFilter';
 import { FLIGHT_AMENITIES } from './amenityIcons';
@@ -36,36 +36,22 @@ export function FlightFilterSections({ section, ...props }: FlightFilterProps & 
 }
 
 function StopFilter({ results, rows, filters, onChange }: FlightFilterProps) {
-  const { t } = useTranslation(['flights', 'offers']);
+  const { t } = useTranslation('flights');
   const candidateRows = filterFlightRows(rows, { ...filters, stopCategories: [] });
-  const fromPrices = findLowestPrices(candidateRows, row => [getStopCategory(row)]);
   return (
-    <FilterSection title={t('filters.stops')}>
-      <Row gap="sm" align="stretch" wrap>
-        {STOP_CATEGORIES.map(category => {
-          const price = fromPrices.get(category);
-          return (
-            <OptionTile
-              key={category}
-              label={
-                category === STOP_CATEGORIES.at(-1)
-                  ? t('filters.twoOrMoreStops')
-                  : t('stops', { count: category })
-              }
-              detail={
-                price === undefined
-                  ? t('offers:none')
-                  : t('offers:fromPrice', { price: formatPrice(price, results.search.query.currency) })
-              }
-              isSelected={filters.stopCategories.includes(category)}
-              onPress={() =>
-                onChange({ ...filters, stopCategories: toggleValue(filters.stopCategories, category) })
-              }
-            />
-          );
-        })}
-      </Row>
-    </FilterSection>
+    <TileFilter
+      title={t('filters.stops')}
+      values={STOP_CATEGORIES}
+      selectedValues={filters.stopCategories}
+      lowestPrices={findLowestPrices(candidateRows, row => [getStopCategory(row)])}
+      currency={results.search.query.currency}
+      formatLabel={count =>
+        count === STOP_CATEGORIES.at(-1) ? t('filters.twoOrMoreStops') : t('stops', { count })
+      }
+      onToggle={category =>
+        onChange({ ...filters, stopCategories: toggleValue(filters.stopCategories, category) })
+      }
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { countCheckedBags, formatPartySize } from '@/features/search';
+import { countCheckedBags, formatPartySize, type FlightCriteria } from '@/features/search';
 import { formatDuration } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
@@ -28,7 +28,7 @@ export const flightResultKind: ResultKind<FlightRow, FlightFilters> = {
   RowCard: FlightCard,
   RowSkeleton: FlightCardSkeleton,
 
-  describeDetail: criteria => ({
+  describeDetail: (criteria: FlightCriteria) => ({
     title: t('flights:detail.title'),
     subtitle: joinDetails(
       t(`search:tripType.${criteria.tripType}`),
@@ -41,7 +41,7 @@ export const flightResultKind: ResultKind<FlightRow, FlightFilters> = {
       getFare(offer).bagFee === null && t('flights:bags.unknown'),
       getFare(offer).changeRule === 'free' && t('flights:detail.freeChanges'),
     ),
-  formatTotalCaption: (offer, criteria) =>
+  formatTotalCaption: (offer, criteria: FlightCriteria) =>
     getFare(offer).bagFee === null
       ? t('flights:detail.totalWithoutBags')
       : t('flights:detail.total', { count: countCheckedBags(criteria) }),

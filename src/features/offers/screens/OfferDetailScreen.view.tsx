@@ -28,6 +28,8 @@ export interface OfferDetailScreenViewProps<Row extends ResultRow, Filters exten
   kind: ResultKind<Row, Filters>;
   criteria: SearchCriteria;
   itemId: string;
+  /** Defaults to the item's cheapest offer. */
+  initialOfferId?: string;
   results?: SearchResults;
   error: Error | null;
   isStale: boolean;
@@ -88,21 +90,30 @@ function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
 ) {
   const { kind, results, row, error, onRefresh } = props;
   const { t } = useTranslation('offers');
-  const [selectedOfferId, setSelectedOfferId] = useState<string>();
+  const [selectedOfferId, setSelectedOfferId] = useState(props.initialOfferId);
   const selectedOffer = row.offers.find(({ id }) => id === selectedOfferId) ?? row.offers[0];
+  const variantOffers = row.offers.filter(
+    offer => kind.getVariantId?.(offer) === kind.getVariantId?.(selectedOffer),
+  );
+  const detailProps = {
+    results,
+    row,
+    offer: selectedOffer,
+    onOfferChange: (offer: Offer) => setSelectedOfferId(offer.id),
+  };
   return (
     <>
       <ScreenBody isRefreshing={props.isRefreshing} onRefresh={onRefresh}>
         {(props.isStale || error !== null) && !props.isOffline && (
           <RefreshNotice results={results} error={error} onRefresh={onRefresh} />
         )}
-        <kind.ItemDetails results={results} row={row} offer={selectedOffer} />
+        <kind.ItemDetails {...detailProps} />
         <Card>
           <Text variant="title" role="heading">
             {t('detail.bookWith')}
           </Text>
           <Column gap="sm" role="radiogroup" aria-label={t('detail.bookWith')}>
-            {row.offers.map(offer => (
+            {variantOffers.map(offer => (
               <ProviderOption
                 key={offer.id}
                 offer={offer}
@@ -114,7 +125,7 @@ function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
             ))}
           </Column>
         </Card>
-        <kind.OfferTerms results={results} row={row} offer={selectedOffer} />
+        <kind.OfferTerms {...detailProps} />
       </ScreenBody>
       <PriceFooter
         price={formatPrice(selectedOffer.price, selectedOffer.currency)}

@@ -95,7 +95,11 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
         {names !== '' && shownResults.offers.length > 0 && (
           <Notice icon={CircleAlert} message={t('unanswered', { names })} />
         )}
-        <SearchProgress results={results} countLabel={kind.formatCount(rows.length)} />
+        <SearchProgress
+          results={results}
+          countLabel={kind.formatCount(rows.length)}
+          priceNote={kind.formatPriceNote?.()}
+        />
       </>
     );
   }

@@ -24,6 +24,7 @@ import { radius, size, spacing } from '@/theme';
 const MAX_QUERY_LENGTH = 80;
 
 interface LocationPickerViewProps {
+  acceptsTowns?: boolean;
   text: string;
   matches?: Location[];
   error: Error | null;
@@ -40,7 +41,7 @@ export function LocationPickerView(props: LocationPickerViewProps) {
     <>
       <View style={styles.field}>
         <TextField
-          label={t('locations.label')}
+          label={t(props.acceptsTowns ? 'locations.labelWithTowns' : 'locations.label')}
           icon={Search}
           value={text}
           onChangeText={onTextChange}
@@ -68,11 +69,12 @@ export function LocationPickerView(props: LocationPickerViewProps) {
   );
 }
 
-function Suggestions({ text, matches, error, recentLocations, onRetry, onSelect }: LocationPickerViewProps) {
+function Suggestions(props: LocationPickerViewProps) {
+  const { acceptsTowns, text, matches, error, recentLocations, onRetry, onSelect } = props;
   const { t } = useTranslation('search');
   const query = text.trim();
   if (query === '' && recentLocations.length === 0) {
-    return <Message text={t('locations.hint')} />;
+    return <Message text={t(acceptsTowns ? 'locations.hintWithTowns' : 'locations.hint')} />;
   }
   if (query === '') {
     return (
@@ -104,16 +106,21 @@ function LocationRows({
   onSelect: (location: Location) => void;
 }) {
   const { t } = useTranslation('search');
+
+  function formatSubtitle({ kind, name, region, country }: Location): string {
+    if (kind === 'town') {
+      return joinDetails(region, country);
+    }
+    return joinDetails(kind === 'airport' ? name : t('locations.allAirports'), region ?? country);
+  }
+
   return locations.map(location => (
     <ListRow
       key={location.code}
       leading={<IconTile icon={location.kind === 'airport' ? Plane : Building2} />}
       title={location.city}
-      subtitle={joinDetails(
-        location.kind === 'airport' ? location.name : t('locations.allAirports'),
-        location.region ?? location.country,
-      )}
-      value={location.code}
+      subtitle={formatSubtitle(location)}
+      value={location.kind === 'town' ? undefined : location.code}
       onPress={() => onSelect(location)}
     />
   ));

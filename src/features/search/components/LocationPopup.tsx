@@ -4,26 +4,30 @@ import { StyleSheet } from 'react-native';
 import type { Location } from '@/api/schema';
 import { Popup, type PopupProps } from '@/components/modals';
 
+import type { SearchKind } from '../criteria';
 import { useLocationSearch } from '../hooks/useLocationSearch';
 import { addRecentLocation, useSearchHistoryStore } from '../searchHistoryStore';
 import { LocationPickerView } from './LocationPicker.view';
 
 interface LocationPickerProps {
+  /** Flights, the default, need an airport or its city. Hotels and cars also accept any town. */
+  kind?: SearchKind;
   onSelect: (location: Location) => void;
 }
 
-export function LocationPopup({ onSelect, ...popupProps }: PopupProps & LocationPickerProps) {
+export function LocationPopup({ kind, onSelect, ...popupProps }: PopupProps & LocationPickerProps) {
   return (
     <Popup style={styles.popup} {...popupProps}>
-      <LocationPicker onSelect={onSelect} />
+      <LocationPicker kind={kind} onSelect={onSelect} />
     </Popup>
   );
 }
 
-function LocationPicker({ onSelect }: LocationPickerProps) {
+function LocationPicker({ kind = 'flight', onSelect }: LocationPickerProps) {
   const [text, setText] = useState('');
-  const matches = useLocationSearch(text);
+  const matches = useLocationSearch(text, kind);
   const recentLocations = useSearchHistoryStore(state => state.recentLocations);
+  const excludedLocationKind = kind === 'flight' ? 'town' : 'city';
 
   function selectLocation(location: Location) {
     addRecentLocation(location);
@@ -32,10 +36,11 @@ function LocationPicker({ onSelect }: LocationPickerProps) {
 
   return (
     <LocationPickerView
+      acceptsTowns={kind !== 'flight'}
       text={text}
       matches={matches.data}
       error={matches.error}
-      recentLocations={recentLocations}
+      recentLocations={recentLocations.filter(location => location.kind !== excludedLocationKind)}
       onTextChange={setText}
       onRetry={matches.refetch}
       onSelect={selectLocation}

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Card, Icon, IconTile, ListRow, Row, Text, TextButton } from '@/componen
 import { spacing } from '@/theme';
 
 import { describeSearch, getSearchKey, type SearchCriteria } from '../criteria';
+import { SEARCH_KIND_ICONS } from '../searchKindIcons';
 
 interface RecentSearchesProps {
   searches: SearchCriteria[];
@@ -34,7 +34,7 @@ export function RecentSearches({ searches, onSelect, onClear }: RecentSearchesPr
             key={getSearchKey(criteria)}
             title={title}
             subtitle={subtitle}
-            leading={<IconTile icon={Clock} tone="neutral" />}
+            leading={<IconTile icon={SEARCH_KIND_ICONS[criteria.kind]} tone="neutral" />}
             trailing={<Icon icon={ChevronRight} color="caption" />}
             onPress={() => onSelect(criteria)}
           />

@@ -14,6 +14,7 @@ import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
 import { SearchSteps, type SearchStep } from '../components/SearchSteps';
+import { formatPickedDates } from '../formPickers';
 import { formatPartySize } from './describeFlightSearch';
 import type { FlightField, FlightFieldErrors, FlightForm } from './flightForm';
 import { FlightPickers, type FlightPickerName } from './FlightPickers';
@@ -101,14 +102,9 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
 }
 
 function formatTravelDates({ tripType, dates }: FlightForm): string | undefined {
-  if (!dates) {
-    return undefined;
-  }
-  const start = formatDate(dates.startDate, 'withWeekday');
-  if (tripType === 'oneWay') {
-    return start;
-  }
-  return dates.endDate ? `${start} – ${formatDate(dates.endDate, 'withWeekday')}` : undefined;
+  return dates && tripType === 'oneWay'
+    ? formatDate(dates.startDate, 'withWeekday')
+    : formatPickedDates(dates);
 }
 
 const styles = StyleSheet.create({ options: { columnGap: spacing.lg } });

@@ -5,37 +5,17 @@ import { addToDate, getToday } from '@/i18n/dates';
 
 import { LocationPopup } from '../components/LocationPopup';
 import { BOOKING_HORIZON_DAYS } from '../criteria';
+import { bindPickers, type FormPickersProps } from '../formPickers';
 import { listMissingFields, type FlightField, type FlightForm } from './flightForm';
 import { PartyPopup } from './PartyPopup';
 
 export type FlightPickerName = FlightField | 'tripType' | 'checkedBags';
 
-interface FlightPickersProps {
-  form: FlightForm;
-  openPicker: FlightPickerName | null;
-  onOpenPickerChange: (picker: FlightPickerName | null) => void;
-  onChange: (form: FlightForm) => void;
-}
-
-export function FlightPickers({ form, openPicker, onOpenPickerChange, onChange }: FlightPickersProps) {
+export function FlightPickers(props: FormPickersProps<FlightForm, FlightPickerName>) {
+  const { form } = props;
   const { t } = useTranslation('search');
+  const { getPopupProps, applyAndClose, applyAndOpenNext } = bindPickers(props, listMissingFields);
   const today = getToday();
-
-  function getPopupProps(picker: FlightPickerName, title: string) {
-    return { title, isOpen: openPicker === picker, onClose: () => onOpenPickerChange(null) };
-  }
-
-  function applyAndClose(changes: Partial<FlightForm>) {
-    onChange({ ...form, ...changes });
-    onOpenPickerChange(null);
-  }
-
-  function applyAndOpenNext(changes: Partial<FlightForm>) {
-    const changedForm = { ...form, ...changes };
-    onChange(changedForm);
-    onOpenPickerChange(listMissingFields(changedForm)[0] ?? null);
-  }
-
   return (
     <>
       <OptionPopup

@@ -1,25 +1,35 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
+import { carCriteria } from '@dev/fixtures/carResults';
 import { flightCriteria } from '@dev/fixtures/flightResults';
+import { hotelCriteria } from '@dev/fixtures/hotelResults';
 import { LOCATIONS } from '@dev/fixtures/locations';
 import { noop } from '@dev/stories/noop';
 
-import { buildFlightForm, EMPTY_FLIGHT_FORM } from '../flights/flightForm';
+import { buildCarForm } from '../cars/carForm';
+import { buildFlightForm } from '../flights/flightForm';
+import { buildHotelForm } from '../hotels/hotelForm';
+import { EMPTY_SEARCH_FORMS, type SearchForms } from '../searchForms';
 import { SearchScreenView } from './SearchScreen.view';
 
-const flightForm = buildFlightForm(flightCriteria);
+const forms: SearchForms = {
+  kind: 'flight',
+  flightForm: buildFlightForm(flightCriteria),
+  hotelForm: buildHotelForm(hotelCriteria),
+  carForm: buildCarForm(carCriteria),
+};
 
 const meta = {
   title: 'Search',
   component: SearchScreenView,
   parameters: { tab: 'Search' },
   args: {
-    flightForm,
+    forms,
     fieldErrors: {},
     isSubmitting: false,
     isOffline: false,
     recentSearches: [],
-    onFlightFormChange: noop,
+    onFormsChange: noop,
     onSubmit: noop,
     onRepeatSearch: noop,
     onClearHistory: noop,
@@ -29,7 +39,7 @@ export default meta;
 
 type Story = StoryObj<typeof meta>;
 
-export const Empty: Story = { args: { flightForm: EMPTY_FLIGHT_FORM } };
+export const Empty: Story = { args: { forms: EMPTY_SEARCH_FORMS } };
 
 export const Filled: Story = {
   args: {
@@ -45,9 +55,17 @@ export const Filled: Story = {
   },
 };
 
+export const Hotels: Story = {
+  args: { forms: { ...forms, kind: 'hotel' }, recentSearches: [hotelCriteria, carCriteria, flightCriteria] },
+};
+
+export const Cars: Story = {
+  args: { forms: { ...forms, kind: 'car', carForm: { ...forms.carForm, rentalType: 'oneWay' } } },
+};
+
 export const Invalid: Story = {
   args: {
-    flightForm: { ...flightForm, destination: LOCATIONS.BOS, dates: null },
+    forms: { ...forms, flightForm: { ...forms.flightForm, destination: LOCATIONS.BOS, dates: null } },
     fieldErrors: {
       destination: "Choose somewhere other than where you're leaving from.",
       dates: 'Choose your dates.',

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
-  formCard: { gap: 0, paddingVertical: spacing.xs },
+  formCard: { gap: spacing.xxs, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

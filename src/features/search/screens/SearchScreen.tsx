@@ -1,46 +1,39 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '@/api/connectivity';
 import { ApiError, getErrorMessage, getFieldErrors } from '@/api/errors';
 import { getToday } from '@/i18n/dates';
 
-import { describeSearch, type SearchCriteria } from '../criteria';
-import {
-  buildFlightCriteria,
-  listMissingFields,
-  mapFlightFieldErrors,
-  type FlightForm,
-} from '../flights/flightForm';
+import { describeSearch, type SearchCriteria, type SearchKind } from '../criteria';
 import { useSubmitSearch } from '../hooks/useSubmitSearch';
-import { fillSearchForm, setFlightForm, useSearchFormStore } from '../searchFormStore';
+import { buildCriteria, findMissingFieldErrors, mapServerErrors, type SearchForms } from '../searchForms';
+import { fillSearchForm, updateSearchForms, useSearchFormStore } from '../searchFormStore';
 import { clearSearchHistory, useSearchHistoryStore } from '../searchHistoryStore';
 import { SearchScreenView } from './SearchScreen.view';
 
 export function SearchScreen() {
-  const { t } = useTranslation('search');
   const isOffline = useIsOffline();
-  const flightForm = useSearchFormStore(state => state.flightForm);
+  const forms = useSearchFormStore();
   const recentSearches = useSearchHistoryStore(state => state.recentSearches);
   const submission = useSubmitSearch();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [submittedKind, setSubmittedKind] = useState<SearchKind>();
 
-  const fieldErrors = mapFlightFieldErrors(getFieldErrors(submission.error));
-  for (const field of hasSubmitted ? listMissingFields(flightForm) : []) {
-    fieldErrors[field] = t(`missing.${field}`);
-  }
+  const fieldErrors = {
+    ...mapServerErrors(forms.kind, getFieldErrors(submission.error)),
+    ...(submittedKind === forms.kind && findMissingFieldErrors(forms)),
+  };
   const isErrorShownElsewhere =
     Object.values(fieldErrors).some(Boolean) ||
     (submission.error instanceof ApiError && submission.error.kind === 'offline');
 
-  function changeForm(form: FlightForm) {
+  function changeForms(changes: Partial<SearchForms>) {
     submission.reset();
-    setFlightForm(form);
+    updateSearchForms(changes);
   }
 
   function submitForm() {
-    setHasSubmitted(true);
-    const criteria = buildFlightCriteria(flightForm);
+    setSubmittedKind(forms.kind);
+    const criteria = buildCriteria(forms);
     if (criteria) {
       submission.mutate(criteria);
     }
@@ -53,13 +46,13 @@ export function SearchScreen() {
 
   return (
     <SearchScreenView
-      flightForm={flightForm}
+      forms={forms}
       fieldErrors={fieldErrors}
       formError={submission.error && !isErrorShownElsewhere ? getErrorMessage(submission.error) : undefined}
       isSubmitting={submission.isPending}
       isOffline={isOffline}
       recentSearches={recentSearches.filter(criteria => describeSearch(criteria).startDate >= getToday())}
-      onFlightFormChange={changeForm}
+      onFormsChange={changeForms}
       onSubmit={submitForm}
       onRepeatSearch={repeatSearch}
       onClearHistory={clearSearchHistory}

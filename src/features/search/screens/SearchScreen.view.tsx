@@ -11,23 +11,26 @@ import {
   TabHeader,
   Wordmark,
 } from '@/components/common';
-import { Button, Card } from '@/components/ui';
+import { Button, Card, SegmentedControl } from '@/components/ui';
 
+import { CarFields } from '../cars/CarFields';
 import { RecentSearches } from '../components/RecentSearches';
 import type { SearchCriteria } from '../criteria';
 import { FlightFields } from '../flights/FlightFields';
-import type { FlightFieldErrors, FlightForm } from '../flights/flightForm';
+import { HotelFields } from '../hotels/HotelFields';
+import type { FormErrors, SearchForms } from '../searchForms';
+import { SEARCH_KIND_ICONS } from '../searchKindIcons';
 import { styles } from './SearchScreen.styles';
 
 export interface SearchScreenViewProps {
-  flightForm: FlightForm;
-  fieldErrors: FlightFieldErrors;
+  forms: SearchForms;
+  fieldErrors: FormErrors;
   /** A refusal or failure that belongs to no field. */
   formError?: string;
   isSubmitting: boolean;
   isOffline: boolean;
   recentSearches: SearchCriteria[];
-  onFlightFormChange: (form: FlightForm) => void;
+  onFormsChange: (changes: Partial<SearchForms>) => void;
   onSubmit: () => void;
   onRepeatSearch: (criteria: SearchCriteria) => void;
   onClearHistory: () => void;
@@ -41,11 +44,16 @@ export function SearchScreenView(props: SearchScreenViewProps) {
       {props.isOffline && <OfflineBanner />}
       <ScreenBody>
         <Card style={styles.formCard}>
-          <FlightFields
-            form={props.flightForm}
-            errors={props.fieldErrors}
-            onChange={props.onFlightFormChange}
+          <SegmentedControl
+            options={(['flight', 'hotel', 'car'] as const).map(kind => ({
+              value: kind,
+              label: t(`kinds.${kind}`),
+              icon: SEARCH_KIND_ICONS[kind],
+            }))}
+            value={props.forms.kind}
+            onChange={kind => props.onFormsChange({ kind })}
           />
+          <SelectedFields {...props} />
         </Card>
         {props.formError !== undefined && (
           <Notice
@@ -56,7 +64,7 @@ export function SearchScreenView(props: SearchScreenViewProps) {
           />
         )}
         <Button
-          label={t('submitFlights')}
+          label={t(`submit.${props.forms.kind}`)}
           trailingIcon={ArrowRight}
           isLoading={props.isSubmitting}
           onPress={props.onSubmit}
@@ -69,4 +77,33 @@ export function SearchScreenView(props: SearchScreenViewProps) {
       </ScreenBody>
     </Screen>
   );
+}
+
+function SelectedFields({ forms, fieldErrors, onFormsChange }: SearchScreenViewProps) {
+  switch (forms.kind) {
+    case 'flight':
+      return (
+        <FlightFields
+          form={forms.flightForm}
+          errors={fieldErrors}
+          onChange={flightForm => onFormsChange({ flightForm })}
+        />
+      );
+    case 'hotel':
+      return (
+        <HotelFields
+          form={forms.hotelForm}
+          errors={fieldErrors}
+          onChange={hotelForm => onFormsChange({ hotelForm })}
+        />
+      );
+    case 'car':
+      return (
+        <CarFields
+          form={forms.carForm}
+          errors={fieldErrors}
+          onChange={carForm => onFormsChange({ carForm })}
+        />
+      );
+  }
 }

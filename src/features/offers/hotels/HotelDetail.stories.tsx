@@ -1,0 +1,53 @@
+import type { Meta, StoryObj } from '@storybook/react';
+
+import { PhotoViewer, ScreenBody, StackHeader } from '@/components/common';
+import { hotelCriteria, memberHotelResults } from '@dev/fixtures/hotelResults';
+import { noop } from '@dev/stories/noop';
+
+import { OfferDetailScreenView } from '../screens/OfferDetailScreen.view';
+import type { HotelFilters } from './hotelFilters';
+import { hotelResultKind } from './hotelResultKind';
+import { buildHotelRows, type HotelRow } from './hotelRows';
+import { HotelTerms } from './HotelTerms';
+
+const [row] = buildHotelRows(memberHotelResults);
+
+const meta = {
+  title: 'Hotel detail',
+  component: OfferDetailScreenView<HotelRow, HotelFilters>,
+  args: {
+    kind: hotelResultKind,
+    criteria: hotelCriteria,
+    itemId: row.id,
+    results: memberHotelResults,
+    error: null,
+    isStale: false,
+    isRefreshing: false,
+    isOffline: false,
+    onBook: noop,
+    onRefresh: noop,
+    onBack: noop,
+  },
+} satisfies Meta<typeof OfferDetailScreenView<HotelRow, HotelFilters>>;
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Member: Story = {};
+export const SparseListing: Story = { args: { itemId: 'residenza' } };
+export const Loading: Story = { args: { results: undefined } };
+
+export const Terms: Story = {
+  render: () => (
+    <>
+      <StackHeader {...hotelResultKind.describeDetail(hotelCriteria)} onBack={noop} />
+      <ScreenBody>
+        <HotelTerms results={memberHotelResults} row={row} offer={row.offers[0]} onOfferChange={noop} />
+      </ScreenBody>
+    </>
+  ),
+};
+
+export const Photos: Story = {
+  render: () => <PhotoViewer title={row.hotel.name} urls={row.hotel.photoUrls} onClose={noop} />,
+};
