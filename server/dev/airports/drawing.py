@@ -1,4 +1,4 @@
-"""Builds an OpenStreetMap-style GeoJSON document from shapes in metres east (x) and north (y) of an airport."""
+"""Builds OpenStreetMap-style GeoJSON from shapes in metres east (x) and north (y) of an airport."""
 
 from typing import Any
 

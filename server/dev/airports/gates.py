@@ -1,4 +1,4 @@
-"""The terminal and gate names of the sample layouts. Fake flights use them, so that their gates are on the map."""
+"""The terminal and gate names of the sample layouts. Fake flights use the same names."""
 
 from dataclasses import dataclass
 

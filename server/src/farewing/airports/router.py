@@ -1,12 +1,16 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Response, UploadFile
+from fastapi import APIRouter, Depends, Path, Response, UploadFile
 
 from farewing.airports import photos, security_waits, service
 from farewing.airports.map_schemas import TerminalMap
 from farewing.airports.operator_key import require_operator_key
 from farewing.airports.schemas import AirportGuide, AirportVenue, IataCode, SecurityWait
 from farewing.context import AppContext
+
+VenueId = Annotated[UUID, Path(alias="venueId")]
+PhotoId = Annotated[UUID, Path(alias="photoId")]
 
 router = APIRouter(tags=["airports"])
 
@@ -28,18 +32,18 @@ async def list_security_waits(context: AppContext, iata: IataCode) -> list[Secur
 
 
 @router.post(
-    "/venues/{venue_id}/photos",
+    "/venues/{venueId}/photos",
     status_code=201,
     dependencies=[Depends(require_operator_key)],
     max_body_size=photos.MAX_UPLOAD_BYTES,
 )
-def upload_venue_photo(context: AppContext, venue_id: UUID, file: UploadFile) -> AirportVenue:
+def upload_venue_photo(context: AppContext, venue_id: VenueId, file: UploadFile) -> AirportVenue:
     return service.serialize_venue(photos.add_venue_photo(context, venue_id, file.file))
 
 
 @router.delete(
-    "/venues/{venue_id}/photos/{photo_id}", status_code=204, dependencies=[Depends(require_operator_key)]
+    "/venues/{venueId}/photos/{photoId}", status_code=204, dependencies=[Depends(require_operator_key)]
 )
-def delete_venue_photo(context: AppContext, venue_id: UUID, photo_id: UUID) -> None:
-    """`photo_id` is the file name in the photo's URL, without its extension."""
+def delete_venue_photo(context: AppContext, venue_id: VenueId, photo_id: PhotoId) -> None:
+    """`photoId` is the file name in the photo's URL, without its extension."""
     photos.remove_venue_photo(context, venue_id, photo_id)

@@ -75,7 +75,7 @@ def get_map_json(context: Context, iata: str) -> str:
 def find_gate_walk(context: Context, iata: str, start_gate: str, end_gate: str) -> GateWalk | None:
     """Return None if the airport has no map, a gate is not on it, or no mapped route joins the gates."""
     candidates = [
-        ImportedAirport.gate_walks[start_name, end_name]
+        ImportedAirport.gate_walks[start_name][end_name]
         for start_name in list_gate_name_candidates(start_gate)
         for end_name in list_gate_name_candidates(end_gate)
     ]

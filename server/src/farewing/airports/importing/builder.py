@@ -15,6 +15,7 @@ from farewing.airports.importing.attachments import (
     attach_gates,
     parse_gate_names,
 )
+from farewing.airports.importing.center_lines import build_center_line_features
 from farewing.airports.importing.checkpoints import mark_checkpoints
 from farewing.airports.importing.extract import AirportImportError, build_projection, parse_features
 from farewing.airports.importing.floors import build_surface, draw_floor, format_path
@@ -105,7 +106,7 @@ def build_landmarks(
 
 def build_airport_data(airport: Location, document: object) -> AirportData:
     features = parse_features(document, airport)
-    walkways = build_walkways(features)
+    walkways = build_walkways([*features, *build_center_line_features(features)])
     index = SpatialIndex(walkways, features)
     gates = attach_gates(features, index)
     if len(gates) > MAX_GATE_COUNT:

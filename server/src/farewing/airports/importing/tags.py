@@ -63,6 +63,14 @@ def is_walkway(feature: Feature) -> bool:
     ) and ("LineString" in feature.geometry.geom_type and is_public(feature))
 
 
+def is_corridor_area(feature: Feature) -> bool:
+    # A sterile corridor leads arriving passengers to passport control, and cannot be entered from the gates.
+    is_sterile = "sterile" in (feature.name or "").lower()
+    return (
+        feature.tags.get("indoor") == "corridor" and feature.is_area and is_public(feature) and not is_sterile
+    )
+
+
 def is_elevator(feature: Feature) -> bool:
     return "elevator" in (feature.tags.get("highway"), feature.tags.get("room")) and is_public(feature)
 
