@@ -5,6 +5,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-community/datetimepicker',
   'expo-file-system',
   '@react-native-clipboard/clipboard',
+  '@react-native-community/geolocation',
   'expo-calendar',
   'react-native-share',
   'react-native-keychain',

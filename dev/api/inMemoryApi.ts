@@ -5,6 +5,7 @@ import type { ApiConnection } from '@/api/client';
 
 import { createAccountHandlers } from './accountHandlers';
 import { createForecastHandlers } from './forecastHandlers';
+import { createAirportHandlers } from './airportHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createSearchHandlers } from './searchHandlers';
 
@@ -30,6 +31,7 @@ function createDefaultHandlers(): Handlers {
     'get /health': () => ({ status: 'ok' }),
     ...createAccountHandlers(),
     ...createSearchHandlers(),
+    ...createAirportHandlers(),
     ...createForecastHandlers(),
   };
 }

@@ -7,6 +7,7 @@ import { createFakeCalendar } from './fakeCalendar';
 import { createFakeClipboard } from './fakeClipboard';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeFileShare } from './fakeFileShare';
+import { createFakeGeolocation } from './fakeGeolocation';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeShare } from './fakeShare';
 
@@ -37,6 +38,7 @@ export function createFakeServices() {
     calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
     fileShare: createFakeFileShare(),
+    geolocation: createFakeGeolocation(),
     links: createFakeLinks(),
     share: createFakeShare(),
     Gradient: FakeGradient,

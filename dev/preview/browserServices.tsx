@@ -6,6 +6,7 @@ import { createFakeLinks } from '../device/fakeLinks';
 import { createFakeServices } from '../device/fakeServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileShare } from './browserFileShare';
+import { browserGeolocation } from './browserGeolocation';
 import { browserClipboard, browserShare } from './browserSharing';
 
 function BrowserGradient({ colors, direction, style, children }: GradientProps) {
@@ -25,6 +26,7 @@ export function createBrowserServices(): DeviceServices {
     regionalSettings: { locale: new Intl.Locale(locale).baseName, uses24HourClock: !hour12 },
     DateTimePicker: BrowserDateTimePicker,
     clipboard: browserClipboard,
+    geolocation: browserGeolocation,
     links: createFakeLinks(new URLSearchParams(location.search).get('link')),
     fileShare: browserFileShare,
     share: browserShare,

@@ -8,6 +8,7 @@ import type { DeviceCalendar } from './calendar';
 import type { Clipboard } from './clipboard';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileShare } from './fileShare';
+import type { Geolocation } from './geolocation';
 import type { IncomingLinks } from './links';
 import type { ShareSheet } from './share';
 
@@ -31,6 +32,7 @@ export interface DeviceServices {
   calendar: DeviceCalendar;
   clipboard: Clipboard;
   fileShare: FileShare;
+  geolocation: Geolocation;
   links: IncomingLinks;
   share: ShareSheet;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -40,6 +40,17 @@ export const lightColors = {
   mapLand: '#FAFBFD',
   mapCropWater: '#A9C0F5',
   mapCropLand: '#E3EAFB',
+
+  terminalGround: '#E4EAF4',
+  terminalOtherFloor: '#D7DFED',
+  terminalFloor: '#FFFFFF',
+  terminalWall: '#C9D0DC',
+  terminalRoom: '#EEF0F4',
+  terminalCheckIn: '#F1EEE6',
+  terminalFood: '#FCEBD5',
+  terminalShop: '#ECE6FD',
+  terminalLounge: '#DDF3EA',
+  terminalSecurity: '#CFF2DC',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -90,6 +101,17 @@ export const darkColors: Colors = {
   mapLand: '#272E3B',
   mapCropWater: '#1A2342',
   mapCropLand: '#38435C',
+
+  terminalGround: '#0F1420',
+  terminalOtherFloor: '#171E2D',
+  terminalFloor: '#272E3B',
+  terminalWall: '#475165',
+  terminalRoom: '#1F2530',
+  terminalCheckIn: '#35373A',
+  terminalFood: '#4A3A22',
+  terminalShop: '#382F5A',
+  terminalLounge: '#1F4238',
+  terminalSecurity: '#1D4D33',
 };
 
 export const dealGradient = ['#1344FF', '#7C3AED'];

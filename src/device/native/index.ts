@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
 import { fileShare } from './fileShare';
+import { geolocation } from './geolocation';
 import { Gradient } from './Gradient';
 import { links } from './links';
 import { readRegionalSettings } from './regionalSettings';
@@ -19,6 +20,7 @@ export function createNativeServices(): DeviceServices {
     calendar,
     clipboard,
     fileShare,
+    geolocation,
     links,
     share,
     Gradient,
