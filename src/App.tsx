@@ -1,6 +1,7 @@
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders, type AppProps } from './AppProviders';
+import { AccountSync } from './features/auth';
 import { RootNavigator } from './navigation/RootNavigator';
 
 export function App(props: AppProps) {
@@ -8,6 +9,7 @@ export function App(props: AppProps) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <AppProviders {...props}>
         <RootNavigator />
+        <AccountSync />
       </AppProviders>
     </SafeAreaProvider>
   );

@@ -1,6 +1,6 @@
 import './i18n';
 
-import type { PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ApiProvider } from './api/ApiProvider';
@@ -10,6 +10,7 @@ import { CrashBoundary, EnvironmentLabelContext, ToastHost } from './components/
 import { ModalHost } from './components/modals';
 import { DeviceContext } from './device/DeviceContext';
 import type { DeviceServices } from './device/services';
+import { SignInAccessoryContext, type SignInAccessoryProps } from './features/auth';
 import { setRegionalSettings } from './i18n/regionalSettings';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { navigationRef } from './navigation/routes';
@@ -21,6 +22,8 @@ export interface AppProps {
   connection: ApiConnection;
   /** Marks a build whose data is not real. */
   environmentLabel?: string;
+  /** Rendered at the end of the sign-in screen. */
+  signInAccessory?: ComponentType<SignInAccessoryProps>;
 }
 
 function openSignIn() {
@@ -31,6 +34,7 @@ export function AppProviders({
   services,
   connection,
   environmentLabel,
+  signInAccessory,
   children,
 }: PropsWithChildren<AppProps>) {
   setRegionalSettings(services.regionalSettings);
@@ -43,7 +47,9 @@ export function AppProviders({
               <ApiProvider connection={connection} onSignInRequired={openSignIn}>
                 <NavigationProvider>
                   <SignOutStepsContext value={SIGN_OUT_STEPS}>
-                    <ModalHost>{children}</ModalHost>
+                    <SignInAccessoryContext value={signInAccessory}>
+                      <ModalHost>{children}</ModalHost>
+                    </SignInAccessoryContext>
                   </SignOutStepsContext>
                 </NavigationProvider>
               </ApiProvider>

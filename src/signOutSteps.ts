@@ -5,4 +5,7 @@ import { clearSearchHistory } from './features/search';
  * Removes an account's data from the phone at sign-out, at deletion, and before another account signs in. The
  * steps run concurrently, after the session state is cleared. One that fails does not stop the others.
  */
-export const SIGN_OUT_STEPS: SignOutStep[] = [clearSearchHistory];
+export const SIGN_OUT_STEPS: SignOutStep[] = [
+  ({ services }) => services.fileShare.deleteSharedFiles(),
+  clearSearchHistory,
+];

@@ -4,6 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SignInScreen } from '@/features/auth';
 import { ForecastScreen } from '@/features/forecast';
 import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
+import { CreditsScreen } from '@/features/profile';
+import { TravellerFormScreen, TravellersScreen } from '@/features/travellers';
 import { motion } from '@/theme';
 
 import type { RootStackParamList } from './routes';
@@ -22,6 +24,9 @@ export function RootNavigator() {
       <Stack.Screen name="Forecast" component={ForecastScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Travellers" component={TravellersScreen} />
+      <Stack.Screen name="TravellerForm" component={TravellerFormScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { SignedOutTabScreen } from '@/features/auth';
+import { ProfileScreen } from '@/features/profile';
 import { SearchScreen } from '@/features/search';
 
 import type { TabName, TabParamList } from './routes';
@@ -24,7 +25,7 @@ export function TabNavigator() {
       <Tab.Screen name="Trips" component={SignedOutTabScreen} />
       <Tab.Screen name="Alerts" component={SignedOutTabScreen} />
       <Tab.Screen name="FlightStatus" component={SignedOutTabScreen} />
-      <Tab.Screen name="Profile" component={SignedOutTabScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

@@ -9,7 +9,7 @@ import { SignedOutCard } from '../components/SignedOutCard';
 export function SignedOutTabScreen({
   route,
   navigation,
-}: TabScreenProps<'Trips' | 'Alerts' | 'FlightStatus' | 'Profile'>) {
+}: TabScreenProps<'Trips' | 'Alerts' | 'FlightStatus'>) {
   const { t } = useTranslation(['auth', 'common']);
   return (
     <Screen>

@@ -1,0 +1,13 @@
+import { createContext, type ComponentType } from 'react';
+
+import type { AccountSession } from '@/api/schema';
+
+export interface SignInAccessoryProps {
+  /** The address whose code the screen is asking for. */
+  codeRecipient?: string;
+  onSession: (session: AccountSession) => Promise<void>;
+}
+
+export const SignInAccessoryContext = createContext<ComponentType<SignInAccessoryProps> | undefined>(
+  undefined,
+);

@@ -1,0 +1,2 @@
+export { CreditsScreen } from './screens/CreditsScreen';
+export { ProfileScreen } from './screens/ProfileScreen';

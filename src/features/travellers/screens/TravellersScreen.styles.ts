@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({ card: { gap: spacing.xxs, paddingVertical: spacing.sm } });
