@@ -1,13 +1,16 @@
 """The fares that the server would have recorded, had it been asking the fake providers for months."""
 
 from datetime import UTC, date, datetime, timedelta
+from decimal import Decimal
 from typing import Annotated
 
 from fastapi import Query
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from dev.flights.fares import MarketLeg, compute_market_fare_usd, get_provider_markup
+from dev.exchange_rates import USD_VALUES, convert_from_usd
+from dev.flights.calendars import build_market_legs
+from dev.flights.fares import compute_market_fare_usd, get_provider_markup
 from dev.provider_profiles import PROVIDER_PROFILES
 from farewing.context import AppContext, Context
 from farewing.fares.history import FareKey, build_key_values, load_daily_prices
@@ -32,19 +35,29 @@ INSERT_FARES = text("""
 """)
 
 
+def compute_lowest_prices_usd(key: FareKey, observed_dates: list[date]) -> list[Decimal]:
+    """Return the cheapest public offer of each date, rounded in its site's currency as a search rounds it."""
+    nights = key.trip_days if key.return_date else None
+    legs = build_market_legs(key.origin, key.destination, key.departure_date, nights)
+    markups = [
+        (profile.currency, get_provider_markup(profile, legs[0]))
+        for profile in PROVIDER_PROFILES
+        if profile.kind == "flight"
+    ]
+    market_fares = [
+        compute_market_fare_usd(legs, key.cabin, observed_date) for observed_date in observed_dates
+    ]
+    return [
+        min(convert_from_usd(fare * markup, currency) * USD_VALUES[currency] for currency, markup in markups)
+        for fare in market_fares
+    ]
+
+
 def insert_past_fares(session: Session, key: FareKey, day_count: int, today: date) -> None:
     """Insert the missing fares of the `day_count` days before the earlier of `today` and departure."""
-    legs = [MarketLeg(key.origin, key.destination, key.departure_date)]
-    if key.return_date:
-        legs.append(MarketLeg(key.destination, key.origin, key.return_date))
-    markup = min(
-        get_provider_markup(profile, legs[0]) for profile in PROVIDER_PROFILES if profile.kind == "flight"
-    )
     end_date = min(today, key.departure_date)
     observed_dates = [end_date + timedelta(days=offset) for offset in range(-day_count, 0)]
-    prices = [
-        compute_market_fare_usd(legs, key.cabin, observed_date) * markup for observed_date in observed_dates
-    ]
+    prices = compute_lowest_prices_usd(key, observed_dates)
     session.execute(
         INSERT_FARES, {**build_key_values(key), "observed_dates": observed_dates, "prices": prices}
     )

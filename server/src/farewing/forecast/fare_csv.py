@@ -11,9 +11,13 @@ from farewing.forecast.fare_table import FareDates, FareTable, build_fare_table
 
 REQUIRED_COLUMNS = ("route", "departure_date", "observed_date", "min_price")
 DELIMITERS = ",;\t|"
-# A comma before three digits could be a thousands separator, and so could a point in a semicolon file.
-PRICE_PATTERN = re.compile(r"\d{1,12}(\.\d+|,\d{1,2})?")
-GROUPED_PRICE_PATTERN = re.compile(r"\d{1,3}\.\d{3}")
+PLAIN_PRICE_PATTERN = re.compile(r"\d{1,12}(\.\d+|,\d{1,2})?")
+# One or two decimal digits identify the other separator as grouping: 1,299.99 or 1.299,99.
+GROUPED_PRICE_PATTERN = re.compile(
+    r"\d{1,3}(?P<separator>[.,\s])\d{3}((?P=separator)\d{3})*(?!(?P=separator))[.,]\d{1,2}"
+)
+# In a semicolon file, which usually has decimal commas, 1.299 has two readings.
+AMBIGUOUS_PRICE_PATTERN = re.compile(r"\d{1,3}\.\d{3}")
 
 
 class FareFileError(Exception):
@@ -47,10 +51,16 @@ def parse_date(record: dict[str, str], column: str) -> date:
 
 
 def parse_price(text: str, delimiter: str) -> float:
-    is_ambiguous = delimiter == ";" and GROUPED_PRICE_PATTERN.fullmatch(text)
-    if PRICE_PATTERN.fullmatch(text) and not is_ambiguous and (price := float(text.replace(",", "."))) > 0:
+    if grouped_match := GROUPED_PRICE_PATTERN.fullmatch(text):
+        text = text.replace(grouped_match["separator"], "")
+    is_ambiguous = delimiter == ";" and AMBIGUOUS_PRICE_PATTERN.fullmatch(text)
+    if (
+        PLAIN_PRICE_PATTERN.fullmatch(text)
+        and not is_ambiguous
+        and (price := float(text.replace(",", "."))) > 0
+    ):
         return price
-    raise ValueError(f"min_price {text!r} is not a positive number without grouping, such as 1234.50")
+    raise ValueError(f"min_price {text!r} is not a positive number in the form 1234.50")
 
 
 def iterate_fares(path: Path) -> Iterator[tuple[str, FareDates, float]]:
@@ -79,8 +89,8 @@ def iterate_fares(path: Path) -> Iterator[tuple[str, FareDates, float]]:
 
 
 def validate_route(record: dict[str, str], first_record: dict[str, str]) -> None:
-    if not record["route"]:
-        raise ValueError("route is empty")
+    if not record["route"] or not record["route"].isprintable():
+        raise ValueError(f"route {record['route']!r} is empty or has a control character")
     currency, first_currency = record.get("currency", ""), first_record.get("currency", "")
     if currency.upper() != first_currency.upper():
         raise ValueError(f"currency {currency!r} differs from {first_currency!r} earlier on the same route")

@@ -10,8 +10,8 @@ from farewing.forecast.features import average_rows, compute_features, count_his
 from farewing.forecast.schemas import Advice, TrackRecord
 
 MIN_HISTORY_DAY_COUNT = 30
-# The expected gain, as a share of the fare, above which waiting is advised.
-MIN_WAIT_GAIN = 0.01
+# The expected gain, in units of the loss penalty, above which waiting is advised.
+MIN_WAIT_GAIN = 0.05
 MAX_CONFIDENCE = 0.99
 
 RULE_MIN_LEAD_DAYS = 30
@@ -37,7 +37,8 @@ class Recommendation:
 
 
 def predict_wait(features: Floats, lead_days: Integers, gain_weights: list[float]) -> Booleans:
-    return (features @ np.array(gain_weights) > MIN_WAIT_GAIN) & (lead_days > 1)
+    expected_gains: Floats = features @ np.array(gain_weights)
+    return (expected_gains > MIN_WAIT_GAIN) & (lead_days > 1)
 
 
 def apply_policy(policy: FittedPolicy, table: FareTable, rows: Integers) -> tuple[Booleans, Floats]:

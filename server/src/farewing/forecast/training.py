@@ -16,20 +16,35 @@ MAX_FOLD_COUNT = 5
 
 INITIAL_WAIT_LEAD_DAYS = 21
 ITERATION_COUNT = 5
-RIDGE_ALPHA = 3.0
-# Subtracted from the gain of a wait that ends in a higher fare, which trades savings for fewer losses.
-LOSS_PENALTY = 0.2
+# Multiplied by the squared loss penalty, because the features are smaller where fares move less.
+RELATIVE_RIDGE_ALPHA = 75
+LOSS_PENALTY_FACTOR = 2
+MAX_LOSS_PENALTY = 0.2
 MAX_LOSS = 1.0
+
+
+def compute_loss_penalty(samples: Samples, is_selected: Booleans) -> float:
+    """Return the extra cost of a wait that ends in a higher fare, which trades savings for fewer losses.
+
+    It follows the average daily fall: a constant would rule out waiting wherever fares move in small steps.
+    """
+    daily_gains = compute_wait_gains(samples, np.zeros_like(is_selected))[is_selected]
+    falls = daily_gains[daily_gains > 0]
+    return (
+        min(LOSS_PENALTY_FACTOR * float(falls.mean()), MAX_LOSS_PENALTY) if len(falls) else MAX_LOSS_PENALTY
+    )
 
 
 def fit_gain_weights(samples: Samples, is_selected: Booleans) -> list[float]:
     """Policy iteration: regress the gain of waiting under the current policy, then follow the result."""
     features = samples.features[is_selected]
+    loss_penalty = compute_loss_penalty(samples, is_selected)
+    model = Ridge(RELATIVE_RIDGE_ALPHA * loss_penalty**2, fit_intercept=False)
     is_wait = samples.lead_days > INITIAL_WAIT_LEAD_DAYS
     for _ in range(ITERATION_COUNT):
         gains = compute_wait_gains(samples, is_wait)[is_selected]
-        targets = np.maximum(gains, -MAX_LOSS) - LOSS_PENALTY * (gains < 0)
-        weights: list[float] = Ridge(RIDGE_ALPHA, fit_intercept=False).fit(features, targets).coef_.tolist()
+        targets = np.maximum(gains, -MAX_LOSS) / loss_penalty - (gains < 0)
+        weights: list[float] = model.fit(features, targets).coef_.tolist()
         is_wait = predict_wait(samples.features, samples.lead_days, weights)
     return weights
 
