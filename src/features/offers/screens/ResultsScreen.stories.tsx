@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
+import { ForecastBanner } from '@/features/forecast';
 import {
   buildProviderStatuses,
   flightCriteria,
@@ -23,6 +24,7 @@ const meta = {
     criteria: flightCriteria,
     results: guestFlightResults,
     error: null,
+    banner: <ForecastBanner criteria={flightCriteria} onPress={noop} />,
     selection: { sortId: 'cheapest', filters: EMPTY_FLIGHT_FILTERS },
     isStale: false,
     isRefreshing: false,

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
+import { ForecastBanner } from '@/features/forecast';
 import { getSearchKey } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -27,6 +28,11 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
       {...searchState}
       kind={kind}
       criteria={criteria}
+      banner={
+        criteria.kind === 'flight' && (
+          <ForecastBanner criteria={criteria} onPress={() => navigation.navigate('Forecast', { criteria })} />
+        )
+      }
       selection={selection}
       isOffline={isOffline}
       onSelectionChange={setSelection}

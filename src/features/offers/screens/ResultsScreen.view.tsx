@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,6 +27,8 @@ export interface ResultsScreenViewProps<Row extends ResultRow, Filters extends R
   criteria: SearchCriteria;
   results?: SearchResults;
   error: Error | null;
+  /** Scrolls with the list, above its first row. */
+  banner?: ReactNode;
   selection: ResultSelection<Filters>;
   isStale: boolean;
   isRefreshing: boolean;
@@ -92,6 +94,7 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
     const names = listUnansweredProviderNames(shownResults).join(', ');
     return (
       <>
+        {(shownResults.offers.length > 0 || !shownResults.isComplete) && props.banner}
         {names !== '' && shownResults.offers.length > 0 && (
           <Notice icon={CircleAlert} message={t('unanswered', { names })} />
         )}
