@@ -12,6 +12,7 @@ import {
   Wordmark,
 } from '@/components/common';
 import { Button, Card, SegmentedControl } from '@/components/ui';
+import { AccountButton } from '@/features/auth';
 
 import { CarFields } from '../cars/CarFields';
 import { RecentSearches } from '../components/RecentSearches';
@@ -40,7 +41,15 @@ export function SearchScreenView(props: SearchScreenViewProps) {
   const { t } = useTranslation(['search', 'common']);
   return (
     <Screen>
-      <TabHeader title={<Wordmark />} actions={<EnvironmentBadge />} />
+      <TabHeader
+        title={<Wordmark />}
+        actions={
+          <>
+            <EnvironmentBadge />
+            <AccountButton />
+          </>
+        }
+      />
       {props.isOffline && <OfflineBanner />}
       <ScreenBody>
         <Card style={styles.formCard}>
