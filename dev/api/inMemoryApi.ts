@@ -6,6 +6,7 @@ import type { ApiConnection } from '@/api/client';
 import { createAccountHandlers } from './accountHandlers';
 import { createForecastHandlers } from './forecastHandlers';
 import { createAirportHandlers } from './airportHandlers';
+import { createFareHandlers } from './fareHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createSearchHandlers } from './searchHandlers';
 
@@ -31,6 +32,7 @@ function createDefaultHandlers(): Handlers {
     'get /health': () => ({ status: 'ok' }),
     ...createAccountHandlers(),
     ...createSearchHandlers(),
+    ...createFareHandlers(),
     ...createAirportHandlers(),
     ...createForecastHandlers(),
   };

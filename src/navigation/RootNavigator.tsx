@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SignInScreen } from '@/features/auth';
+import { BudgetSearchScreen } from '@/features/budget-search';
+import { FareCalendarScreen } from '@/features/fare-calendar';
 import { ForecastScreen } from '@/features/forecast';
 import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
 import { CreditsScreen } from '@/features/profile';
@@ -22,6 +24,8 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="Forecast" component={ForecastScreen} />
+      <Stack.Screen name="FareCalendar" component={FareCalendarScreen} />
+      <Stack.Screen name="BudgetSearch" component={BudgetSearchScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Travellers" component={TravellersScreen} />

@@ -7,7 +7,12 @@ import {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Search } from '@/api/schema';
-import type { FlightCriteria, SearchCriteria } from '@/features/search';
+import type {
+  BudgetSearchParams,
+  FareCalendarParams,
+  FlightCriteria,
+  SearchCriteria,
+} from '@/features/search';
 
 export type TabParamList = {
   Search: undefined;
@@ -21,6 +26,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Results: { criteria: SearchCriteria; startedSearch?: Search };
   Forecast: { criteria: FlightCriteria };
+  FareCalendar: FareCalendarParams;
+  BudgetSearch: BudgetSearchParams;
   OfferDetail: { criteria: SearchCriteria; itemId: string; offerId?: string };
   SignIn: undefined;
   Travellers: undefined;

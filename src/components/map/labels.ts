@@ -23,12 +23,18 @@ const LINE_HEIGHT = 17;
 const DOT_AND_PADDING_HEIGHT = 25;
 const DOT_SIZE = 12;
 
+function getLabeledHeight(fontScale: number): number {
+  return LINE_HEIGHT * fontScale + DOT_AND_PADDING_HEIGHT;
+}
+
 /** Returns the box around a marker's label and dot. Its `x` and `y` are the projected position of the dot. */
 function getFootprint({ position, label }: MapMarker, fontScale: number): Footprint {
+  const { x, y } = projectCoordinates(position);
   return {
-    ...projectCoordinates(position),
+    x,
+    y,
     width: label ? label.length * CHARACTER_WIDTH * fontScale + LABEL_PADDING : DOT_SIZE,
-    height: label ? LINE_HEIGHT * fontScale + DOT_AND_PADDING_HEIGHT : DOT_SIZE,
+    height: label ? getLabeledHeight(fontScale) : DOT_SIZE,
   };
 }
 
@@ -49,15 +55,20 @@ export function selectLabeledMarkers(
   worldSize: number,
   fontScale: number,
 ): MapMarker[] {
-  const footprints: Footprint[] = [];
+  // With rows as high as a label, a footprint can overlap only those in its own and the adjacent rows.
+  const footprintsByRow: Record<number, Footprint[] | undefined> = {};
   const labeledMarkers: MapMarker[] = [];
   for (const marker of [
     ...markers.filter(each => each.isSelected),
     ...markers.filter(each => !each.isSelected),
   ]) {
     const footprint = getFootprint(marker, fontScale);
-    if (!footprints.some(other => isOverlapping(footprint, other, worldSize))) {
-      footprints.push(footprint);
+    const row = Math.floor((footprint.y * worldSize) / getLabeledHeight(fontScale));
+    const hasOverlap = [row - 1, row, row + 1].some(nearbyRow =>
+      footprintsByRow[nearbyRow]?.some(other => isOverlapping(footprint, other, worldSize)),
+    );
+    if (!hasOverlap) {
+      (footprintsByRow[row] ??= []).push(footprint);
       if (marker.label) {
         labeledMarkers.push(marker);
       }

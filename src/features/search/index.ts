@@ -1,6 +1,20 @@
 export type { CarCriteria } from './cars/carForm';
 export { LocationPopup } from './components/LocationPopup';
 export { buildSearchRequest, describeSearch, getSearchKey, type SearchCriteria } from './criteria';
+export { formatBudget } from './flexible/budget';
+export { BudgetPopup } from './flexible/BudgetPopup';
+export { FareNotices } from './flexible/FareNotices';
+export {
+  buildFareCalendarParams,
+  formatFareBasis,
+  formatTripLength,
+  listBookableMonths,
+  type BudgetSearchParams,
+  type FareCalendarParams,
+} from './flexible/flexibleSearch';
+export { MonthPicker } from './flexible/MonthPicker';
+export { useDestinationFares } from './flexible/useDestinationFares';
+export { useOpenFare } from './flexible/useOpenFare';
 export { formatPartySize } from './flights/describeFlightSearch';
 export { countCheckedBags, type FlightCriteria } from './flights/flightForm';
 export type { HotelCriteria } from './hotels/hotelForm';

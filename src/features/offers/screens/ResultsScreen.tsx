@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
 import { ForecastBanner } from '@/features/forecast';
-import { getSearchKey } from '@/features/search';
+import { buildFareCalendarParams, getSearchKey } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useResultSelection } from '../hooks/useResultSelection';
@@ -36,6 +36,11 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
       selection={selection}
       isOffline={isOffline}
       onSelectionChange={setSelection}
+      onCompareDates={
+        criteria.kind === 'flight'
+          ? () => navigation.navigate('FareCalendar', buildFareCalendarParams(criteria))
+          : undefined
+      }
       onRowPress={openRow}
       onRefresh={refresh}
       onSignIn={() => navigation.navigate('SignIn')}

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -34,6 +35,7 @@ export interface ResultsScreenViewProps<Row extends ResultRow, Filters extends R
   isRefreshing: boolean;
   isOffline: boolean;
   onSelectionChange: (selection: ResultSelection<Filters>) => void;
+  onCompareDates?: () => void;
   onRowPress: (row: Row) => void;
   onRefresh: () => void;
   onSignIn: () => void;
@@ -69,7 +71,7 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
 ) {
   const { kind, results, error, selection, onSelectionChange, onRefresh } = props;
   const { filters, sortId } = selection;
-  const { t } = useTranslation('offers');
+  const { t } = useTranslation(['offers', 'search']);
   const [filterSheet, setFilterSheet] = useState({ isOpen: false, section: 'all' });
 
   const allRows = useMemo(() => kind.buildRows(results), [kind, results]);
@@ -122,6 +124,9 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
           isSelected
           onPress={() => openFilterSection('all')}
         />
+        {props.onCompareDates && (
+          <Chip role="button" icon={CalendarDays} label={t('search:dates')} onPress={props.onCompareDates} />
+        )}
         <kind.QuickFilters filters={filters} onChange={setFilters} onOpenSection={openFilterSection} />
       </ChipRow>
       {(props.isStale || error !== null) && !props.isOffline && (

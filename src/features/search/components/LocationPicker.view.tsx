@@ -1,5 +1,6 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Globe from 'lucide-react-native/icons/globe';
 import Plane from 'lucide-react-native/icons/plane';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
@@ -32,11 +33,13 @@ interface LocationPickerViewProps {
   onTextChange: (text: string) => void;
   onRetry: () => void;
   onSelect: (location: Location) => void;
+  onSelectAnywhere?: () => void;
 }
 
 export function LocationPickerView(props: LocationPickerViewProps) {
-  const { t } = useTranslation(['search', 'common']);
-  const { text, onTextChange } = props;
+  const { t } = useTranslation(['search', 'common', 'fares']);
+  const { text, onTextChange, onSelectAnywhere } = props;
+  const matchesAnywhere = t('fares:anywhere.name').toLowerCase().startsWith(text.trim().toLowerCase());
   return (
     <>
       <View style={styles.field}>
@@ -63,6 +66,14 @@ export function LocationPickerView(props: LocationPickerViewProps) {
         />
       </View>
       <PopupBody>
+        {onSelectAnywhere && matchesAnywhere && (
+          <ListRow
+            leading={<IconTile icon={Globe} />}
+            title={t('fares:anywhere.name')}
+            subtitle={t('fares:anywhere.detail')}
+            onPress={onSelectAnywhere}
+          />
+        )}
         <Suggestions {...props} />
       </PopupBody>
     </>

@@ -13,17 +13,24 @@ interface LocationPickerProps {
   /** Flights, the default, need an airport or its city. Hotels and cars also accept any town. */
   kind?: SearchKind;
   onSelect: (location: Location) => void;
+  /** Adds "Anywhere" to the choices. */
+  onSelectAnywhere?: () => void;
 }
 
-export function LocationPopup({ kind, onSelect, ...popupProps }: PopupProps & LocationPickerProps) {
+export function LocationPopup({
+  kind,
+  onSelect,
+  onSelectAnywhere,
+  ...popupProps
+}: PopupProps & LocationPickerProps) {
   return (
     <Popup style={styles.popup} {...popupProps}>
-      <LocationPicker kind={kind} onSelect={onSelect} />
+      <LocationPicker kind={kind} onSelect={onSelect} onSelectAnywhere={onSelectAnywhere} />
     </Popup>
   );
 }
 
-function LocationPicker({ kind = 'flight', onSelect }: LocationPickerProps) {
+function LocationPicker({ kind = 'flight', onSelect, onSelectAnywhere }: LocationPickerProps) {
   const [text, setText] = useState('');
   const matches = useLocationSearch(text, kind);
   const recentLocations = useSearchHistoryStore(state => state.recentLocations);
@@ -44,6 +51,7 @@ function LocationPicker({ kind = 'flight', onSelect }: LocationPickerProps) {
       onTextChange={setText}
       onRetry={matches.refetch}
       onSelect={selectLocation}
+      onSelectAnywhere={onSelectAnywhere}
     />
   );
 }

@@ -3,10 +3,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCurrency } from '@/api/currency';
 import type { Location } from '@/api/schema';
 import { Row, TextButton } from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
@@ -14,6 +16,8 @@ import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
 import { SearchSteps, type SearchStep } from '../components/SearchSteps';
+import { formatBudget } from '../flexible/budget';
+import { formatTripLength, getFlexibleDates } from '../flexible/flexibleSearch';
 import { formatPickedDates } from '../formPickers';
 import { formatPartySize } from './describeFlightSearch';
 import type { FlightField, FlightFieldErrors, FlightForm } from './flightForm';
@@ -26,7 +30,8 @@ interface FlightFieldsProps {
 }
 
 export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'fares']);
+  const currency = useCurrency();
   const [openPicker, setOpenPicker] = useState<FlightPickerName | null>(null);
 
   function bindField(field: FlightField) {
@@ -40,6 +45,12 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
     };
   }
 
+  const budgetStep: SearchStep = {
+    label: t('fares:budget.title'),
+    value: formatBudget(form.maxBudget, currency),
+    icon: Wallet,
+    onPress: () => setOpenPicker('budget'),
+  };
   const steps: SearchStep[] = [
     {
       ...bindField('origin'),
@@ -49,12 +60,14 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
       icon: ArrowUpDown,
       iconAction: {
         label: t('swap'),
-        onPress: () => onChange({ ...form, origin: form.destination, destination: form.origin }),
+        onPress: () =>
+          onChange({ ...form, origin: form.destination, destination: form.origin, isAnywhere: false }),
       },
     },
     {
       ...bindField('destination'),
       ...describeLocation(form.destination),
+      ...(form.isAnywhere && { value: t('fares:anywhere.name') }),
       label: t('to'),
       placeholder: t('destinationPlaceholder'),
       icon: MapPin,
@@ -66,6 +79,7 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
       placeholder: t('datesPlaceholder'),
       icon: CalendarDays,
     },
+    ...(form.isAnywhere ? [budgetStep] : []),
     {
       ...bindField('party'),
       label: t('travellers'),
@@ -101,7 +115,15 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
   );
 }
 
-function formatTravelDates({ tripType, dates }: FlightForm): string | undefined {
+function formatTravelDates(form: FlightForm): string | undefined {
+  const { tripType, dates } = form;
+  const flexibleDates = getFlexibleDates(form);
+  if (flexibleDates) {
+    return joinDetails(
+      formatDate(`${flexibleDates.month}-01`, 'monthAndYear'),
+      formatTripLength(flexibleDates.nights),
+    );
+  }
   return dates && tripType === 'oneWay'
     ? formatDate(dates.startDate, 'withWeekday')
     : formatPickedDates(dates);

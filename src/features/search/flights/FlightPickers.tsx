@@ -1,21 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
-import { CalendarPopup, OptionPopup } from '@/components/modals';
-import { addToDate, getToday } from '@/i18n/dates';
+import { OptionPopup } from '@/components/modals';
 
 import { LocationPopup } from '../components/LocationPopup';
-import { BOOKING_HORIZON_DAYS } from '../criteria';
+import { BudgetPopup } from '../flexible/BudgetPopup';
+import { FlightDatesPopup } from '../flexible/FlightDatesPopup';
 import { bindPickers, type FormPickersProps } from '../formPickers';
 import { listMissingFields, type FlightField, type FlightForm } from './flightForm';
 import { PartyPopup } from './PartyPopup';
 
-export type FlightPickerName = FlightField | 'tripType' | 'checkedBags';
+export type FlightPickerName = FlightField | 'tripType' | 'checkedBags' | 'budget';
 
 export function FlightPickers(props: FormPickersProps<FlightForm, FlightPickerName>) {
   const { form } = props;
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'fares']);
   const { getPopupProps, applyAndClose, applyAndOpenNext } = bindPickers(props, listMissingFields);
-  const today = getToday();
+
+  function applyDates(changes: Partial<FlightForm>) {
+    applyAndOpenNext(changes);
+    if (form.isAnywhere && form.maxBudget === null) {
+      props.onOpenPickerChange('budget');
+    }
+  }
+
   return (
     <>
       <OptionPopup
@@ -40,16 +47,18 @@ export function FlightPickers(props: FormPickersProps<FlightForm, FlightPickerNa
       />
       <LocationPopup
         {...getPopupProps('destination', t('destinationPlaceholder'))}
-        onSelect={destination => applyAndOpenNext({ destination })}
+        onSelect={destination => applyAndOpenNext({ destination, isAnywhere: false })}
+        onSelectAnywhere={() => applyAndOpenNext({ destination: null, isAnywhere: true })}
       />
-      <CalendarPopup
+      <FlightDatesPopup
         {...getPopupProps('dates', t('datesPlaceholder'))}
-        value={form.dates}
-        minDate={today}
-        maxDate={addToDate(today, BOOKING_HORIZON_DAYS)}
-        startLabel={t('depart')}
-        endLabel={form.tripType === 'roundTrip' ? t('return') : undefined}
-        onConfirm={dates => applyAndOpenNext({ dates })}
+        form={form}
+        onConfirm={applyDates}
+      />
+      <BudgetPopup
+        {...getPopupProps('budget', t('fares:budget.title'))}
+        value={form.maxBudget}
+        onConfirm={maxBudget => applyAndOpenNext({ maxBudget })}
       />
       <PartyPopup
         {...getPopupProps('party', t('travellers'))}

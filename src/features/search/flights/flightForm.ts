@@ -1,6 +1,8 @@
 import type { FlightQuery, FlightSearchRequest, Location } from '@/api/schema';
 import type { DateRange } from '@/components/modals';
 
+import type { FlexibleDates } from '../flexible/flexibleSearch';
+
 export const MAX_PASSENGER_COUNT = 9;
 
 export interface FlightParty {
@@ -15,7 +17,12 @@ export interface FlightForm {
   tripType: 'roundTrip' | 'oneWay';
   origin: Location | null;
   destination: Location | null;
+  /** In place of a destination. It needs `flexibleDates`, and is the only use of `maxBudget`. */
+  isAnywhere: boolean;
+  maxBudget: number | null;
   dates: DateRange | null;
+  /** Takes precedence over `dates`. */
+  flexibleDates: FlexibleDates | null;
   party: FlightParty;
   checkedBags: number;
 }
@@ -43,24 +50,28 @@ export const EMPTY_FLIGHT_FORM: FlightForm = {
   tripType: 'roundTrip',
   origin: null,
   destination: null,
+  isAnywhere: false,
+  maxBudget: null,
   dates: null,
+  flexibleDates: null,
   party: { adults: 1, children: 0, infants: 0, cabin: 'economy' },
   checkedBags: 0,
 };
 
 export function listMissingFields(form: FlightForm): RequiredFlightField[] {
+  const exactDates = form.tripType === 'roundTrip' ? form.dates?.endDate : form.dates;
   const values = {
     origin: form.origin,
-    destination: form.destination,
-    dates: form.tripType === 'roundTrip' ? form.dates?.endDate : form.dates,
+    destination: form.destination ?? form.isAnywhere,
+    dates: form.flexibleDates ?? (!form.isAnywhere && exactDates),
   };
   return (['origin', 'destination', 'dates'] as const).filter(field => !values[field]);
 }
 
-/** Returns null while a required field is missing. */
+/** Returns null while a required field is missing, and for flexible dates. */
 export function buildFlightCriteria(form: FlightForm): FlightCriteria | null {
   const { tripType, origin, destination, dates, party, checkedBags } = form;
-  if (!origin || !destination || !dates) {
+  if (!origin || !destination || !dates || form.flexibleDates) {
     return null;
   }
   const legs = [{ origin, destination, date: dates.startDate }];
@@ -76,6 +87,7 @@ export function buildFlightCriteria(form: FlightForm): FlightCriteria | null {
 export function buildFlightForm({ tripType, legs, party, checkedBags }: FlightCriteria): FlightForm {
   const { origin, destination, date } = legs[0];
   return {
+    ...EMPTY_FLIGHT_FORM,
     tripType,
     origin,
     destination,

@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { carCriteria } from '@dev/fixtures/carResults';
+import { destinationFares } from '@dev/fixtures/fares';
 import { flightCriteria } from '@dev/fixtures/flightResults';
 import { hotelCriteria } from '@dev/fixtures/hotelResults';
 import { LOCATIONS } from '@dev/fixtures/locations';
@@ -9,6 +10,7 @@ import { noop } from '@dev/stories/noop';
 import { buildCarForm } from '../cars/carForm';
 import { buildFlightForm } from '../flights/flightForm';
 import { buildHotelForm } from '../hotels/hotelForm';
+import { FEATURED_DESTINATIONS } from '../ideas/featuredDestinations';
 import { EMPTY_SEARCH_FORMS, type SearchForms } from '../searchForms';
 import { SearchScreenView } from './SearchScreen.view';
 
@@ -18,6 +20,14 @@ const forms: SearchForms = {
   hotelForm: buildHotelForm(hotelCriteria),
   carForm: buildCarForm(carCriteria),
 };
+
+const pricedIdeas = destinationFares.fares
+  .slice(2, 7)
+  .reverse()
+  .map(({ destination, ...fare }) => ({
+    destination,
+    fare: { ...fare, origin: LOCATIONS.BOS, currency: 'USD' },
+  }));
 
 const meta = {
   title: 'Search',
@@ -29,6 +39,8 @@ const meta = {
     isSubmitting: false,
     isOffline: false,
     recentSearches: [],
+    ideas: pricedIdeas,
+    onIdeaSelect: noop,
     onFormsChange: noop,
     onSubmit: noop,
     onRepeatSearch: noop,
@@ -39,7 +51,9 @@ export default meta;
 
 type Story = StoryObj<typeof meta>;
 
-export const Empty: Story = { args: { forms: EMPTY_SEARCH_FORMS } };
+export const Empty: Story = {
+  args: { forms: EMPTY_SEARCH_FORMS, ideas: FEATURED_DESTINATIONS.map(destination => ({ destination })) },
+};
 
 export const Filled: Story = {
   args: {
@@ -69,6 +83,22 @@ export const Invalid: Story = {
     fieldErrors: {
       destination: "Choose somewhere other than where you're leaving from.",
       dates: 'Choose your dates.',
+    },
+  },
+};
+
+export const Anywhere: Story = {
+  args: {
+    ideas: pricedIdeas.slice(1),
+    forms: {
+      ...forms,
+      flightForm: {
+        ...forms.flightForm,
+        destination: null,
+        isAnywhere: true,
+        maxBudget: 500,
+        flexibleDates: { month: '2027-03', nights: 7 },
+      },
     },
   },
 };

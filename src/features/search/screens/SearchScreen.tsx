@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
@@ -5,16 +6,20 @@ import { ApiError, getErrorMessage, getFieldErrors } from '@/api/errors';
 import { getToday } from '@/i18n/dates';
 
 import { describeSearch, type SearchCriteria, type SearchKind } from '../criteria';
+import { buildFlexibleSearch } from '../flexible/flexibleSearch';
 import { useSubmitSearch } from '../hooks/useSubmitSearch';
+import { applyTripIdea, useTripIdeas } from '../ideas/useTripIdeas';
 import { buildCriteria, findMissingFieldErrors, mapServerErrors, type SearchForms } from '../searchForms';
 import { fillSearchForm, updateSearchForms, useSearchFormStore } from '../searchFormStore';
 import { clearSearchHistory, useSearchHistoryStore } from '../searchHistoryStore';
 import { SearchScreenView } from './SearchScreen.view';
 
 export function SearchScreen() {
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const forms = useSearchFormStore();
   const recentSearches = useSearchHistoryStore(state => state.recentSearches);
+  const ideas = useTripIdeas();
   const submission = useSubmitSearch();
   const [submittedKind, setSubmittedKind] = useState<SearchKind>();
 
@@ -36,6 +41,18 @@ export function SearchScreen() {
     const criteria = buildCriteria(forms);
     if (criteria) {
       submission.mutate(criteria);
+    } else if (forms.kind === 'flight') {
+      openFlexibleSearch();
+    }
+  }
+
+  function openFlexibleSearch() {
+    const { isAnywhere, maxBudget, destination } = forms.flightForm;
+    const search = buildFlexibleSearch(forms.flightForm);
+    if (search && isAnywhere) {
+      navigation.navigate('BudgetSearch', { ...search, maxBudget });
+    } else if (search && destination) {
+      navigation.navigate('FareCalendar', { ...search, destination });
     }
   }
 
@@ -52,6 +69,10 @@ export function SearchScreen() {
       isSubmitting={submission.isPending}
       isOffline={isOffline}
       recentSearches={recentSearches.filter(criteria => describeSearch(criteria).startDate >= getToday())}
+      ideas={ideas}
+      onIdeaSelect={idea =>
+        changeForms({ kind: 'flight', flightForm: applyTripIdea(forms.flightForm, idea) })
+      }
       onFormsChange={changeForms}
       onSubmit={submitForm}
       onRepeatSearch={repeatSearch}

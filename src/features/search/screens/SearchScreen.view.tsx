@@ -19,6 +19,8 @@ import { RecentSearches } from '../components/RecentSearches';
 import type { SearchCriteria } from '../criteria';
 import { FlightFields } from '../flights/FlightFields';
 import { HotelFields } from '../hotels/HotelFields';
+import { IdeaCarousel } from '../ideas/IdeaCarousel';
+import type { TripIdea } from '../ideas/useTripIdeas';
 import type { FormErrors, SearchForms } from '../searchForms';
 import { SEARCH_KIND_ICONS } from '../searchKindIcons';
 import { styles } from './SearchScreen.styles';
@@ -31,6 +33,8 @@ export interface SearchScreenViewProps {
   isSubmitting: boolean;
   isOffline: boolean;
   recentSearches: SearchCriteria[];
+  ideas: TripIdea[];
+  onIdeaSelect: (idea: TripIdea) => void;
   onFormsChange: (changes: Partial<SearchForms>) => void;
   onSubmit: () => void;
   onRepeatSearch: (criteria: SearchCriteria) => void;
@@ -38,7 +42,7 @@ export interface SearchScreenViewProps {
 }
 
 export function SearchScreenView(props: SearchScreenViewProps) {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation(['search', 'common', 'fares']);
   return (
     <Screen>
       <TabHeader
@@ -52,6 +56,7 @@ export function SearchScreenView(props: SearchScreenViewProps) {
       />
       {props.isOffline && <OfflineBanner />}
       <ScreenBody>
+        <IdeaCarousel ideas={props.ideas} onSelect={props.onIdeaSelect} />
         <Card style={styles.formCard}>
           <SegmentedControl
             options={(['flight', 'hotel', 'car'] as const).map(kind => ({
@@ -73,7 +78,7 @@ export function SearchScreenView(props: SearchScreenViewProps) {
           />
         )}
         <Button
-          label={t(`submit.${props.forms.kind}`)}
+          label={t(getSubmitLabelKey(props.forms))}
           trailingIcon={ArrowRight}
           isLoading={props.isSubmitting}
           onPress={props.onSubmit}
@@ -86,6 +91,15 @@ export function SearchScreenView(props: SearchScreenViewProps) {
       </ScreenBody>
     </Screen>
   );
+}
+
+function getSubmitLabelKey({ kind, flightForm }: SearchForms) {
+  if (kind === 'flight' && flightForm.isAnywhere) {
+    return 'fares:destinations.submit';
+  }
+  return kind === 'flight' && flightForm.flexibleDates
+    ? 'fares:calendar.submit'
+    : (`submit.${kind}` as const);
 }
 
 function SelectedFields({ forms, fieldErrors, onFormsChange }: SearchScreenViewProps) {

@@ -1,0 +1,126 @@
+import { expect, test, type Page } from '@playwright/test';
+import moment from 'moment';
+
+import { getVisibleText } from './support/locators';
+import { chooseLocation, parsePrice, readRowLabels, searchFlights } from './support/search';
+
+const travelMonth = moment.utc().add(2, 'months');
+
+async function chooseOrigin(page: Page, city: string): Promise<void> {
+  await page.getByRole('button', { name: /^From,/ }).click();
+  await chooseLocation(page, 'Where from?', city);
+}
+
+async function chooseMonth(page: Page): Promise<void> {
+  const popup = page.getByRole('dialog', { name: 'When?' });
+  await popup.getByRole('radio', { name: travelMonth.format('MMMM YYYY') }).click();
+  await popup.getByRole('button', { name: 'Done' }).click();
+}
+
+async function enterBudget(page: Page, amount: string): Promise<void> {
+  const popup = page.getByRole('dialog', { name: 'Budget' });
+  await popup.getByRole('textbox').fill(amount);
+  await popup.getByRole('button', { name: 'Done' }).click();
+}
+
+async function searchAnywhere(page: Page, origin: string, budget: string): Promise<void> {
+  await chooseOrigin(page, origin);
+  await page.getByRole('button', { name: /^Anywhere/ }).click();
+  await chooseMonth(page);
+  await enterBudget(page, budget);
+  await page.getByRole('button', { name: 'Find destinations' }).click();
+  await expect(page.getByTestId('destination-row').first()).toBeVisible();
+}
+
+/** Scrolls through the recycling list and returns the label of every row. */
+async function readAllDestinationLabels(page: Page): Promise<string[]> {
+  const destinationCount = parseInt(await getVisibleText(page, /^\d+ destinations?$/).innerText(), 10);
+  const rows = page.getByTestId('destination-row');
+  const labels = new Set<string>();
+  await rows.first().hover();
+  await expect(async () => {
+    (await rows.evaluateAll(elements => elements.map(row => row.ariaLabel ?? ''))).forEach(label =>
+      labels.add(label),
+    );
+    await page.mouse.wheel(0, 300);
+    expect(labels.size).toBe(destinationCount);
+  }).toPass({ intervals: [300] });
+  return [...labels];
+}
+
+async function expectCheapestResult(page: Page, expectedPrice: number): Promise<void> {
+  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
+  await expect.poll(async () => parsePrice((await readRowLabels(page))[0])).toBe(expectedPrice);
+}
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('acceptance 9: a budget of 100 lists only destinations up to 100, and says when none fits', async ({
+  page,
+}) => {
+  await searchAnywhere(page, 'Frankfurt', '100');
+
+  const prices = (await readAllDestinationLabels(page)).map(parsePrice);
+  expect(Math.max(...prices)).toBeLessThanOrEqual(100);
+
+  await page.getByRole('button', { name: 'Up to $100', exact: true }).click();
+  await enterBudget(page, '10');
+  await expect(getVisibleText(page, 'No destinations within budget')).toBeVisible();
+});
+
+test('a destination chosen on the map opens flights at its price', async ({ page }) => {
+  await searchAnywhere(page, 'Boston', '600');
+  const marker = page.getByRole('button', { name: /^Show / }).last();
+  const markerLabel = (await marker.getAttribute('aria-label')) ?? '';
+
+  await marker.click();
+  await page.getByRole('button', { name: new RegExp(`^${/^Show (.+), /.exec(markerLabel)?.[1]} ·`) }).click();
+
+  await expectCheapestResult(page, parsePrice(markerLabel));
+});
+
+test('dragging the map moves its markers', async ({ page }) => {
+  await searchAnywhere(page, 'Dublin', '300');
+  const markerLabel = await page
+    .getByRole('button', { name: /^Show / })
+    .first()
+    .getAttribute('aria-label');
+  const readMarkerX = async () =>
+    (await page.getByRole('button', { name: markerLabel ?? '' }).boundingBox())?.x ?? NaN;
+  await page.getByRole('button', { name: markerLabel ?? '' }).hover();
+  const startX = await readMarkerX();
+
+  await page.mouse.move(10, 120);
+  await page.mouse.down();
+  await page.mouse.move(110, 120, { steps: 10 });
+
+  await expect.poll(readMarkerX).toBeGreaterThan(startX + 50);
+});
+
+test('a day of a flexible month opens flights at its price', async ({ page }) => {
+  await chooseOrigin(page, 'Chicago');
+  await chooseLocation(page, 'Where to?', 'Madrid');
+  await page.getByRole('tab', { name: 'Flexible month' }).click();
+  await chooseMonth(page);
+  await page.getByRole('button', { name: 'Find the cheapest days' }).click();
+  await page.getByRole('radio', { name: '3 nights' }).click();
+
+  const day = page.getByRole('button', { name: `${travelMonth.format('MMMM [12], YYYY')} · $` });
+  const price = parsePrice((await day.getAttribute('aria-label')) ?? '');
+  await day.click();
+
+  await expect(getVisibleText(page, travelMonth.format('MMM [12 – 15]'))).toBeVisible();
+  await expectCheapestResult(page, price);
+});
+
+test('a trip idea from the last origin fills the form with a search at its price', async ({ page }) => {
+  await searchFlights(page, { origin: 'Toronto', destination: 'Dublin' });
+  await page.getByRole('button', { name: 'Back' }).click();
+  const idea = page.getByRole('button', { name: /^Plan a trip to .+ from \$/ }).first();
+  const price = parsePrice((await idea.getAttribute('aria-label')) ?? '');
+
+  await idea.click();
+  await page.getByRole('button', { name: 'Search flights' }).click();
+
+  await expectCheapestResult(page, price);
+});

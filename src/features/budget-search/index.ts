@@ -1,0 +1,1 @@
+export { BudgetSearchScreen } from './screens/BudgetSearchScreen';

@@ -1,0 +1,1 @@
+export { FareCalendarScreen } from './screens/FareCalendarScreen';

@@ -1,0 +1,76 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { failWithTimeout } from '@dev/api/handlers';
+import { flightCriteria } from '@dev/fixtures/flightResults';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+import { parseBudget } from '../flexible/budget';
+import { buildFlightForm } from '../flights/flightForm';
+import { setFlightForm } from '../searchFormStore';
+import { addRecentSearch } from '../searchHistoryStore';
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('budget input', () => {
+  it.each(['1500', ' 1 500 ', '$1,500', '1.500,00 €', 'usd 1500', '1500.00', '１５００'])(
+    'reads %s as 1500',
+    text => {
+      expect(parseBudget(text)).toBe(1500);
+    },
+  );
+
+  it.each(['0', '-5', '99.50', '2k', '1e9', '12345678901', 'cheap'])('rejects %s', text => {
+    expect(parseBudget(text)).toBeNull();
+  });
+});
+
+describe('Anywhere', () => {
+  it('asks for a month even when the form has exact dates', async () => {
+    setFlightForm(buildFlightForm(flightCriteria));
+    await renderApp();
+
+    await pressButton(/^To,/);
+    await pressButton(/^Anywhere/);
+
+    expect(await screen.findByRole('radio', { name: 'March 2027' })).toBeChecked();
+  });
+
+  it('stays on offer while the user types its name', async () => {
+    await renderApp();
+
+    await pressButton(/^To,/);
+    await userEvent.paste(await screen.findByLabelText('City or airport'), 'anyw');
+
+    expect(await screen.findByRole('button', { name: /^Anywhere/ })).toBeOnTheScreen();
+  });
+});
+
+describe('trip ideas', () => {
+  it('shows no price on a fresh install', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('button', { name: 'Plan a trip to Rome' })).toBeOnTheScreen();
+    expect(screen.queryByText(/\$/)).not.toBeOnTheScreen();
+  });
+
+  it('shows no price when the fares fail to load', async () => {
+    addRecentSearch(flightCriteria);
+    await renderApp({ handlers: { 'get /fares/destinations': failWithTimeout } });
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: 'Plan a trip to Rome' })).toBeOnTheScreen();
+  });
+
+  it('fills the form with a fare from the last origin', async () => {
+    addRecentSearch(flightCriteria);
+    await renderApp();
+
+    await pressButton('Plan a trip to Rome · Mar 3 – 10 · from $455');
+
+    expect(screen.getByRole('button', { name: /^From, Boston/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^To, Rome/ })).toBeOnTheScreen();
+    expect(screen.getByText('Wed, Mar 3 – Wed, Mar 10')).toBeOnTheScreen();
+  });
+});
