@@ -11,6 +11,9 @@ export interface Camera extends Point {
   worldSize: number;
 }
 
+/** A worklet that returns the nearest camera within a map's limits. */
+export type CameraClamp = (camera: Camera, viewport: Viewport) => Camera;
+
 const MAX_WORLD_SIZE = 8192;
 const MAX_FITTED_WORLD_SIZE = 5800;
 // Leaves room for the labels, which are above their markers.
@@ -30,13 +33,19 @@ export function clampCamera(camera: Camera, viewport: Viewport): Camera {
 }
 
 /** Scales the world by `factor`, keeping the position under the screen point `anchor` in place. */
-export function zoomCamera(camera: Camera, factor: number, anchor: Point, viewport: Viewport): Camera {
+export function zoomCamera(
+  camera: Camera,
+  factor: number,
+  anchor: Point,
+  viewport: Viewport,
+  clamp: CameraClamp,
+): Camera {
   'worklet';
-  const worldSize = clampWorldSize(camera.worldSize * factor, viewport);
+  const { worldSize } = clamp({ ...camera, worldSize: camera.worldSize * factor }, viewport);
   const shift = 1 / camera.worldSize - 1 / worldSize;
   const x = camera.x + (anchor.x - viewport.width / 2) * shift;
   const y = camera.y + (anchor.y - viewport.height / 2) * shift;
-  return clampCamera({ x, y, worldSize }, viewport);
+  return clamp({ x, y, worldSize }, viewport);
 }
 
 /** Returns the screen position of the repetition of `point` that is nearest to the centre. */

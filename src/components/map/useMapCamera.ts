@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { clampCamera, zoomCamera, type Camera, type Viewport } from './camera';
+import { clampCamera, zoomCamera, type Camera, type CameraClamp, type Viewport } from './camera';
 import { wrapDistance } from './geometry';
 
 /** What a layer needs to position itself on the UI thread. */
@@ -35,12 +35,17 @@ function roundDownWorldSize(camera: Camera): Camera {
  * Moves the camera on the UI thread, by gesture and whenever `fittedCamera` changes.
  * `layoutCamera` follows it in coarse steps, for choosing which tiles and labels to mount.
  */
-export function useMapCamera(fittedCamera: Camera, viewport: Viewport, isInteractive: boolean) {
+export function useMapCamera(
+  fittedCamera: Camera,
+  viewport: Viewport,
+  isInteractive: boolean,
+  clamp: CameraClamp = clampCamera,
+) {
   const x = useSharedValue(fittedCamera.x);
   const y = useSharedValue(fittedCamera.y);
   const worldSize = useSharedValue(fittedCamera.worldSize);
   const camera = useDerivedValue(() =>
-    clampCamera({ x: x.get(), y: y.get(), worldSize: worldSize.get() }, viewport),
+    clamp({ x: x.get(), y: y.get(), worldSize: worldSize.get() }, viewport),
   );
 
   const [layoutCamera, setLayoutCamera] = useState(() => roundDownWorldSize(fittedCamera));
@@ -75,7 +80,7 @@ export function useMapCamera(fittedCamera: Camera, viewport: Viewport, isInterac
     // Reads the sources instead of `camera`, which lags when two gestures update within one frame.
     const getCamera = () => {
       'worklet';
-      return clampCamera({ x: x.get(), y: y.get(), worldSize: worldSize.get() }, viewport);
+      return clamp({ x: x.get(), y: y.get(), worldSize: worldSize.get() }, viewport);
     };
     const setCamera = (target: Camera) => {
       'worklet';
@@ -104,18 +109,20 @@ export function useMapCamera(fittedCamera: Camera, viewport: Viewport, isInterac
     const pinch = Gesture.Pinch()
       .enabled(isInteractive)
       .onChange(event =>
-        setCamera(zoomCamera(getCamera(), event.scaleChange, { x: event.focalX, y: event.focalY }, viewport)),
+        setCamera(
+          zoomCamera(getCamera(), event.scaleChange, { x: event.focalX, y: event.focalY }, viewport, clamp),
+        ),
       );
     const doubleTap = Gesture.Tap()
       .enabled(isInteractive)
       .numberOfTaps(2)
-      .onStart(event => animateCamera(zoomCamera(getCamera(), 2, event, viewport)));
+      .onStart(event => animateCamera(zoomCamera(getCamera(), 2, event, viewport, clamp)));
     return Gesture.Race(doubleTap, Gesture.Simultaneous(pan, pinch));
-  }, [animateCamera, isInteractive, viewport, worldSize, x, y]);
+  }, [animateCamera, clamp, isInteractive, viewport, worldSize, x, y]);
 
   function zoomBy(factor: number) {
     const center = { x: viewport.width / 2, y: viewport.height / 2 };
-    scheduleOnUI(animateCamera, zoomCamera(camera.get(), factor, center, viewport));
+    scheduleOnUI(animateCamera, zoomCamera(camera.get(), factor, center, viewport, clamp));
   }
 
   return { camera, layoutCamera, gesture, zoomBy };

@@ -1,4 +1,4 @@
-import { fitCamera, getScreenPoint, zoomCamera } from '../camera';
+import { clampCamera, fitCamera, getScreenPoint, zoomCamera } from '../camera';
 import { findDestinationPhoto } from '../destinationPhotos';
 import { listGreatCirclePoints, projectCoordinates, projectLine } from '../geometry';
 import { selectLabeledMarkers, type MapMarker } from '../labels';
@@ -47,14 +47,22 @@ describe('camera', () => {
   });
 
   it('keeps the position under the anchor in place while zooming', () => {
-    const camera = zoomCamera({ x: 0.5, y: 0.5, worldSize: 1000 }, 2, { x: 295, y: 50 }, viewport);
+    const camera = zoomCamera(
+      { x: 0.5, y: 0.5, worldSize: 1000 },
+      2,
+      { x: 295, y: 50 },
+      viewport,
+      clampCamera,
+    );
     const screenPoint = getScreenPoint({ x: 0.6, y: 0.4 }, camera, viewport);
 
     expect(screenPoint).toEqual({ x: expect.closeTo(295), y: expect.closeTo(50) });
   });
 
   it('does not zoom out past the width of the world', () => {
-    expect(zoomCamera({ x: 0.5, y: 0.5, worldSize: 500 }, 0.1, { x: 0, y: 0 }, viewport).worldSize).toBe(390);
+    expect(
+      zoomCamera({ x: 0.5, y: 0.5, worldSize: 500 }, 0.1, { x: 0, y: 0 }, viewport, clampCamera).worldSize,
+    ).toBe(390);
   });
 });
 
