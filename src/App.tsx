@@ -2,6 +2,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppProviders, type AppProps } from './AppProviders';
 import { AccountSync } from './features/auth';
+import { TripSync } from './features/trips';
 import { RootNavigator } from './navigation/RootNavigator';
 
 export function App(props: AppProps) {
@@ -9,6 +10,7 @@ export function App(props: AppProps) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <AppProviders {...props}>
         <RootNavigator />
+        <TripSync />
         <AccountSync />
       </AppProviders>
     </SafeAreaProvider>

@@ -1,3 +1,4 @@
+import { removeAccountQueries } from './api/persistedQueries';
 import type { SignOutStep } from './api/SignOutStepsContext';
 import { clearSearchHistory } from './features/search';
 
@@ -6,6 +7,7 @@ import { clearSearchHistory } from './features/search';
  * steps run concurrently, after the session state is cleared. One that fails does not stop the others.
  */
 export const SIGN_OUT_STEPS: SignOutStep[] = [
+  removeAccountQueries,
   ({ services }) => services.fileShare.deleteSharedFiles(),
   clearSearchHistory,
 ];

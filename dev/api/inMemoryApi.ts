@@ -9,6 +9,7 @@ import { createAirportHandlers } from './airportHandlers';
 import { createFareHandlers } from './fareHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createSearchHandlers } from './searchHandlers';
+import { createTripHandlers } from './tripHandlers';
 
 export interface RecordedRequest {
   /** The handler's key, such as `get /offers`. */
@@ -32,6 +33,7 @@ function createDefaultHandlers(): Handlers {
     'get /health': () => ({ status: 'ok' }),
     ...createAccountHandlers(),
     ...createSearchHandlers(),
+    ...createTripHandlers(),
     ...createFareHandlers(),
     ...createAirportHandlers(),
     ...createForecastHandlers(),

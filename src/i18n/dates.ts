@@ -14,6 +14,7 @@ const DATE_STYLES = {
   withYear: { month: 'short', day: 'numeric', year: 'numeric' },
   withWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
+  dayHeading: { weekday: 'long', month: 'long', day: 'numeric' },
   weekday: { weekday: 'short' },
   month: { month: 'long' },
   monthAndYear: { month: 'long', year: 'numeric' },

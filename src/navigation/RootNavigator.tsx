@@ -8,6 +8,7 @@ import { ForecastScreen } from '@/features/forecast';
 import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
 import { CreditsScreen } from '@/features/profile';
 import { TravellerFormScreen, TravellersScreen } from '@/features/travellers';
+import { BookingFormScreen, SegmentScreen, SharedTripScreen, TripDetailScreen } from '@/features/trips';
 import { motion } from '@/theme';
 
 import type { RootStackParamList } from './routes';
@@ -27,6 +28,12 @@ export function RootNavigator() {
       <Stack.Screen name="FareCalendar" component={FareCalendarScreen} />
       <Stack.Screen name="BudgetSearch" component={BudgetSearchScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
+      <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+      <Stack.Screen name="FlightSegment" component={SegmentScreen} />
+      <Stack.Screen name="HotelSegment" component={SegmentScreen} />
+      <Stack.Screen name="CarSegment" component={SegmentScreen} />
+      <Stack.Screen name="BookingForm" component={BookingFormScreen} />
+      <Stack.Screen name="SharedTrip" component={SharedTripScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Travellers" component={TravellersScreen} />
       <Stack.Screen name="TravellerForm" component={TravellerFormScreen} />

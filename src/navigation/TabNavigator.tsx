@@ -3,6 +3,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { SignedOutTabScreen } from '@/features/auth';
 import { ProfileScreen } from '@/features/profile';
 import { SearchScreen } from '@/features/search';
+import { TripsScreen } from '@/features/trips';
 
 import type { TabName, TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -22,7 +23,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Trips" component={SignedOutTabScreen} />
+      <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="Alerts" component={SignedOutTabScreen} />
       <Tab.Screen name="FlightStatus" component={SignedOutTabScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />

@@ -10,6 +10,8 @@ const URL_PREFIX_PATTERN = /^(farewing:\/\/|https?:\/\/[^/]+\/)/;
 const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   screens: {
     Tabs: { screens: { Trips: 'trips', Alerts: 'alerts', FlightStatus: 'flights', Profile: 'profile' } },
+    TripDetail: 'trips/:tripId',
+    SharedTrip: 't/:token',
   },
 };
 

@@ -13,6 +13,7 @@ import type {
   FlightCriteria,
   SearchCriteria,
 } from '@/features/search';
+import type { BookingPrefill } from '@/features/trips';
 
 export type TabParamList = {
   Search: undefined;
@@ -29,6 +30,12 @@ export type RootStackParamList = {
   FareCalendar: FareCalendarParams;
   BudgetSearch: BudgetSearchParams;
   OfferDetail: { criteria: SearchCriteria; itemId: string; offerId?: string };
+  TripDetail: { tripId: string };
+  FlightSegment: { tripId: string; segmentId: string };
+  HotelSegment: { tripId: string; segmentId: string };
+  CarSegment: { tripId: string; segmentId: string };
+  BookingForm: { bookingId?: string; prefill?: BookingPrefill; suggestedDate?: string };
+  SharedTrip: { token: string };
   SignIn: undefined;
   Travellers: undefined;
   TravellerForm: { travellerId: string } | undefined;

@@ -12,3 +12,4 @@ export { default as photos } from './photos.json';
 export { default as profile } from './profile.json';
 export { default as search } from './search.json';
 export { default as travellers } from './travellers.json';
+export { default as trips } from './trips.json';

@@ -1,0 +1,12 @@
+import { FIXTURE_NOW } from '../fixtures/clock';
+import { noop } from './noop';
+
+/** The props of a trips view whose query has succeeded. */
+export const LOADED_STATE = {
+  error: null,
+  cachedAt: FIXTURE_NOW,
+  isSignedIn: true,
+  isOffline: false,
+  isRefreshing: false,
+  onRefresh: noop,
+};

@@ -1,0 +1,114 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { API_URL } from './support/addresses';
+import { getVisibleText } from './support/locators';
+import { pickDateTime } from './support/pickers';
+import { chooseLocation } from './support/search';
+import { createEmail, signIn } from './support/session';
+import { addManualBooking, getFutureDate, openTrip } from './support/trips';
+
+test.use({ timezoneId: 'America/New_York' });
+
+async function chooseAirport(page: Page, label: string, code: string): Promise<void> {
+  await page.getByRole('button', { name: `${label}, Choose` }).click();
+  const popup = page.getByRole('dialog', { name: label });
+  await popup.getByRole('textbox').fill(code);
+  await popup
+    .getByRole('button', { name: new RegExp(code) })
+    .first()
+    .click();
+}
+
+async function signInWithLisbonTrip(page: Page): Promise<string> {
+  const token = await signIn(page, createEmail('trips'));
+  const flight = {
+    flightNumber: 'TP 9218',
+    origin: 'BOS',
+    destination: 'LIS',
+    departureLocal: `${getFutureDate(30)}T18:05`,
+    arrivalLocal: `${getFutureDate(31)}T05:35`,
+  };
+  const tripId = await addManualBooking(page, token, {
+    kind: 'flight',
+    confirmationCode: 'K7QX2M',
+    segments: [flight],
+  });
+  await page.reload();
+  return tripId;
+}
+
+test('a flight and a hotel that are entered by hand form one timeline in local times', async ({ page }) => {
+  await signIn(page, createEmail('manual'));
+  await page.getByRole('tab', { name: 'Trips' }).click();
+
+  await page.getByRole('button', { name: 'Add booking' }).click();
+  await page.getByRole('button', { name: /^Flight ·/ }).click();
+  await page.getByRole('textbox', { name: 'Flight number' }).fill('tg 09201');
+  await chooseAirport(page, 'From', 'BKK');
+  await chooseAirport(page, 'To', 'CNX');
+  await pickDateTime(page, 'Departure date', getFutureDate(40));
+  await pickDateTime(page, 'Departure time', '09:00');
+  await pickDateTime(page, 'Arrival date', getFutureDate(40));
+  await pickDateTime(page, 'Arrival time', '10:20');
+  await page.getByRole('button', { name: 'Save booking' }).click();
+
+  await page.getByRole('button', { name: 'Add booking' }).click();
+  await page.getByRole('tab', { name: 'Hotel', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Hotel name' }).fill('Riverside House');
+  await page.getByRole('button', { name: /^City or town,/ }).click();
+  await chooseLocation(page, 'City or town', 'Chiang Mai');
+  await pickDateTime(page, 'Check-in date', getFutureDate(40));
+  await pickDateTime(page, 'Check-out date', getFutureDate(43));
+  await page.getByRole('button', { name: 'Save booking' }).click();
+
+  const dayOfMonth = Number(getFutureDate(40).slice(8));
+  await expect(page.getByRole('button', { name: /^Check-in · Riverside House.*3 nights/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^TG 9201 · Bangkok to Chiang Mai · 0?9:00/ })).toBeVisible();
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName(new RegExp(` ${dayOfMonth}$`));
+});
+
+test('acceptance 8: a trip opens with its cache time after a cold start in airplane mode', async ({
+  page,
+}) => {
+  const tripId = await signInWithLisbonTrip(page);
+  await page.waitForFunction(
+    id => Object.values(localStorage).filter(row => row.includes(id)).length >= 2,
+    tripId,
+  );
+
+  // A phone has the app installed, so the preview's own files stay reachable until it has started.
+  await page.route(`${API_URL}/**`, route => route.abort('internetdisconnected'));
+  await page.reload();
+  await page.getByRole('tab', { name: 'Trips' }).waitFor();
+  await page.context().setOffline(true);
+  await openTrip(page, 'Lisbon');
+
+  await expect(getVisibleText(page, 'Boston to Lisbon')).toBeVisible();
+  await expect(getVisibleText(page, /saved offline .*\d:\d\d/)).toBeVisible();
+  await expect(getVisibleText(page, 'Offline — showing last known data')).toBeVisible();
+});
+
+test('a shared link opens in a browser and in the app until it is revoked', async ({ page, browser }) => {
+  await signInWithLisbonTrip(page);
+  await openTrip(page, 'Lisbon');
+  await page.getByRole('button', { name: 'Share trip' }).click();
+  await page.getByRole('button', { name: 'Share link' }).click();
+  const url = await getVisibleText(page, `${API_URL}/t/`).innerText();
+
+  const viewerPage = await browser.newPage();
+  await viewerPage.goto(url);
+  await expect(viewerPage.getByRole('heading', { name: 'Boston to Lisbon' })).toBeVisible();
+  await expect(viewerPage.locator('body')).not.toContainText('K7QX2M');
+  await viewerPage.goto(`/?link=${encodeURIComponent(url)}`);
+  await expect(getVisibleText(viewerPage, 'Boston to Lisbon')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Stop sharing' }).click();
+  await page
+    .getByRole('dialog', { name: 'Stop sharing?' })
+    .getByRole('button', { name: 'Stop sharing' })
+    .click();
+  await expect(page.getByRole('dialog', { name: 'Stop sharing?' })).toBeHidden();
+
+  expect((await viewerPage.goto(url))?.status()).toBe(404);
+  await viewerPage.close();
+});

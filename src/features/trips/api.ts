@@ -1,0 +1,103 @@
+import { skipToken, useMutation, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+
+import { useApi } from '@/api/ApiContext';
+import type { ApiClient } from '@/api/client';
+import { ApiError } from '@/api/errors';
+import { buildPersistedKey, removePersistedQueries } from '@/api/persistedQueries';
+import type { MergeSuggestion, TripDetail } from '@/api/schema';
+import { getAccountId, useAccountId, useIsSignedIn } from '@/api/session';
+import { showErrorToast } from '@/components/common';
+
+/** Without `parts`, the prefix of every query about the account's trips. */
+export function buildTripsKey(accountId: string | null, ...parts: string[]): QueryKey {
+  return buildPersistedKey(accountId, 'trips', ...parts);
+}
+
+export function isNotFoundError(error: Error | null): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}
+
+/** Also stores each upcoming trip for offline use, and removes the trips that no longer exist. */
+export function useTripList() {
+  const api = useApi();
+  const accountId = useAccountId();
+  return useQuery({
+    queryKey: buildTripsKey(accountId, 'list'),
+    enabled: useIsSignedIn() && accountId !== null,
+    async queryFn({ client, signal }) {
+      const { upcomingTrips, ...list } = await api.get('/trips', { signal });
+      upcomingTrips.forEach(trip => client.setQueryData(buildTripsKey(accountId, 'detail', trip.id), trip));
+      const tripIds = new Set<unknown>(list.trips.map(trip => trip.id));
+      await removePersistedQueries(
+        client,
+        buildTripsKey(accountId, 'detail'),
+        key => !tripIds.has(key[key.length - 1]),
+      );
+      return list;
+    },
+  });
+}
+
+export function useTrip(tripId: string | undefined) {
+  const api = useApi();
+  const accountId = useAccountId();
+  return useQuery({
+    queryKey: tripId ? buildTripsKey(accountId, 'detail', tripId) : ['noTrip'],
+    enabled: useIsSignedIn() && accountId !== null,
+    queryFn: tripId ? ({ signal }) => api.get('/trips/{tripId}', { path: { tripId }, signal }) : skipToken,
+  });
+}
+
+/** Not persisted, so that a revoked link leaves nothing on the viewer's phone. */
+export function useSharedTrip(token: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['sharedTrip', token],
+    queryFn: ({ signal }) => api.get('/shared-trips/{token}', { path: { token }, signal }),
+    staleTime: 0,
+  });
+}
+
+export function useInvalidateTrips(): () => void {
+  const queryClient = useQueryClient();
+  const accountId = useAccountId();
+  return () => {
+    queryClient.invalidateQueries({ queryKey: buildTripsKey(accountId) });
+  };
+}
+
+/** A request that can change any of the user's trips. A failure is shown as a toast unless `onError` is given. */
+export function useTripsMutation<Result, Input = void>(
+  sendRequest: (api: ApiClient, input: Input) => Promise<Result>,
+  onError: (error: Error) => void = showErrorToast,
+) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (input: Input) => sendRequest(api, input),
+    onSuccess: useInvalidateTrips(),
+    onError,
+  });
+}
+
+/** Like `useTripsMutation`, for a request that returns the changed trip, which is then shown at once. */
+export function useTripUpdate<Input = void>(
+  sendRequest: (api: ApiClient, input: Input) => Promise<TripDetail>,
+  onError?: (error: Error) => void,
+) {
+  const queryClient = useQueryClient();
+  return useTripsMutation(async (api, input: Input) => {
+    const accountId = getAccountId();
+    const trip = await sendRequest(api, input);
+    // A response that arrives after sign-out must not be stored.
+    if (accountId === getAccountId()) {
+      queryClient.setQueryData(buildTripsKey(accountId, 'detail', trip.id), trip);
+    }
+    return trip;
+  }, onError);
+}
+
+export function useMergeTrips() {
+  return useTripUpdate((api, { tripId, otherTripId }: MergeSuggestion) =>
+    api.post('/trips/{tripId}/merge', { path: { tripId }, body: { otherTripId } }),
+  );
+}

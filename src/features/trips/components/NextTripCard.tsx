@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TripSummary } from '@/api/schema';
+import { Badge, Card, Text, Touchable } from '@/components/ui';
+import { useDevice } from '@/device/DeviceContext';
+import { joinDetails } from '@/i18n/text';
+import { heroGradient, spacing } from '@/theme';
+
+import { countMinutesBetween, formatCountdown } from '../countdown';
+import { useClockValue } from '../hooks/useClockValue';
+import type { Segment } from '../segments';
+import { describeTrip } from '../tripSummary';
+import { NextEntryRow } from './NextEntryRow';
+import { TripImage } from './TripImage';
+
+interface NextTripCardProps {
+  trip: TripSummary;
+  segments?: Segment[];
+  onOpenTrip: () => void;
+  onOpenSegment: (segment: Segment) => void;
+}
+
+function TripCountdown({ startAt }: { startAt: string }) {
+  const { t } = useTranslation('trips');
+  const duration = useClockValue(
+    now => Date.parse(startAt) > now && formatCountdown(countMinutesBetween(now, startAt)),
+  );
+  return duration ? (
+    <Badge tone="accent" label={t('list.startsIn', { duration })} />
+  ) : (
+    <Badge tone="success" label={t('list.underWay')} />
+  );
+}
+
+export function NextTripCard({ trip, segments, onOpenTrip, onOpenSegment }: NextTripCardProps) {
+  const { Gradient } = useDevice();
+  const description = describeTrip(trip);
+  return (
+    <Card style={styles.card}>
+      <Touchable label={joinDetails(trip.title, description)} onPress={onOpenTrip} style={styles.cover}>
+        <TripImage destination={trip.destination} style={StyleSheet.absoluteFill} />
+        <Gradient colors={heroGradient} direction="vertical" style={styles.gradient} />
+        <TripCountdown startAt={trip.startAt} />
+        <View>
+          <Text variant="display" color="onFill" numberOfLines={2}>
+            {trip.title}
+          </Text>
+          <Text weight="medium" color="onFill">
+            {description}
+          </Text>
+        </View>
+      </Touchable>
+      {segments && <NextEntryRow segments={segments} onPress={onOpenSegment} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  gradient: { position: 'absolute', top: '35%', right: 0, bottom: 0, left: 0 },
+  cover: { minHeight: 176, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.lg },
+});

@@ -1,0 +1,103 @@
+/** The fields that flights, hotels and cars have in common. */
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Location } from '@/api/schema';
+import { FormDateField, FormTimeField, PickerField } from '@/components/form';
+import { Column, Row } from '@/components/ui';
+import { LocationPopup } from '@/features/search';
+
+import type { SegmentKind } from '../segments';
+import { buildLocationValue, type BookingFormValues } from './bookingForm';
+
+const MIN_PAIR_WINDOW_WIDTH = 360;
+
+export type SegmentPath = `${SegmentKind}.${number}`;
+
+/** Two fields side by side, or stacked when the window is too narrow for them at the current font size. */
+export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_PAIR_WINDOW_WIDTH) {
+    return <Column gap="md">{children}</Column>;
+  }
+  return (
+    <Row gap="sm" align="flex-start">
+      <View style={styles.firstField}>{children[0]}</View>
+      <Column fill>{children[1]}</Column>
+    </Row>
+  );
+}
+
+interface LocationFieldProps {
+  kind: SegmentKind;
+  name: `${SegmentPath}.${'startLocation' | 'endLocation'}`;
+  label: string;
+  /** Makes the field optional, and says what an empty value means. */
+  emptyLabel?: string;
+}
+
+export function LocationField({ kind, name, label, emptyLabel }: LocationFieldProps) {
+  const { t } = useTranslation('trips');
+  const [isOpen, setIsOpen] = useState(false);
+  const { field, fieldState } = useController<BookingFormValues, typeof name>({
+    name,
+    rules: { required: !emptyLabel && t(`form.${kind}.locationRequired`) },
+  });
+
+  function selectLocation(location: Location) {
+    setIsOpen(false);
+    field.onChange(buildLocationValue(location));
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        icon={MapPin}
+        value={field.value?.label}
+        placeholder={emptyLabel}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+        onClear={emptyLabel ? () => field.onChange(null) : undefined}
+      />
+      <LocationPopup
+        kind={kind}
+        isOpen={isOpen}
+        title={label}
+        onSelect={selectLocation}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+export interface SegmentFieldsProps {
+  index: number;
+  /** Where the calendar opens while the start date is empty. */
+  suggestedDate?: string;
+}
+
+export function ScheduleFields({ kind, index, suggestedDate }: SegmentFieldsProps & { kind: SegmentKind }) {
+  const { t } = useTranslation('trips');
+  const startDate: string = useWatch({ name: `${kind}.${index}.startDate` });
+  return (['start', 'end'] as const).map(endpoint => (
+    <FieldPair key={endpoint}>
+      <FormDateField
+        name={`${kind}.${index}.${endpoint}Date`}
+        label={t(`form.${kind}.${endpoint}Date`)}
+        suggestedValue={startDate || suggestedDate}
+        rules={{ required: t('form.dateRequired') }}
+      />
+      <FormTimeField
+        name={`${kind}.${index}.${endpoint}Time`}
+        label={t(`form.${kind}.${endpoint}Time`)}
+        rules={{ required: t('form.timeRequired') }}
+      />
+    </FieldPair>
+  ));
+}
+
+const styles = StyleSheet.create({ firstField: { flex: 1.25 } });

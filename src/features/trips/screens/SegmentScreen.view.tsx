@@ -1,0 +1,96 @@
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TripBooking } from '@/api/schema';
+import { OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
+import { Column, Skeleton, SkeletonBlock } from '@/components/ui';
+import { formatDateRange } from '@/i18n/dates';
+import { radius } from '@/theme';
+
+import { BookingDetails } from '../components/BookingDetails';
+import { FlightSummary } from '../components/FlightSummary';
+import { StaySummary } from '../components/StaySummary';
+import { TripError, TripsSignedOut } from '../components/TripUnavailable';
+import type { LoadState } from '../hooks/useLoadState';
+import { getSegmentTitle, type OwnedSegment } from '../segments';
+
+interface SegmentScreenViewProps extends LoadState {
+  segment?: OwnedSegment;
+  booking?: TripBooking;
+  /** The trip has loaded, and no longer has the segment. */
+  isMissing: boolean;
+  footer?: ReactNode;
+  onBack: () => void;
+}
+
+export function SegmentScreenView(props: SegmentScreenViewProps) {
+  const { t } = useTranslation('trips');
+  const { segment, isOffline, cachedAt, onBack } = props;
+  const title =
+    segment && (segment.kind === 'flight' ? getSegmentTitle(segment) : t(`kinds.${segment.kind}`));
+  return (
+    <Screen>
+      <StackHeader
+        title={title ?? t('segment.title')}
+        subtitle={
+          segment && formatDateRange(segment.startAt, segment.kind === 'flight' ? null : segment.endAt)
+        }
+        onBack={onBack}
+      />
+      {isOffline && <OfflineBanner cachedAt={cachedAt} />}
+      <Body {...props} />
+    </Screen>
+  );
+}
+
+function Body({
+  segment,
+  booking,
+  isMissing,
+  footer,
+  error,
+  isSignedIn,
+  isRefreshing,
+  onRefresh,
+  onBack,
+}: SegmentScreenViewProps) {
+  const { t } = useTranslation('trips');
+  if (segment && booking) {
+    return (
+      <ScreenBody isRefreshing={isRefreshing} onRefresh={onRefresh}>
+        {segment.kind === 'flight' ? <FlightSummary flight={segment} /> : <StaySummary stay={segment} />}
+        <BookingDetails booking={booking} segment={segment} />
+        {footer}
+      </ScreenBody>
+    );
+  }
+  if (isMissing) {
+    return (
+      <ScreenBody>
+        <StateCard
+          icon={TicketX}
+          title={t('segment.missing.title')}
+          message={t('segment.missing.message')}
+          action={{ label: t('segment.missing.action'), onPress: onBack }}
+        />
+      </ScreenBody>
+    );
+  }
+  if (!isSignedIn) {
+    return <TripsSignedOut />;
+  }
+  if (error) {
+    return <TripError error={error} onRetry={onRefresh} onBack={onBack} />;
+  }
+  return (
+    <ScreenBody>
+      <Skeleton>
+        <Column gap="md">
+          <SkeletonBlock height={220} borderRadius={radius.card} />
+          <SkeletonBlock height={160} borderRadius={radius.card} />
+        </Column>
+      </Skeleton>
+    </ScreenBody>
+  );
+}

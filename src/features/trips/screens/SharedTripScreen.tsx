@@ -1,0 +1,10 @@
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { useSharedTrip } from '../api';
+import { useLoadState } from '../hooks/useLoadState';
+import { SharedTripScreenView } from './SharedTripScreen.view';
+
+export function SharedTripScreen({ route, navigation }: RootScreenProps<'SharedTrip'>) {
+  const [trip, loadState] = useLoadState(useSharedTrip(route.params.token));
+  return <SharedTripScreenView {...loadState} trip={trip} onBack={navigation.goBack} />;
+}

@@ -1,0 +1,58 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { ConfirmDialog } from '@/components/modals';
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { useTrip } from '../api';
+import { ShareTripSheet } from '../components/ShareTripSheet';
+import { TripActions } from '../components/TripActions';
+import { useAddToCalendar } from '../hooks/useAddToCalendar';
+import { useLoadState } from '../hooks/useLoadState';
+import { SEGMENT_ROUTES, type Segment } from '../segments';
+import { TripDetailScreenView } from './TripDetailScreen.view';
+
+export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDetail'>) {
+  const { t } = useTranslation('trips');
+  const { tripId } = route.params;
+  const [trip, loadState] = useLoadState(useTrip(tripId));
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
+  const calendar = useAddToCalendar();
+  const openSegment = useCallback(
+    ({ id, kind }: Segment) => navigation.navigate(SEGMENT_ROUTES[kind], { tripId, segmentId: id }),
+    [navigation, tripId],
+  );
+
+  function openSettings() {
+    calendar.dismissDenial();
+    Linking.openSettings();
+  }
+
+  return (
+    <>
+      <TripDetailScreenView
+        {...loadState}
+        trip={trip}
+        footer={trip && <TripActions trip={trip} />}
+        onOpenSegment={openSegment}
+        onAddToCalendar={calendar.addTrip}
+        onShare={() => setIsShareSheetOpen(true)}
+        onBack={navigation.goBack}
+      />
+      {trip && (
+        <ShareTripSheet trip={trip} isOpen={isShareSheetOpen} onClose={() => setIsShareSheetOpen(false)} />
+      )}
+      <ConfirmDialog
+        isOpen={calendar.isAccessDenied}
+        icon={CalendarX}
+        title={t('calendar.denied.title')}
+        message={t('calendar.denied.message')}
+        cancelLabel={t('cancel')}
+        confirm={{ label: t('calendar.denied.action'), onPress: openSettings }}
+        onClose={calendar.dismissDenial}
+      />
+    </>
+  );
+}

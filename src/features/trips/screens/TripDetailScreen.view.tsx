@@ -1,0 +1,86 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TripDetail } from '@/api/schema';
+import { OfflineBanner, Screen, StackHeader } from '@/components/common';
+import { IconButton } from '@/components/ui';
+import { formatDateRange, formatInstant } from '@/i18n/dates';
+import { joinDetails } from '@/i18n/text';
+
+import { TripError, TripsSignedOut } from '../components/TripUnavailable';
+import type { LoadState } from '../hooks/useLoadState';
+import type { Segment } from '../segments';
+import { Timeline, TimelineSkeleton } from '../timeline/Timeline';
+
+interface TripDetailScreenViewProps extends LoadState {
+  trip?: TripDetail;
+  footer?: ReactNode;
+  onOpenSegment: (segment: Segment) => void;
+  onAddToCalendar: (trip: TripDetail) => void;
+  onShare: () => void;
+  onBack: () => void;
+}
+
+export function TripDetailScreenView(props: TripDetailScreenViewProps) {
+  const { t } = useTranslation('trips');
+  const { trip, cachedAt, isOffline, onAddToCalendar, onShare, onBack } = props;
+  return (
+    <Screen background="card">
+      <StackHeader
+        title={trip?.title ?? t('detail.title')}
+        subtitle={
+          trip &&
+          joinDetails(
+            formatDateRange(trip.startDate, trip.endDate),
+            t('detail.savedOffline', { time: formatInstant(cachedAt) }),
+          )
+        }
+        onBack={onBack}
+        actions={
+          trip && (
+            <>
+              <IconButton
+                icon={CalendarPlus}
+                label={t('calendar.add')}
+                onPress={() => onAddToCalendar(trip)}
+              />
+              <IconButton icon={Share} label={t('share.title')} onPress={onShare} />
+            </>
+          )
+        }
+      />
+      {isOffline && <OfflineBanner cachedAt={cachedAt} />}
+      <Body {...props} />
+    </Screen>
+  );
+}
+
+function Body({
+  trip,
+  footer,
+  error,
+  isSignedIn,
+  isRefreshing,
+  onRefresh,
+  onOpenSegment,
+  onBack,
+}: TripDetailScreenViewProps) {
+  if (trip) {
+    return (
+      <Timeline
+        key={trip.id}
+        segments={trip.segments}
+        footer={footer}
+        isRefreshing={isRefreshing}
+        onRefresh={onRefresh}
+        onOpenSegment={onOpenSegment}
+      />
+    );
+  }
+  if (!isSignedIn) {
+    return <TripsSignedOut />;
+  }
+  return error ? <TripError error={error} onRetry={onRefresh} onBack={onBack} /> : <TimelineSkeleton />;
+}

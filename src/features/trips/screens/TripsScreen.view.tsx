@@ -1,0 +1,169 @@
+import { FlashList } from '@shopify/flash-list';
+import LogIn from 'lucide-react-native/icons/log-in';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { TripSummary } from '@/api/schema';
+import {
+  ErrorCard,
+  Notice,
+  OfflineBanner,
+  Screen,
+  ScreenBody,
+  StateCard,
+  TabHeader,
+} from '@/components/common';
+import { Button, Column, Skeleton, SkeletonBlock, UnderlineTabs } from '@/components/ui';
+import { radius, spacing } from '@/theme';
+
+import { NextTripCard } from '../components/NextTripCard';
+import { TripRow } from '../components/TripRow';
+import { TripsSignedOut } from '../components/TripUnavailable';
+import type { LoadState } from '../hooks/useLoadState';
+import type { Segment } from '../segments';
+
+const PERIODS = ['upcoming', 'past'] as const;
+
+export type TripPeriod = (typeof PERIODS)[number];
+
+interface TripsScreenViewProps extends LoadState {
+  trips?: Record<TripPeriod, TripSummary[]>;
+  period: TripPeriod;
+  /** The upcoming trip that gets the large card. */
+  nextTripId?: string;
+  nextTripSegments?: Segment[];
+  /** Shown below the large card. */
+  notices?: ReactNode;
+  onPeriodChange: (period: TripPeriod) => void;
+  onOpenTrip: (tripId: string) => void;
+  onOpenSegment: (tripId: string, segment: Segment) => void;
+  onAddBooking: () => void;
+  onSignIn: () => void;
+}
+
+export function TripsScreenView(props: TripsScreenViewProps) {
+  const { t } = useTranslation(['trips', 'common']);
+  const { trips, isSignedIn, isOffline, cachedAt, onAddBooking } = props;
+  return (
+    <Screen>
+      <TabHeader
+        title={t('common:tabs.Trips')}
+        actions={
+          isSignedIn && (
+            <Button
+              size="small"
+              variant="secondary"
+              icon={Plus}
+              label={t('addBooking')}
+              onPress={onAddBooking}
+              style={styles.addButton}
+            />
+          )
+        }
+      />
+      {isOffline && <OfflineBanner cachedAt={cachedAt} />}
+      {trips ? <TripList {...props} trips={trips} /> : <Placeholder {...props} />}
+    </Screen>
+  );
+}
+
+function Placeholder({ isSignedIn, error, onRefresh }: LoadState) {
+  if (!isSignedIn) {
+    return <TripsSignedOut />;
+  }
+  return (
+    <ScreenBody>
+      {error ? (
+        <ErrorCard error={error} onRetry={onRefresh} />
+      ) : (
+        <Skeleton style={styles.skeleton}>
+          {[248, 82, 82].map((height, index) => (
+            <SkeletonBlock key={index} height={height} borderRadius={radius.card} />
+          ))}
+        </Skeleton>
+      )}
+    </ScreenBody>
+  );
+}
+
+function TripList({
+  trips,
+  period,
+  nextTripId,
+  nextTripSegments,
+  notices,
+  isSignedIn,
+  isRefreshing,
+  onRefresh,
+  onPeriodChange,
+  onOpenTrip,
+  onOpenSegment,
+  onAddBooking,
+  onSignIn,
+}: TripsScreenViewProps & Required<Pick<TripsScreenViewProps, 'trips'>>) {
+  const { t } = useTranslation(['trips', 'common']);
+  const nextTrip = trips[period].find(trip => trip.id === nextTripId);
+  const header = (
+    <Column gap="md" style={styles.header}>
+      {!isSignedIn && (
+        <Notice
+          icon={LogIn}
+          message={t('list.sessionEnded')}
+          action={{ label: t('common:signIn'), onPress: onSignIn }}
+        />
+      )}
+      {nextTrip && (
+        <NextTripCard
+          trip={nextTrip}
+          segments={nextTripSegments}
+          onOpenTrip={() => onOpenTrip(nextTrip.id)}
+          onOpenSegment={segment => onOpenSegment(nextTrip.id, segment)}
+        />
+      )}
+      {period === 'upcoming' && notices}
+      {trips[period].length === 0 && (
+        <StateCard
+          icon={Luggage}
+          title={t(`list.empty.${period}.title`)}
+          message={t(`list.empty.${period}.message`)}
+          action={{ label: t('list.empty.action'), onPress: isSignedIn ? onAddBooking : onSignIn }}
+        />
+      )}
+    </Column>
+  );
+  return (
+    <>
+      <UnderlineTabs
+        tabs={PERIODS.map(value => ({
+          value,
+          label: t(`list.${value}`, { tripCount: trips[value].length || '' }).trim(),
+        }))}
+        value={period}
+        onChange={onPeriodChange}
+      />
+      <FlashList
+        key={period}
+        data={trips[period].filter(trip => trip !== nextTrip)}
+        keyExtractor={trip => trip.id}
+        renderItem={({ item: trip }) => (
+          <TripRow trip={trip} isPast={period === 'past'} onPress={() => onOpenTrip(trip.id)} />
+        )}
+        ListHeaderComponent={period === 'upcoming' || trips.past.length === 0 ? header : null}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  addButton: { marginRight: spacing.sm },
+  skeleton: { gap: spacing.md },
+  list: { padding: spacing.lg },
+  header: { marginBottom: spacing.md },
+});

@@ -1,0 +1,43 @@
+import { t } from 'i18next';
+
+import type { SharedFlightSegment, SharedTrip, TripDetail } from '@/api/schema';
+
+export type OwnedSegment = TripDetail['segments'][number];
+
+/** A segment as its owner or a share link's viewer sees it. */
+export type Segment = SharedTrip['segments'][number] & Partial<Pick<OwnedSegment, 'confirmationCode'>>;
+export type Flight = Extract<Segment, { kind: 'flight' }>;
+/** A hotel stay or a car rental. */
+export type Stay = Exclude<Segment, Flight>;
+export type SegmentKind = Segment['kind'];
+
+export const SEGMENT_KINDS: SegmentKind[] = ['flight', 'hotel', 'car'];
+
+export const SEGMENT_ROUTES = { flight: 'FlightSegment', hotel: 'HotelSegment', car: 'CarSegment' } as const;
+
+export function formatFlightNumber({ carrier, number }: SharedFlightSegment): string {
+  return `${carrier} ${number}`;
+}
+
+export function formatOperatingFlight({
+  operatingCarrier,
+  operatingNumber,
+}: SharedFlightSegment): string | null {
+  return operatingNumber
+    ? t('trips:timeline.operatedAs', { flightNumber: `${operatingCarrier} ${operatingNumber}` })
+    : null;
+}
+
+export function formatTerminal(terminal: string | null): string | null {
+  return terminal && t('trips:timeline.terminal', { terminal });
+}
+
+export function formatReference({ confirmationCode }: Segment): string | null {
+  return confirmationCode ? t('trips:timeline.reference', { code: confirmationCode }) : null;
+}
+
+export function getSegmentTitle(segment: Segment): string {
+  return segment.kind === 'flight'
+    ? t('route', { origin: segment.startLocation.city, destination: segment.endLocation.city })
+    : segment.name;
+}

@@ -1,0 +1,127 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, Row, Skeleton, SkeletonBlock, Text, UnderlineTabs } from '@/components/ui';
+import { formatDate } from '@/i18n/dates';
+import { radius, spacing } from '@/theme';
+
+import type { Segment } from '../segments';
+import { buildTimeline, findNextEntry, type TimelineDay } from './buildTimeline';
+import { TimelineRow } from './TimelineRow';
+
+// A day's tab is selected once its heading is this close to the top.
+const SELECTION_MARGIN = 48;
+
+interface TimelineProps {
+  segments: Segment[];
+  header?: ReactNode;
+  footer?: ReactNode;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+  onOpenSegment?: (segment: Segment) => void;
+}
+
+function findCurrentDay(days: TimelineDay[]): TimelineDay {
+  const nextEntry = findNextEntry(days, Date.now());
+  return days.find(day => nextEntry && day.entries.includes(nextEntry)) ?? days[0];
+}
+
+/** All days in one list, which opens at the next entry. The tabs scroll to a day and follow the scrolling. */
+export function Timeline({
+  segments,
+  header,
+  footer,
+  isRefreshing,
+  onRefresh,
+  onOpenSegment,
+}: TimelineProps) {
+  const days = useMemo(() => buildTimeline(segments), [segments]);
+  const [selectedKey, setSelectedKey] = useState(() => findCurrentDay(days).key);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const dayOffsetsRef = useRef<Record<string, number>>({});
+  const paddingBottom = spacing.lg + useSafeAreaInsets().bottom;
+
+  function selectDay(key: string) {
+    setSelectedKey(key);
+    scrollViewRef.current?.scrollTo({
+      y: key === days[0].key ? 0 : dayOffsetsRef.current[key] - spacing.md,
+      animated: false,
+    });
+  }
+
+  function recordDayOffset(key: string, offset: number) {
+    const isFirstLayout = !(key in dayOffsetsRef.current);
+    dayOffsetsRef.current[key] = offset;
+    if (isFirstLayout && key === selectedKey) {
+      selectDay(key);
+    }
+  }
+
+  function followScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+    // The last days cannot reach the top, so one that was chosen by its tab stays selected.
+    if (isAtEnd && dayOffsetsRef.current[selectedKey] > contentOffset.y) {
+      return;
+    }
+    const topDay = days
+      .filter(day => dayOffsetsRef.current[day.key] <= contentOffset.y + SELECTION_MARGIN)
+      .pop();
+    setSelectedKey((topDay ?? days[0]).key);
+  }
+
+  return (
+    <>
+      <UnderlineTabs
+        tabs={days.map(({ key, date }) => ({
+          value: key,
+          label: formatDate(date, 'weekday'),
+          detail: formatDate(date),
+        }))}
+        value={days.some(day => day.key === selectedKey) ? selectedKey : days[0].key}
+        onChange={selectDay}
+      />
+      <ScrollView
+        ref={scrollViewRef}
+        scrollEventThrottle={50}
+        onScroll={event => followScroll(event.nativeEvent)}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {header}
+        {days.map(day => (
+          <View key={day.key} onLayout={event => recordDayOffset(day.key, event.nativeEvent.layout.y)}>
+            <Text variant="title" role="heading" style={styles.dayHeading}>
+              {formatDate(day.date, 'dayHeading')}
+            </Text>
+            {day.entries.map(entry => (
+              <TimelineRow key={entry.key} entry={entry} onOpenSegment={onOpenSegment} />
+            ))}
+          </View>
+        ))}
+        {footer}
+      </ScrollView>
+    </>
+  );
+}
+
+export function TimelineSkeleton() {
+  return (
+    <Skeleton style={styles.content}>
+      <SkeletonBlock width={160} height={20} />
+      {[0, 1, 2, 3].map(index => (
+        <Row key={index} gap="xl" align="flex-start">
+          <SkeletonBlock width={56} height={32} />
+          <Column fill>
+            <SkeletonBlock height={104} borderRadius={radius.inset} />
+          </Column>
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg },
+  dayHeading: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { TimeText } from '@/components/common';
+import { Column, Row, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { createStyles, radius, spacing } from '@/theme';
+
+import { useClockValue } from '../hooks/useClockValue';
+import type { Segment } from '../segments';
+import type { TimelineEntry } from './buildTimeline';
+import { FlightEntryCard } from './FlightEntryCard';
+import { LayoverCard } from './LayoverCard';
+import { StayEntryCard } from './StayEntryCard';
+
+interface TimelineRowProps {
+  entry: TimelineEntry;
+  onOpenSegment?: (segment: Segment) => void;
+}
+
+function renderCard({ entry, onOpenSegment }: TimelineRowProps) {
+  switch (entry.type) {
+    case 'layover':
+      return <LayoverCard layover={entry.layover} />;
+    case 'flight':
+      return <FlightEntryCard flight={entry.segment} onPress={onOpenSegment} />;
+    default:
+      return <StayEntryCard entry={entry} onPress={onOpenSegment} />;
+  }
+}
+
+function TimelineDot({ at }: { at: string }) {
+  const styles = useStyles();
+  const hasStarted = useClockValue(now => Date.parse(at) <= now);
+  return <View style={[styles.dot, hasStarted && styles.startedDot]} />;
+}
+
+/** With large text, the time moves from its own column to above the card. */
+export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowProps) {
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const { type, at, location } = props.entry;
+  const time = type !== 'layover' && (
+    <>
+      <TimeText isoDateTime={at} weight="bold" />
+      <Text variant="caption" color="caption" align="right" numberOfLines={2} adjustsFontSizeToFit>
+        {location.city}
+      </Text>
+    </>
+  );
+  return (
+    <Row align="stretch">
+      {!hasLargeText && (
+        <Column align="flex-end" style={styles.time}>
+          {time}
+        </Column>
+      )}
+      <View style={styles.rail}>
+        <View style={styles.line} />
+        {type !== 'layover' && <TimelineDot at={at} />}
+      </View>
+      <Column fill gap="xs" style={styles.card}>
+        {hasLargeText && time && (
+          <Row wrap gap="sm">
+            {time}
+          </Row>
+        )}
+        {renderCard(props)}
+      </Column>
+    </Row>
+  );
+});
+
+const useStyles = createStyles(colors => ({
+  time: { width: 60, paddingTop: 14 },
+  rail: { width: 24, alignItems: 'center' },
+  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  dot: {
+    position: 'absolute',
+    top: 19,
+    width: 10,
+    height: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.strongBorder,
+  },
+  startedDot: { backgroundColor: colors.accentFill },
+  card: { paddingBottom: spacing.sm },
+}));

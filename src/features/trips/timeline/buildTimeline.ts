@@ -1,0 +1,124 @@
+import type { SegmentLocation } from '@/api/schema';
+
+import type { Flight, Segment, Stay } from '../segments';
+import { findLayovers, type Layover } from './layovers';
+
+interface EntryFields {
+  key: string;
+  /** An ISO date-time with the UTC offset of `location`. */
+  at: string;
+  location: SegmentLocation;
+}
+
+export type FlightEntry = EntryFields & { type: 'flight'; segment: Flight };
+export type StayEntry = EntryFields & { type: 'checkIn' | 'checkOut' | 'pickup' | 'dropOff'; segment: Stay };
+export type LayoverEntry = EntryFields & { type: 'layover'; layover: Layover };
+export type SegmentEntry = FlightEntry | StayEntry;
+export type TimelineEntry = SegmentEntry | LayoverEntry;
+
+export interface TimelineDay {
+  /** Unique, unlike `date`, which repeats after a flight east across the date line. */
+  key: string;
+  date: string;
+  entries: TimelineEntry[];
+}
+
+const STAY_ENTRY_TYPES = { hotel: ['checkIn', 'checkOut'], car: ['pickup', 'dropOff'] } as const;
+
+function getLocalDate(isoDateTime: string): string {
+  return isoDateTime.slice(0, 10);
+}
+
+export function listSegmentEntries(segment: Segment): SegmentEntry[] {
+  const start = { key: `${segment.id}-start`, at: segment.startAt, location: segment.startLocation };
+  if (segment.kind === 'flight') {
+    return [{ ...start, type: 'flight', segment }];
+  }
+  const [startType, endType] = STAY_ENTRY_TYPES[segment.kind];
+  return [
+    { ...start, type: startType, segment },
+    { key: `${segment.id}-end`, at: segment.endAt, location: segment.endLocation, type: endType, segment },
+  ];
+}
+
+function buildLayoverEntry(layover: Layover): LayoverEntry {
+  const { inbound, outbound } = layover;
+  return {
+    key: `${inbound.id}-layover`,
+    at: outbound.startAt,
+    location: outbound.startLocation,
+    type: 'layover',
+    layover,
+  };
+}
+
+/**
+ * A hotel's times are limits, not appointments: check-in follows the flights that bring the traveller, and
+ * check-out precedes the flights of its day. The millisecond offsets place an entry next to its flight.
+ */
+function getSortTime(entry: TimelineEntry, flights: Flight[]): number {
+  const time = Date.parse(entry.at);
+  const date = getLocalDate(entry.at);
+  switch (entry.type) {
+    case 'layover':
+      return time - 1;
+    case 'checkIn': {
+      const checkOutTime = Date.parse(entry.segment.endAt);
+      const inbound = flights.filter(
+        flight => getLocalDate(flight.startAt) <= date && Date.parse(flight.endAt) < checkOutTime,
+      );
+      return Math.max(time, ...inbound.map(flight => Date.parse(flight.startAt) + 1));
+    }
+    case 'checkOut': {
+      const outbound = flights.filter(
+        flight =>
+          getLocalDate(flight.startAt) === date &&
+          date > getLocalDate(entry.segment.startAt) &&
+          flight.startLocation.tz === entry.location.tz &&
+          flight.endLocation.city !== entry.location.city,
+      );
+      return Math.min(time, ...outbound.map(flight => Date.parse(flight.startAt) - 2));
+    }
+    default:
+      return time;
+  }
+}
+
+/**
+ * Orders segments into days by their local dates. `segments` are in scheduled order. To show a flight's
+ * updated times, replace its `startAt` and `endAt`: the days, order and layovers follow.
+ */
+export function buildTimeline(segments: Segment[]): TimelineDay[] {
+  const flights = segments.filter(
+    (segment): segment is Flight => segment.kind === 'flight' && !segment.isCancelled,
+  );
+  const sortedEntries = [
+    ...segments.flatMap(listSegmentEntries),
+    ...findLayovers(flights).map(buildLayoverEntry),
+  ]
+    .map(entry => ({ entry, sortTime: getSortTime(entry, flights) }))
+    .sort((first, second) => first.sortTime - second.sortTime);
+
+  const days: TimelineDay[] = [];
+  for (const { entry } of sortedEntries) {
+    const date = getLocalDate(entry.at);
+    const lastDay: TimelineDay | undefined = days[days.length - 1];
+    if (lastDay?.date === date) {
+      lastDay.entries.push(entry);
+    } else {
+      days.push({ key: `${days.length}-${date}`, date, entries: [entry] });
+    }
+  }
+  return days;
+}
+
+/** Returns the flight in progress, or else the next entry. */
+export function findNextEntry(days: TimelineDay[], now: number): SegmentEntry | undefined {
+  return days
+    .flatMap(day => day.entries)
+    .filter(entry => entry.type !== 'layover')
+    .find(
+      ({ type, at, segment }) =>
+        !segment.isCancelled && Date.parse(type === 'flight' ? segment.endAt : at) > now,
+    );
+}
