@@ -7,6 +7,7 @@ from dev.flight_status.feed import get_feed
 from dev.flight_status.simulation import FlightOverride, simulate_status
 from dev.flight_status.timetable import FlightPlan, list_route_plans
 from dev.flights.network import get_network
+from dev.sample_account import SAMPLE_EMAIL
 from farewing.auth.users import get_or_create_user
 from farewing.context import Context
 from farewing.flight_status.models import StoredTrackedFlight
@@ -16,7 +17,6 @@ from farewing.flight_status.tracking import save_tracked_flight
 from farewing.flight_status.updates import save_statuses
 from farewing.trips.models import Segment, Trip
 
-SAMPLE_EMAIL = "maya@example.com"
 SAMPLE_LABEL = "Jonas"
 SAMPLE_DESTINATIONS = ("LIS", "FCO", "SIN")
 MIN_ELAPSED_TIME = timedelta(hours=3)

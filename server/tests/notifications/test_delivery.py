@@ -47,6 +47,16 @@ def test_notification_reaches_the_socket_of_its_user(client, worker, headers, no
         assert socket.receive_json()["event"]["notification"]["title"] == "Gate change"
 
 
+def test_inbox_says_whether_the_relay_has_accepted_a_notification(client, worker, headers, notify_user):
+    notify_user("Delivered")
+    worker.run_queued_tasks()
+    notify_user("Queued")
+
+    notifications = client.get("/notifications", headers=headers).json()["notifications"]
+
+    assert [notification["isPushed"] for notification in notifications] == [False, True]
+
+
 def test_muted_category_is_listed_but_not_pushed(client, worker, headers, notify_user):
     client.put("/notification-settings/flightStatus", json={"isEnabled": False}, headers=headers)
 

@@ -60,6 +60,12 @@ def test_user_id_does_not_authorize_the_user_topic(client, socket, context):
     assert subscribe_to_topic(socket, "user", str(user_id))["type"] == "rejected"
 
 
+def test_ping_is_answered(socket):
+    socket.send_json({"type": "ping"})
+
+    assert socket.receive_json() == {"type": "pong"}
+
+
 def test_unsubscribing_stops_the_events(socket, context):
     subscribe_to_topic(socket, "flight", FLIGHT_KEY, 1)
     socket.send_json({"type": "unsubscribe", "id": 1})

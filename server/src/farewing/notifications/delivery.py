@@ -1,8 +1,10 @@
 """Delivers stored notifications over the WebSocket and the push gateway."""
 
 import asyncio
+import uuid
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
+from typing import Literal, NamedTuple
 
 import structlog
 from sqlalchemy import delete, select, update
@@ -12,7 +14,7 @@ from farewing.notifications.models import PushToken, StoredNotification
 from farewing.notifications.push_tokens import load_devices_by_user
 from farewing.notifications.schemas import Notification, PushDevice
 from farewing.providers.http import ProviderError
-from farewing.providers.push import Push, PushReceipt
+from farewing.providers.push import Push
 from farewing.realtime.events import NotificationCreatedEvent
 from farewing.realtime.publishing import publish_event_async
 from farewing.realtime.topics import build_topic
@@ -23,6 +25,12 @@ MAX_ATTEMPT_COUNT = 8
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 
 logger = structlog.get_logger()
+
+
+class PushAttempt(NamedTuple):
+    notification_id: uuid.UUID
+    outcome: Literal["pushed", "skipped", "failed"]
+    invalid_tokens: Sequence[str] = ()
 
 
 async def deliver_due_notifications(context: Context) -> None:
@@ -36,10 +44,10 @@ async def deliver_due_notifications(context: Context) -> None:
         devices_by_user = await asyncio.to_thread(
             load_devices_by_user, context, {row.user_id for row in rows}
         )
-        receipts = await asyncio.gather(
+        attempts = await asyncio.gather(
             *(push_notification(context, row, devices_by_user.get(row.user_id, [])) for row in rows)
         )
-        await asyncio.to_thread(save_receipts, context, rows, receipts)
+        await asyncio.to_thread(save_attempts, context, attempts)
 
 
 def claim_due_notifications(context: Context) -> Sequence[StoredNotification]:
@@ -62,28 +70,27 @@ def claim_due_notifications(context: Context) -> Sequence[StoredNotification]:
 
 async def push_notification(
     context: Context, row: StoredNotification, devices: list[PushDevice]
-) -> PushReceipt | None:
-    """Return None if the attempt failed."""
+) -> PushAttempt:
     gateway = context.adapters.push_gateway
     if gateway is None or not devices or row.is_muted or row.is_read:
-        return PushReceipt()
+        return PushAttempt(row.id, "skipped")
     notification = Notification.model_validate(row, from_attributes=True)
     try:
-        return await gateway.deliver_push(Push(devices=devices, notification=notification))
+        receipt = await gateway.deliver_push(Push(devices=devices, notification=notification))
     except ProviderError as error:
         logger.warning("push_failed", attempt_count=row.attempt_count, reason=str(error))
-        return None
+        return PushAttempt(row.id, "failed")
+    return PushAttempt(row.id, "pushed", receipt.invalid_tokens)
 
 
-def save_receipts(
-    context: Context, rows: Sequence[StoredNotification], receipts: Sequence[PushReceipt | None]
-) -> None:
-    delivered_ids = [row.id for row, receipt in zip(rows, receipts, strict=True) if receipt]
-    invalid_tokens = {token for receipt in receipts if receipt for token in receipt.invalid_tokens}
+def save_attempts(context: Context, attempts: Sequence[PushAttempt]) -> None:
+    pushed_ids = [attempt.notification_id for attempt in attempts if attempt.outcome == "pushed"]
+    completed_ids = [attempt.notification_id for attempt in attempts if attempt.outcome != "failed"]
+    invalid_tokens = {token for attempt in attempts for token in attempt.invalid_tokens}
     with context.database.begin() as session:
         session.execute(
             update(StoredNotification)
-            .where(StoredNotification.id.in_(delivered_ids))
-            .values(next_attempt_at=None)
+            .where(StoredNotification.id.in_(completed_ids))
+            .values(next_attempt_at=None, is_pushed=StoredNotification.id.in_(pushed_ids))
         )
         session.execute(delete(PushToken).where(PushToken.token.in_(invalid_tokens)))

@@ -26,6 +26,7 @@ class StoredNotification(Base):
     created_at: Mapped[datetime] = mapped_column(index=True)
     is_read: Mapped[bool] = mapped_column(default=False)
     is_muted: Mapped[bool]
+    is_pushed: Mapped[bool] = mapped_column(default=False)
     # None once the notification is delivered or its attempts are used up.
     next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)
     attempt_count: Mapped[int] = mapped_column(default=0)

@@ -23,6 +23,7 @@ class Notification(ApiModel):
     created_at: datetime
     is_read: bool
     is_muted: bool = Field(description="Its category was switched off, so it appears only in the inbox.")
+    is_pushed: bool = Field(description="The relay has accepted it for the devices that have a push token.")
 
 
 class InboxPage(ApiModel):

@@ -14,6 +14,7 @@ from farewing.realtime.hub import ACCESS_REVOKED_CLOSE_CODE, Hub, SendQueue, Sub
 from farewing.realtime.schemas import (
     MAX_MESSAGE_BYTES,
     ClientMessage,
+    PongMessage,
     RejectedMessage,
     SubscribedMessage,
     SubscribeMessage,
@@ -74,16 +75,21 @@ class Connection:
             self._queue.request_close(status.WS_1009_MESSAGE_TOO_BIG)
             return
         try:
-            message = client_message_adapter.validate_json(text)
-            if subscription := self._subscriptions.pop(message.id, None):
-                self._hub.remove_subscription(subscription)
-            if message.type == "subscribe":
-                reply = await self._add_subscription(message)
-                self._queue.put_message(reply.model_dump_json())
+            await self._handle_message(client_message_adapter.validate_json(text))
         except ValidationError:
             self._queue.request_close(status.WS_1008_POLICY_VIOLATION)
         except (RedisError, OperationalError):
             self._queue.request_close(status.WS_1013_TRY_AGAIN_LATER)
+
+    async def _handle_message(self, message: ClientMessage) -> None:
+        if message.type == "ping":
+            self._queue.put_message(PongMessage().model_dump_json())
+            return
+        if subscription := self._subscriptions.pop(message.id, None):
+            self._hub.remove_subscription(subscription)
+        if message.type == "subscribe":
+            reply = await self._add_subscription(message)
+            self._queue.put_message(reply.model_dump_json())
 
     async def _add_subscription(self, message: SubscribeMessage) -> SubscribedMessage | RejectedMessage:
         if len(self._subscriptions) >= MAX_SUBSCRIPTION_COUNT:

@@ -25,6 +25,16 @@ class UnsubscribeMessage(ApiModel):
     id: SubscriptionId
 
 
+class PingMessage(ApiModel):
+    """Lets a client detect a dead socket: JavaScript cannot see the protocol's own ping frames."""
+
+    type: Literal["ping"]
+
+
+class PongMessage(ApiModel):
+    type: Literal["pong"] = "pong"
+
+
 class SubscribedMessage(ApiModel):
     """Every event that is published from now on is delivered, or else the socket is closed."""
 
@@ -44,8 +54,10 @@ class EventMessage(ApiModel):
     event: RealtimeEvent
 
 
-ClientMessage = Annotated[SubscribeMessage | UnsubscribeMessage, Field(discriminator="type")]
-ServerMessage = Annotated[SubscribedMessage | RejectedMessage | EventMessage, Field(discriminator="type")]
+ClientMessage = Annotated[SubscribeMessage | UnsubscribeMessage | PingMessage, Field(discriminator="type")]
+ServerMessage = Annotated[
+    SubscribedMessage | RejectedMessage | EventMessage | PongMessage, Field(discriminator="type")
+]
 
 
 class RealtimeMessages(ApiModel):

@@ -1,0 +1,13 @@
+export { InboxButton } from './components/InboxButton';
+export { NotificationReceiver } from './components/NotificationReceiver';
+export { NotificationsDeniedBanner } from './components/PermissionNotice';
+export {
+  clearNotifications,
+  replaceScheduledNotifications,
+  showMissedNotifications,
+  type Reminder,
+} from './delivery';
+export { useNotificationPermission } from './hooks/useNotificationPermission';
+export { useIsCategoryEnabled } from './hooks/useNotificationSettings';
+export { InboxScreen } from './screens/InboxScreen';
+export { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';

@@ -1,0 +1,16 @@
+import type { NotificationTarget } from '@/api/schema';
+import { navigationRef } from '@/navigation/routes';
+
+const OPENERS_BY_TARGET_TYPE: Record<NotificationTarget['type'], (id: string) => void> = {
+  flight: () => navigationRef.navigate('Tabs', { screen: 'FlightStatus' }, { pop: true }),
+  trip: () => navigationRef.navigate('Tabs', { screen: 'Trips' }, { pop: true }),
+};
+
+/** Opens the inbox for a `type` that only a newer version of the app knows. */
+export function openTarget(type: string, id: string): void {
+  if (type in OPENERS_BY_TARGET_TYPE) {
+    OPENERS_BY_TARGET_TYPE[type as NotificationTarget['type']](id);
+  } else {
+    navigationRef.navigate('Inbox');
+  }
+}
