@@ -1,6 +1,9 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 const NATIVE_LIBRARIES = [
+  '@notifee/react-native',
+  '@react-native-community/push-notification-ios',
+  'react-native-background-fetch',
   '@invertase/react-native-apple-authentication',
   '@react-native-community/datetimepicker',
   'expo-file-system',

@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
+import { scheduleBackgroundSteps } from './src/backgroundSteps';
 import { createNativeServices } from './src/device/native';
 
 const services = createNativeServices();
@@ -11,4 +12,5 @@ function ReleaseApp() {
   return <App services={services} connection={connection} />;
 }
 
+scheduleBackgroundSteps(services, connection);
 AppRegistry.registerComponent(appName, () => ReleaseApp);

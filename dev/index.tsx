@@ -1,6 +1,7 @@
 /** The entry of debug builds on a phone. */
 import { AppRegistry, NativeModules } from 'react-native';
 
+import { scheduleBackgroundSteps } from '@/backgroundSteps';
 import { createNativeServices } from '@/device/native';
 
 import { name as appName } from '../app.json';
@@ -17,4 +18,5 @@ function DebugApp() {
   return <DevApp services={services} apiUrl={apiUrl} />;
 }
 
+scheduleBackgroundSteps(services, { baseURL: apiUrl });
 AppRegistry.registerComponent(appName, () => DebugApp);

@@ -2,6 +2,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppProviders, type AppProps } from './AppProviders';
 import { AccountSync } from './features/auth';
+import { NotificationReceiver } from './features/notifications';
 import { TripSync } from './features/trips';
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -10,6 +11,7 @@ export function App(props: AppProps) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <AppProviders {...props}>
         <RootNavigator />
+        <NotificationReceiver />
         <TripSync />
         <AccountSync />
       </AppProviders>

@@ -1,5 +1,6 @@
 import { removeAccountQueries } from './api/persistedQueries';
 import type { SignOutStep } from './api/SignOutStepsContext';
+import { clearNotifications } from './features/notifications';
 import { clearSearchHistory } from './features/search';
 
 /**
@@ -7,6 +8,7 @@ import { clearSearchHistory } from './features/search';
  * steps run concurrently, after the session state is cleared. One that fails does not stop the others.
  */
 export const SIGN_OUT_STEPS: SignOutStep[] = [
+  clearNotifications,
   removeAccountQueries,
   ({ services }) => services.fileShare.deleteSharedFiles(),
   clearSearchHistory,

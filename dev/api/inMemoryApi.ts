@@ -8,6 +8,8 @@ import { createForecastHandlers } from './forecastHandlers';
 import { createAirportHandlers } from './airportHandlers';
 import { createFareHandlers } from './fareHandlers';
 import { Refusal, type Handlers } from './handlers';
+import { createInMemorySockets, type InMemorySockets } from './inMemorySockets';
+import { createNotificationHandlers } from './notificationHandlers';
 import { createSearchHandlers } from './searchHandlers';
 import { createTripHandlers } from './tripHandlers';
 
@@ -26,12 +28,14 @@ export interface InMemoryApi {
   /** Assign to a key to change that route's behaviour. */
   handlers: Handlers;
   requests: RecordedRequest[];
+  sockets: InMemorySockets;
 }
 
 function createDefaultHandlers(): Handlers {
   return {
     'get /health': () => ({ status: 'ok' }),
     ...createAccountHandlers(),
+    ...createNotificationHandlers(),
     ...createSearchHandlers(),
     ...createTripHandlers(),
     ...createFareHandlers(),
@@ -83,5 +87,7 @@ export function createInMemoryApi(handlerOverrides: Handlers = {}): InMemoryApi 
     }
   };
 
-  return { connection: { baseURL: 'https://api.farewing.test', adapter }, handlers, requests };
+  const sockets = createInMemorySockets();
+  const connection = { baseURL: 'https://api.farewing.test', adapter, openSocket: sockets.openSocket };
+  return { connection, handlers, requests, sockets };
 }

@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import type { DeviceServices, GradientProps, SecureStorage } from '@/device/services';
 
 import { createFakeAppleSignIn } from './fakeAppleSignIn';
+import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
 import { createFakeCalendar } from './fakeCalendar';
 import { createFakeClipboard } from './fakeClipboard';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeFileShare } from './fakeFileShare';
 import { createFakeGeolocation } from './fakeGeolocation';
 import { createFakeLinks } from './fakeLinks';
+import { createFakeNotifications } from './fakeNotifications';
+import { createFakePushGateway } from './fakePushGateway';
 import { createFakeShare } from './fakeShare';
 
 export function createFakeSecureStorage(initialItems: Record<string, string> = {}): SecureStorage {
@@ -35,11 +38,14 @@ export function createFakeServices() {
     regionalSettings: { locale: 'en-US', uses24HourClock: true as boolean },
     DateTimePicker: FakeDateTimePicker,
     appleSignIn: createFakeAppleSignIn(),
+    backgroundScheduler: createFakeBackgroundScheduler(),
     calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
     fileShare: createFakeFileShare(),
     geolocation: createFakeGeolocation(),
     links: createFakeLinks(),
+    notifications: createFakeNotifications(),
+    pushGateway: createFakePushGateway(),
     share: createFakeShare(),
     Gradient: FakeGradient,
   } satisfies DeviceServices;

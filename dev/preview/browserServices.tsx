@@ -7,6 +7,7 @@ import { createFakeServices } from '../device/fakeServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileShare } from './browserFileShare';
 import { browserGeolocation } from './browserGeolocation';
+import { createBrowserNotifications } from './browserNotifications';
 import { browserClipboard, browserShare } from './browserSharing';
 
 function BrowserGradient({ colors, direction, style, children }: GradientProps) {
@@ -18,6 +19,7 @@ export function createBrowserServices(): DeviceServices {
   const { locale, hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   return {
     ...createFakeServices(),
+    ...createBrowserNotifications(),
     secureStorage: {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -30,7 +30,7 @@ export async function renderApp({
   }
   render(<App services={services} connection={api.connection} />);
   await screen.findByRole('tab', { name: 'Search' });
-  return { api, services };
+  return { api, services, sockets: api.sockets };
 }
 
 export async function openScreen<Name extends keyof RootStackParamList>(

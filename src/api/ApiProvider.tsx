@@ -7,6 +7,7 @@ import { ApiContext } from './ApiContext';
 import { createApiClient, type ApiConnection } from './client';
 import { useConnectivityMonitor } from './connectivity';
 import { createQueryClient } from './queryClient';
+import { RealtimeProvider } from './RealtimeProvider';
 import { clearSessionToken, restoreSession, useIsSessionRestored } from './session';
 
 interface ApiProviderProps extends PropsWithChildren {
@@ -33,7 +34,9 @@ export function ApiProvider({ connection, onSignInRequired, children }: ApiProvi
 
   return (
     <ApiContext value={api}>
-      <QueryClientProvider client={queryClient}>{isSessionRestored && children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <RealtimeProvider connection={connection}>{isSessionRestored && children}</RealtimeProvider>
+      </QueryClientProvider>
     </ApiContext>
   );
 }

@@ -4,6 +4,7 @@ import { setServerReachable } from './connectivity';
 import { convertAxiosError } from './errors';
 import type { HttpMethod, RouteInput, RouteOutput, RoutePath } from './operations';
 import { getSessionToken } from './session';
+import type { SocketFactory } from './socket';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -11,6 +12,8 @@ export interface ApiConnection {
   baseURL: string;
   /** Replaces the HTTP transport. */
   adapter?: AxiosAdapter;
+  /** Replaces the WebSocket transport. */
+  openSocket?: SocketFactory;
 }
 
 type RouteFunction<Method extends HttpMethod> = <Path extends RoutePath<Method>>(
@@ -39,7 +42,8 @@ export function createApiClient(
 ): ApiClient {
   // FastAPI reads a list as `key=a&key=b`, without brackets.
   const http = axios.create({
-    ...connection,
+    baseURL: connection.baseURL,
+    adapter: connection.adapter,
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: { indexes: null },
   });

@@ -32,6 +32,10 @@ export function getAccountId(): string | null {
   return useSessionStore.getState().account?.id ?? null;
 }
 
+export function useSessionToken(): string | null {
+  return useSessionStore(state => state.token);
+}
+
 export function useIsSignedIn(): boolean {
   return useSessionStore(state => state.token !== null);
 }

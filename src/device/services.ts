@@ -4,12 +4,15 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { RegionalSettings } from '@/i18n/regionalSettings';
 
 import type { AppleSignIn } from './appleSignIn';
+import type { BackgroundScheduler } from './backgroundScheduler';
 import type { DeviceCalendar } from './calendar';
 import type { Clipboard } from './clipboard';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileShare } from './fileShare';
 import type { Geolocation } from './geolocation';
 import type { IncomingLinks } from './links';
+import type { SystemNotifications } from './notifications';
+import type { PushGateway } from './pushGateway';
 import type { ShareSheet } from './share';
 
 export interface SecureStorage {
@@ -29,11 +32,14 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   regionalSettings: RegionalSettings;
   appleSignIn: AppleSignIn;
+  backgroundScheduler: BackgroundScheduler;
   calendar: DeviceCalendar;
   clipboard: Clipboard;
   fileShare: FileShare;
   geolocation: Geolocation;
   links: IncomingLinks;
+  notifications: SystemNotifications;
+  pushGateway: PushGateway;
   share: ShareSheet;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;

@@ -5,6 +5,7 @@ import { SignInScreen } from '@/features/auth';
 import { BudgetSearchScreen } from '@/features/budget-search';
 import { FareCalendarScreen } from '@/features/fare-calendar';
 import { ForecastScreen } from '@/features/forecast';
+import { InboxScreen, NotificationSettingsScreen } from '@/features/notifications';
 import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
 import { CreditsScreen } from '@/features/profile';
 import { TravellerFormScreen, TravellersScreen } from '@/features/travellers';
@@ -38,6 +39,8 @@ export function RootNavigator() {
       <Stack.Screen name="Travellers" component={TravellersScreen} />
       <Stack.Screen name="TravellerForm" component={TravellerFormScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     </Stack.Navigator>
   );
 }

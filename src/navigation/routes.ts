@@ -36,6 +36,8 @@ export type RootStackParamList = {
   CarSegment: { tripId: string; segmentId: string };
   BookingForm: { bookingId?: string; prefill?: BookingPrefill; suggestedDate?: string };
   SharedTrip: { token: string };
+  Inbox: undefined;
+  NotificationSettings: undefined;
   SignIn: undefined;
   Travellers: undefined;
   TravellerForm: { travellerId: string } | undefined;

@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../services';
 import { appleSignIn } from './appleSignIn';
+import { backgroundScheduler } from './backgroundScheduler';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
@@ -7,6 +8,8 @@ import { fileShare } from './fileShare';
 import { geolocation } from './geolocation';
 import { Gradient } from './Gradient';
 import { links } from './links';
+import { createSystemNotifications } from './notifications';
+import { pushGateway } from './pushGateway';
 import { readRegionalSettings } from './regionalSettings';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
@@ -17,11 +20,14 @@ export function createNativeServices(): DeviceServices {
     regionalSettings: readRegionalSettings(),
     DateTimePicker,
     appleSignIn,
+    backgroundScheduler,
     calendar,
     clipboard,
     fileShare,
     geolocation,
     links,
+    notifications: createSystemNotifications(),
+    pushGateway,
     share,
     Gradient,
   };

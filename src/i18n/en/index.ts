@@ -7,6 +7,7 @@ export { default as fares } from './fares.json';
 export { default as flights } from './flights.json';
 export { default as forecast } from './forecast.json';
 export { default as hotels } from './hotels.json';
+export { default as notifications } from './notifications.json';
 export { default as offers } from './offers.json';
 export { default as photos } from './photos.json';
 export { default as profile } from './profile.json';

@@ -13,6 +13,7 @@ import {
 } from '@/components/common';
 import { Button, Card, SegmentedControl } from '@/components/ui';
 import { AccountButton } from '@/features/auth';
+import { InboxButton } from '@/features/notifications';
 
 import { CarFields } from '../cars/CarFields';
 import { RecentSearches } from '../components/RecentSearches';
@@ -50,6 +51,7 @@ export function SearchScreenView(props: SearchScreenViewProps) {
         actions={
           <>
             <EnvironmentBadge />
+            <InboxButton />
             <AccountButton />
           </>
         }
