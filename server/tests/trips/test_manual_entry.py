@@ -80,6 +80,22 @@ def test_repeated_request_adds_one_booking(owner):
     assert post_flight(owner).json()["id"] == post_flight(owner, "tap 0218").json()["id"]
 
 
+def test_second_flight_with_the_same_reference_and_route_replaces_nothing(owner):
+    post_flight(owner, confirmationCode="K7QX2M")
+
+    response = post_flight(owner, start="2027-03-16T18:05", end="2027-03-17T04:35", confirmationCode="K7QX2M")
+
+    assert len(response.json()["segments"]) == 2
+
+
+def test_placeholder_reference_does_not_join_two_bookings(owner):
+    post_flight(owner, confirmationCode="n/a")
+
+    post_flight(owner, start="2027-06-09T18:05", end="2027-06-10T05:35", confirmationCode="n/a")
+
+    assert len(list_trips(owner)) == 2
+
+
 def test_flight_across_the_date_line_is_unchanged_by_an_edit(owner):
     arguments = ("QF12", "LAX-SYD", "2027-02-10T22:30", "2027-02-12T08:30")
     booking = post_flight(owner, *arguments, confirmationCode="K7QX2M").json()

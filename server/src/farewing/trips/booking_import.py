@@ -123,7 +123,9 @@ def merge_segments(booking: Booking, draft: BookingDraft) -> None:
         segment.model_copy(update={"confirmation_code": segment.confirmation_code or draft.confirmation_code})
         for segment in draft.segments
     ]
-    pairs = pair_segments(stored, incoming)
+    # Only a provider changes an itinerary this way. What the user adds must never replace a segment.
+    can_reschedule = draft.source != "manual"
+    pairs = pair_segments(stored, incoming, can_reschedule=can_reschedule)
 
     newer_stored = [row.read_draft() for row in rows if row.issued_at > draft.issued_at]
     outdated_flights = list_replaced_flights(incoming, newer_stored)
@@ -134,7 +136,7 @@ def merge_segments(booking: Booking, draft: BookingDraft) -> None:
         elif not is_removed and segment not in outdated_flights:
             booking.segments.append(build_segment(booking, segment, draft))
 
-    replaced_flights = list_replaced_flights(stored, incoming)
+    replaced_flights = list_replaced_flights(stored, incoming) if can_reschedule else []
     for stored_index, row in enumerate(rows):
         is_replaced = stored_index not in pairs.values() and stored[stored_index] in replaced_flights
         if is_replaced and row.issued_at <= draft.issued_at:

@@ -11,7 +11,8 @@ from farewing.trips.drafts import BookingDraft, SegmentDraft, segment_draft_adap
 
 MAX_LAYOVER = timedelta(hours=24)
 MIN_NAME_SIMILARITY = 88
-TIME_FIELDS = {"start_at", "end_at"}
+LINKED_FIELD_GROUPS = [{"start_at", "end_at"}, {"carrier", "number"}]
+PLACEHOLDER_REFERENCES = {"NA", "NONE", "PENDING", "TBA", "TBC", "TBD", "UNKNOWN"}
 NAME_TITLES = {"mr", "mrs", "ms", "miss", "mx", "mstr", "dr", "prof", "herr", "frau", "mme"}
 
 
@@ -20,7 +21,9 @@ def split_words(text: str) -> list[str]:
 
 
 def normalize_reference(confirmation_code: str | None) -> str:
-    return "".join(split_words(confirmation_code or "")).upper()
+    """Return an empty string for a `confirmation_code` that identifies nothing."""
+    reference_key = "".join(split_words(confirmation_code or "")).upper()
+    return "" if reference_key in PLACEHOLDER_REFERENCES else reference_key
 
 
 def list_reference_keys(draft: BookingDraft) -> set[str]:
@@ -84,10 +87,13 @@ def is_rescheduled_segment(first: SegmentDraft, second: SegmentDraft) -> bool:
     return first.kind == "car" or get_route([first]) == get_route([second])
 
 
-def pair_segments(stored: Sequence[SegmentDraft], incoming: Sequence[SegmentDraft]) -> dict[int, int]:
+def pair_segments(
+    stored: Sequence[SegmentDraft], incoming: Sequence[SegmentDraft], *, can_reschedule: bool
+) -> dict[int, int]:
     """Map indexes of `incoming` to the indexes of the segments in `stored` that they describe."""
     pairs: dict[int, int] = {}
-    for is_match in (is_same_segment, is_rescheduled_segment):
+    match_rules = [is_same_segment, is_rescheduled_segment] if can_reschedule else [is_same_segment]
+    for is_match in match_rules:
         candidates = sorted(
             (abs(stored_segment.start_at - incoming_segment.start_at), incoming_index, stored_index)
             for incoming_index, incoming_segment in enumerate(incoming)
@@ -167,6 +173,6 @@ def combine_segments(
 
 
 def list_edited_fields(before: SegmentDraft, after: SegmentDraft) -> set[str]:
-    """The two times count as one field, so that an import cannot combine halves of two schedules."""
+    """Linked fields count as one, so that an import cannot combine the halves of two values."""
     names = {name for name, value in after if value != getattr(before, name)}
-    return names | TIME_FIELDS if names & TIME_FIELDS else names
+    return names.union(*(group for group in LINKED_FIELD_GROUPS if group & names))
