@@ -3,7 +3,7 @@ import { navigationRef } from '@/navigation/routes';
 
 const OPENERS_BY_TARGET_TYPE: Record<NotificationTarget['type'], (id: string) => void> = {
   flight: () => navigationRef.navigate('Tabs', { screen: 'FlightStatus' }, { pop: true }),
-  trip: () => navigationRef.navigate('Tabs', { screen: 'Trips' }, { pop: true }),
+  trip: tripId => navigationRef.navigate('TripDetail', { tripId }),
 };
 
 /** Opens the inbox for a `type` that only a newer version of the app knows. */

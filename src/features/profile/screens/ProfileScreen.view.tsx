@@ -12,7 +12,7 @@ import { useTheme } from '@/theme';
 import { AccountSummary } from '../components/AccountSummary';
 import { styles } from './ProfileScreen.styles';
 
-type LinkedScreenName = 'SignIn' | 'Travellers' | 'Credits';
+type LinkedScreenName = 'SignIn' | 'Travellers' | 'NotificationSettings' | 'Credits';
 
 interface ProfileScreenViewProps {
   account: SessionAccount | null;
@@ -74,9 +74,15 @@ export function ProfileScreenView(props: ProfileScreenViewProps) {
 }
 
 function AccountRows(props: ProfileScreenViewProps) {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'notifications']);
   return (
     <RowGroup>
+      {props.isSignedIn && (
+        <LinkRow
+          title={t('notifications:settings.title')}
+          onPress={() => props.onOpenScreen('NotificationSettings')}
+        />
+      )}
       <LinkRow title={t('credits.title')} onPress={() => props.onOpenScreen('Credits')} />
       {props.isSignedIn && <ExportRow {...props} />}
       {props.account && <ListRow title={t('signOut.action')} onPress={props.onSignOut} />}
