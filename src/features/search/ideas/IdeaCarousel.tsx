@@ -13,20 +13,24 @@ const MIN_CARD_HEIGHT = 76;
 const MAX_CARD_HEIGHT = 178;
 // The header, the search card, its button and the tab bar, which have to stay visible on a short phone.
 const RESERVED_SCREEN_HEIGHT = 585;
+const FORM_ROW_HEIGHT = 60;
 
 interface IdeaCarouselProps {
   ideas: TripIdea[];
+  /** The search card has one row more than usual. */
+  hasExtraFormRow: boolean;
   onSelect: (idea: TripIdea) => void;
 }
 
-export function IdeaCarousel({ ideas, onSelect }: IdeaCarouselProps) {
+export function IdeaCarousel({ ideas, hasExtraFormRow, onSelect }: IdeaCarouselProps) {
   const { t } = useTranslation('fares');
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [carouselWidth, setCarouselWidth] = useState(window.width);
   const [pageIndex, setPageIndex] = useState(0);
 
-  const availableHeight = window.height - insets.top - insets.bottom - RESERVED_SCREEN_HEIGHT;
+  const reservedHeight = RESERVED_SCREEN_HEIGHT + (hasExtraFormRow ? FORM_ROW_HEIGHT : 0);
+  const availableHeight = window.height - insets.top - insets.bottom - reservedHeight;
   const cardSize = {
     width: carouselWidth - 2 * spacing.lg,
     minHeight: Math.max(MIN_CARD_HEIGHT, Math.min(availableHeight, MAX_CARD_HEIGHT)),

@@ -58,7 +58,11 @@ export function SearchScreenView(props: SearchScreenViewProps) {
       />
       {props.isOffline && <OfflineBanner />}
       <ScreenBody>
-        <IdeaCarousel ideas={props.ideas} onSelect={props.onIdeaSelect} />
+        <IdeaCarousel
+          ideas={props.ideas}
+          hasExtraFormRow={props.forms.flightForm.isAnywhere}
+          onSelect={props.onIdeaSelect}
+        />
         <Card style={styles.formCard}>
           <SegmentedControl
             options={(['flight', 'hotel', 'car'] as const).map(kind => ({
