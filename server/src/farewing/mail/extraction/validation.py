@@ -11,7 +11,8 @@ from neobase import NeoBase
 from farewing.locations.catalog import get_catalog
 from farewing.mail.extraction.results import FlightSegment, HotelSegment, LocalTime, Segment
 
-MINUTES_PER_DAY = 24 * 60
+CRUISE_KM_PER_MINUTE = 13.8
+WIND_KM_PER_MINUTE = 0.8
 MIN_FLIGHT_KM = 45
 # Time that a flight with one number can spend on intermediate stops.
 MAX_STOP_MINUTES = 8 * 60
@@ -39,8 +40,10 @@ def get_duration_range(origin: str, destination: str) -> DurationRange | None:
     distance_km = NeoBase.distance_between_locations((first.lat, first.lon), (second.lat, second.lon)) or 0
     if distance_km < MIN_FLIGHT_KM:
         return None
-    typical_minutes = 40 + distance_km / 13.8
-    return DurationRange(10 + distance_km / 18, typical_minutes, typical_minutes * 1.35 + 40)
+    longitude_change = (second.lon - first.lon + 180) % 360 - 180
+    eastward_share = longitude_change / math.hypot(longitude_change, second.lat - first.lat)
+    typical_minutes = 40 + distance_km / (CRUISE_KM_PER_MINUTE + WIND_KM_PER_MINUTE * eastward_share)
+    return DurationRange(10 + distance_km / 18, typical_minutes, typical_minutes * 1.4 + 40)
 
 
 def get_time_zone(location_code: str) -> ZoneInfo:
@@ -61,7 +64,9 @@ def compute_arrival(
 def compute_duration_cost(duration_range: DurationRange, minutes: float) -> float:
     """Return 0 for a typical duration, up to 1.5 for a possible one, 3 if it needs a stop, else infinity."""
     if duration_range.minimum <= minutes <= duration_range.maximum:
-        return min(abs(minutes - duration_range.typical) / (0.25 * duration_range.typical + 30), 1.5)
+        deviation = (minutes - duration_range.typical) / (0.25 * duration_range.typical + 30)
+        # Schedules are padded more often than they are tight.
+        return min(max(deviation, -2 * deviation), 1.5)
     return 3 if duration_range.maximum < minutes <= duration_range.maximum + MAX_STOP_MINUTES else math.inf
 
 

@@ -10,6 +10,12 @@ BLOCK_SELECTOR = (
 # Private-use characters mark the structure while the source's own white space is collapsed.
 LINE_MARKER = "\ue000"
 CELL_MARKER = "\ue001"
+INLINE_MARKER = "\ue002"
+ADJACENT_INLINE_SELECTOR = "* + :is(a,b,font,label,span,strong,time)"
+# Style sheets set adjacent elements apart, but editors also split one word or number over several elements.
+VALUE_BOUNDARY_PATTERN = re.compile(
+    rf"{INLINE_MARKER}(?:(?<=\d\d.)(?=[^\W\d]{{2}})|(?<=[^\W\d]{{3}}.)(?=\d|[^\W\d]{{3}})|(?=\d\d:\d\d))"
+)
 
 
 def render_html(tree: LexborHTMLParser) -> str:
@@ -24,5 +30,7 @@ def render_html(tree: LexborHTMLParser) -> str:
         node.insert_after(LINE_MARKER)
     for node in tree.css("td,th,img"):
         node.insert_after(CELL_MARKER)
-    text = " ".join(tree.text().split())
+    for node in tree.css(ADJACENT_INLINE_SELECTOR):
+        node.insert_before(INLINE_MARKER)
+    text = " ".join(VALUE_BOUNDARY_PATTERN.sub(" ", tree.text()).replace(INLINE_MARKER, "").split())
     return text.replace(LINE_MARKER, "\n").replace(CELL_MARKER, "\t")

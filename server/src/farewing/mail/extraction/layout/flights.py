@@ -12,24 +12,26 @@ from farewing.mail.extraction.tokens.types import AirlineToken, FlightToken, Loc
 from farewing.mail.extraction.validation import select_location_code
 
 CONTEXT_DISTANCE = 60
+# Between the numbers of "LH 5, LH 470".
+LIST_DISTANCE = 12
 REFERENCE_DISTANCE = 200
 
 
-def is_surface_travel(document: Document, leg: Leg) -> bool:
-    """Return whether `leg` describes a train, bus or ferry, whose numbers can resemble flight numbers."""
+def lacks_flight_evidence(document: Document, leg: Leg) -> bool:
+    """Return whether `leg` can be a train, bus or ferry, whose numbers resemble flight numbers."""
     tokens = select_between(
         document.tokens, leg.start_position - CONTEXT_DISTANCE, leg.end_position + CONTEXT_DISTANCE
     )
     kinds = {kind for token in tokens for kind in getattr(token, "kinds", ())}
-    has_codes = leg.origin.is_code and leg.destination.is_code
+    has_codes = leg.origin.is_code and leg.destination.is_code and (leg.is_verified or leg.flight.penalty < 1)
     has_airline = any(isinstance(token, AirlineToken) for token in tokens)
     if has_codes or has_airline or kinds & {"flight", "aviation"}:
         return False
-    return "surface" in kinds or leg.flight.penalty >= 2
+    return "surface" in kinds or leg.flight.penalty >= 2 or not leg.is_verified
 
 
 def remove_summaries(document: Document, legs: list[Leg]) -> list[Leg]:
-    """Remove unverified legs that repeat a verified flight or that stand for a journey of several flights."""
+    """Remove the legs that repeat a verified flight or stand for a journey of several flights."""
     verified_designators = {leg.flight.designator for leg in legs if leg.is_verified}
     used_designators = {leg.flight.designator for leg in legs}
     unused_flights = [
@@ -39,17 +41,22 @@ def remove_summaries(document: Document, legs: list[Leg]) -> list[Leg]:
         and token.penalty < 1
         and "operated_by" not in token.labels
     ]
-    return [
-        leg
-        for leg in legs
-        if leg.is_verified
-        or not (
-            leg.flight.designator in verified_designators
-            or select_between(
-                unused_flights, leg.start_position - CONTEXT_DISTANCE, leg.end_position + CONTEXT_DISTANCE
+
+    def is_summary(leg: Leg) -> bool:
+        if leg.is_verified:
+            position = leg.flight.position
+            listed_flights = select_between(
+                unused_flights, position - LIST_DISTANCE, position + LIST_DISTANCE
             )
+            return any(
+                token.carrier == leg.flight.carrier and token.penalty < 0.5 for token in listed_flights
+            )
+        start, end = leg.start_position - CONTEXT_DISTANCE, leg.end_position + CONTEXT_DISTANCE
+        return leg.flight.designator in verified_designators or bool(
+            select_between(unused_flights, start, end)
         )
-    ]
+
+    return [leg for leg in legs if not is_summary(leg)]
 
 
 def find_replaced_legs(document: Document, legs: list[Leg]) -> set[Leg]:
@@ -93,7 +100,7 @@ def read_flights(document: Document, sent_date: date) -> list[FlightSegment]:
     for leg, departure_date in sorted(assign_dates(document, legs), key=lambda item: -item[0].score):
         if (
             leg not in accepted_legs
-            or is_surface_travel(document, leg)
+            or lacks_flight_evidence(document, leg)
             or not (leg.times or is_boarding_pass)
         ):
             continue

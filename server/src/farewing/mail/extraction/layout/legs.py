@@ -28,6 +28,7 @@ UNRELATED_LABELS = frozenset(
 BASE_SCORES = (2.5, 4.5, 10.0)
 MAX_COSTS = (2.0, 3.0, 7.0)
 COST_PER_POSITION = 1 / 200
+SMALLER_AIRPORT_COST = 0.8
 MAX_DISTANCE = 700
 NEIGHBOR_COUNT = 6
 CANDIDATES_PER_FLIGHT = 24
@@ -86,6 +87,16 @@ def generate_pairs(tokens: list[TokenType]) -> Iterator[tuple[TokenType, TokenTy
             yield first, second
 
 
+def generate_location_pairs(tokens: list[LocationToken]) -> Iterator[tuple[LocationToken, LocationToken]]:
+    """Yield origins and destinations. Only a sentence such as "to Rome from Oslo" has the origin last."""
+    for first, second in generate_pairs(tokens):
+        if not first.overlaps(second):
+            is_reversed = first.labels & ARRIVAL_LABELS and second.labels & DEPARTURE_LABELS
+            yield (
+                (second, first) if is_reversed and first.line_index == second.line_index else (first, second)
+            )
+
+
 @lru_cache(maxsize=4096)
 def select_route(
     origins: tuple[str, ...], destinations: tuple[str, ...], times: tuple[time, ...], approximate_date: date
@@ -95,7 +106,7 @@ def select_route(
     routes = [(math.inf, (origins[0], destinations[0]))]
     for origin, destination in product(origins[:4], destinations[:4]):
         if duration_range := get_duration_range(origin, destination):
-            cost = 1.0 * (origin != origins[0]) + 1.0 * (destination != destinations[0])
+            cost = SMALLER_AIRPORT_COST * ((origin != origins[0]) + (destination != destinations[0]))
             if cost and not (catalog[origin].rank and catalog[destination].rank):
                 continue
             if len(times) == 2:
@@ -143,9 +154,7 @@ def generate_legs(
         for group in time_groups
     ]
     flight_cost = flight.penalty + (1.5 if "operated_by" in flight.labels else 0)
-    for origin, destination in generate_pairs(locations):
-        if origin.overlaps(destination):
-            continue
+    for origin, destination in generate_location_pairs(locations):
         route_cost = flight_cost + compute_pair_cost((origin, destination))
         route_positions = [flight.position, origin.position, destination.position]
         for group, time_cost, clock_times, time_positions in time_options:

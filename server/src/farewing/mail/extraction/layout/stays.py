@@ -18,11 +18,14 @@ from farewing.mail.extraction.tokens.types import FlightToken, KeywordToken
 KINDS_BY_PRODUCT = {
     "hotel": {"hotel", "lodging", "nights"},
     "car": {"car", "rental_company"},
-    "other": {"flight", "aviation", "surface", "other_product"},
+    "transport": {"flight", "aviation", "surface"},
+    "other": {"other_product"},
 }
 CONTEXT_DISTANCE = 1500
 REFERENCE_DISTANCE = 300
 MAX_STAY_COUNT = 20
+# Keeps one distant keyword from deciding the product.
+PRIOR_EVIDENCE = 0.04
 
 
 def classify_period(document: Document, period: Period) -> dict[str, float]:
@@ -32,7 +35,7 @@ def classify_period(document: Document, period: Period) -> dict[str, float]:
     for token in select_between(document.tokens, start - CONTEXT_DISTANCE, end + CONTEXT_DISTANCE):
         weight = 1 / (1 + (max(start - token.position, token.position - end, 0) / 150) ** 2)
         if isinstance(token, FlightToken) and token.penalty < 1:
-            scores["other"] += 2 * weight
+            scores["transport"] += 2 * weight
         elif isinstance(token, KeywordToken):
             for product, kinds in KINDS_BY_PRODUCT.items():
                 scores[product] += weight * bool(token.kinds & kinds)
@@ -46,16 +49,20 @@ def select_periods(
     selected_periods = []
     for period in islice(periods, MAX_STAY_COUNT):
         scores = classify_period(document, period)
-        if scores[product] > min_share * max(sum(scores.values()), min_share / 2) or (
-            min_share < 0.2 and not any(scores.values())
-        ):
+        share = (scores[product] + PRIOR_EVIDENCE) / (sum(scores.values()) + len(scores) * PRIOR_EVIDENCE)
+        if share > min_share and scores["other"] <= 1.5 * scores[product]:
             selected_periods.append(period)
     return selected_periods
 
 
+def is_confirmation(document: Document) -> bool:
+    has_subject_keyword = any(token.line_index == 0 for token in document.get_keywords("confirmed"))
+    return has_subject_keyword or bool(find_references(document))
+
+
 def find_unlabelled_periods(document: Document, product: str) -> list[Period]:
-    """Offers also quote date ranges, so these count only in a document with a booking reference."""
-    if not find_references(document):
+    """Offers also quote date ranges, so these count only in a confirmation."""
+    if not is_confirmation(document):
         return []
     periods = [*find_labelled_periods(document, {"start"}, {"end"}), *find_date_ranges(document)]
     if product == "car":
@@ -73,7 +80,7 @@ def find_hotel_periods(document: Document) -> list[Period]:
         or find_unlabelled_periods(document, "hotel")
         or (
             select_periods(document, "hotel", find_night_counts(document), 0.55)
-            if find_references(document)
+            if is_confirmation(document)
             else []
         )
     )
@@ -119,7 +126,9 @@ def build_car(document: Document, period: Period, confirmation_code: str | None)
 
 
 def read_stays(document: Document) -> list[HotelSegment | CarSegment]:
-    if not document.get_keywords("reference", "weak_reference", "agency_reference", "confirmed"):
+    if not document.get_keywords(
+        "reference", "weak_reference", "agency_reference", "confirmed", "hotel_name_prefix"
+    ):
         return []
     references = find_references(document)
     return [

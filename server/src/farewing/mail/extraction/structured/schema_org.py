@@ -2,6 +2,7 @@
 
 import html
 import re
+from datetime import date
 
 from farewing.locations.catalog import get_catalog
 from farewing.mail.extraction.layout.names import find_location_code
@@ -16,6 +17,7 @@ from farewing.mail.extraction.structured.records import (
     parse_timestamp,
     resolve_flight_times,
 )
+from farewing.mail.extraction.tokens.dates import find_dates
 from farewing.mail.extraction.tokens.tokenizer import tokenize_names
 from farewing.mail.extraction.tokens.types import AirlineToken, LocationToken
 from farewing.mail.extraction.tokens.vocabulary import get_airline_index
@@ -24,6 +26,7 @@ from farewing.mail.extraction.validation import select_location_code
 FLIGHT_NUMBER_PATTERN = re.compile(
     r"(?P<code>[A-Z]{2,3}|[A-Z]\d|\d[A-Z])?[ -]*0*(?P<number>[1-9]\d{0,3})[A-Z]?"
 )
+NUMERIC_DATE_PATTERN = re.compile(r"\d\d?[-/]\d\d?[-/]\d{4}")
 ADDRESS_KEYS = ("streetaddress", "postalcode", "addresslocality", "addresscountry")
 
 
@@ -128,7 +131,22 @@ def build_car(reservation: Item, car: Item, context: MessageContext) -> CarSegme
     )
 
 
+def normalize_dates(items: list[Item], sent_date: date) -> None:
+    """Rewrite dates such as "02-04-2026" as ISO dates. Read together, they show which number is the month."""
+    fields = [
+        (item, key, match)
+        for item in items
+        for key in item
+        if key.endswith(("time", "date")) and (match := NUMERIC_DATE_PATTERN.match(get_text(item, key)))
+    ]
+    tokens = find_dates("\n".join(match[0] for _, _, match in fields), sent_date)
+    if len(tokens) == len(fields):
+        for (item, key, match), token in zip(fields, tokens, strict=True):
+            item[key] = token.date.isoformat() + match.string[match.end() :]
+
+
 def read_reservations(items: list[Item], context: MessageContext, records: Records) -> None:
+    normalize_dates(items, context.sent_date)
     builders = {
         "flightreservation": build_flight,
         "lodgingreservation": build_hotel,

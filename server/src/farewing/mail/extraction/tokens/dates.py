@@ -22,7 +22,7 @@ DATE_PATTERNS = [
         rf"{NUMBER_START}(?P<year>{YEAR})([-/.])(?P<month>[01]?\d)\2(?P<day>[0-3]?\d)(?:t(?=\d)|(?!\d))",
         rf"{NUMBER_START}(?P<day>[0-3]?\d)(?P<separator>[-/.]|\. | / )(?P<month>[0-3]?\d)(?P=separator)"
         rf"(?P<year>{YEAR}|(?<! )\d\d)(?![\d:]|[-/.]\d+\b(?![:/.]))",
-        rf"{NUMBER_START}{DAY}\.? ?- ?(?P<last_day>[0-3]?\d)\.? (?:de )?"
+        rf"{NUMBER_START}{DAY}\.?(?: ?- ?| (?P<connector>[^\W\d]{{1,4}}) )(?P<last_day>[0-3]?\d)\.? (?:de )?"
         rf"{MONTH_NAME}\.?,? (?:de )?(?P<year>{YEAR})",
         rf"\b{MONTH_NAME}\.? {DAY} ?- ?(?P<last_day>[0-3]?\d), (?P<year>{YEAR})",
         rf"{NUMBER_START}{DAY}[-/.,]?\s?(?:de |of )?{MONTH_NAME}\.?[-/,]?\s?(?:del? )?"
@@ -30,13 +30,18 @@ DATE_PATTERNS = [
         rf"\b{MONTH_NAME}[-/.]?\s?{DAY}(?: ?,\s?|[-/\s])(?P<year>{YEAR})(?!\d)",
         rf"{NUMBER_START}(?P<year>{YEAR})[-/ ]{MONTH_NAME}\.?[-/ ]{DAY}{NOT_TIME}",
         rf"{NUMBER_START}{DAY}[-/.]? ?(?:de |of )?{MONTH_NAME}(?:\.?,?[-/ ]?'?(?P<year>\d\d){NOT_TIME})?",
-        rf"\b{MONTH_NAME}\.?\s?{DAY}{NOT_TIME}\b",
-        rf"(?m)^{DAY}\n{MONTH_NAME}$",
+        # "out", "set" and "ago" are months only in languages that put the day first.
+        rf"\b(?!out|set|ago){MONTH_NAME}\.? ?{DAY}{NOT_TIME}\b",
+        rf"(?m)^{DAY}[\t\n]{MONTH_NAME}\.?$",
+        rf"(?m)^{MONTH_NAME}[\t\n]{DAY}$",
         rf"{NUMBER_START}(?P<day>[0-3]?\d)(?P<separator>[/.])(?P<month>[0-3]?\d)(?P<final_dot>\.)?(?![\w/])",
     )
 ]
 WEEKDAY_PATTERN = re.compile(r"\b([^\W\d_]{2,12}(?:-feira)?)\.?[,\s-]{0,3}(?:(?:den|der|le|the) )?$")
 TRAILING_WEEKDAY_PATTERN = re.compile(r",? ?\(([^\W\d_]{2,12})\.?\)")
+NUMBERED_ITEM_PATTERN = re.compile(r"\b(?:[a-z]\w|flight|terminal|gate) $")
+# Unless punctuation follows them, these mean Vienna and Manchester.
+AIRPORT_CODE_WEEKDAYS = {"vie", "man"}
 US_CONVENTION_PATTERN = re.compile(r"\d ?[ap]m\b|(?<![a-z])\$|\busd\b")
 OTHER_CONVENTION_PATTERN = re.compile(r"[€£₹]|\b(?:eur|gbp|aud|nzd|inr)\b")
 # A receipt can be sent shortly after the journey.
@@ -59,35 +64,59 @@ class WrittenDate:
         return replace(self, day=self.month, month=self.day) if self.is_ambiguous else self
 
 
-def read_match(match: re.Match[str], sent_date: date) -> Iterator[WrittenDate]:
-    fields = match.groupdict()
-    is_numeric = fields["month"].isdecimal()
-    month = int(fields["month"]) if is_numeric else get_calendar_names("months").get(fields["month"])
-    if not month:
-        return
+def read_weekday(match: re.Match[str]) -> tuple[int | None, int, int]:
+    """Return the weekday that stands beside the date `match`, and the span of both."""
     start, end = match.span()
     weekdays = get_calendar_names("days")
-    weekday = None
-    if (prefix := WEEKDAY_PATTERN.search(match.string, max(start - 24, 0), start)) and (
-        weekday := weekdays.get(build_phrase_key(prefix[1]))
-    ) is not None:
-        start = start if "\n" in prefix[0] or "\t" in prefix[0] else prefix.start()
-    elif (suffix := TRAILING_WEEKDAY_PATTERN.match(match.string, end)) and suffix[1] in weekdays:
-        weekday, end = weekdays[suffix[1]], suffix.end()
+    prefix = WEEKDAY_PATTERN.search(match.string, max(start - 24, 0), start)
+    if prefix and prefix[0].strip() not in AIRPORT_CODE_WEEKDAYS and build_phrase_key(prefix[1]) in weekdays:
+        is_same_cell = "\n" not in prefix[0] and "\t" not in prefix[0]
+        return weekdays[build_phrase_key(prefix[1])], prefix.start() if is_same_cell else start, end
+    suffix = TRAILING_WEEKDAY_PATTERN.match(match.string, end)
+    if suffix and suffix[1] in weekdays:
+        return weekdays[suffix[1]], start, suffix.end()
+    return None, start, end
 
-    # Without a weekday, "1/2" is a fraction and "10.05" is a price or a time.
-    if "final_dot" in fields and weekday is None:
+
+def read_year(match: re.Match[str], sent_date: date) -> int | None:
+    """Return None also for the weight in "12 Mar 20 kg" and for the time in "12MAR 2050"."""
+    if not (digits := match.groupdict().get("year")):
+        return None
+    year = int(digits) + (2000 if len(digits) == 2 else 0)
+    is_detached = match.string[match.end("month") : match.start("year")].lstrip(".,") in (" ", "\t")
+    is_doubtful = is_detached and (len(digits) == 2 or match.end("day") == match.start("month"))
+    return None if is_doubtful and year - sent_date.year not in PLAUSIBLE_YEAR_OFFSETS else year
+
+
+def is_other_number(match: re.Match[str], year: int | None) -> bool:
+    """Return whether `match`, which has no weekday, is more likely something other than a date."""
+    fields = match.groupdict()
+    if "final_dot" in fields:
+        # "1/2" is a fraction, and "10.05" is a price or a time.
         is_padded = len(fields["day"] + fields["month"]) == 4
-        if not is_padded or (fields["separator"] == "." and not fields["final_dot"]):
-            return
-    year = int(fields["year"]) if fields.get("year") else None
-    if year is not None:
-        # The number in "12 Mar 20 kg" is a weight, and the one in "12MAR 2050" is a time.
-        is_detached = match.string[match.end("month") : match.start("year")].lstrip(".,") in (" ", "\t")
-        is_doubtful = year < 100 or match.end("day") == match.start("month")
-        year += 2000 if year < 100 else 0
-        if is_detached and is_doubtful and year - sent_date.year not in PLAUSIBLE_YEAR_OFFSETS:
-            year, end = None, match.end("month")
+        return not is_padded or (fields["separator"] == "." and not fields["final_dot"])
+    # The date in "BA 16 May 29" starts at the month.
+    has_second_day = year is None and 1 <= int(fields.get("year") or 0) <= 31
+    return has_second_day and bool(
+        NUMBERED_ITEM_PATTERN.search(match.string, max(match.start() - 10, 0), match.start())
+    )
+
+
+def read_match(match: re.Match[str], sent_date: date) -> Iterator[WrittenDate]:
+    fields = match.groupdict()
+    month = (
+        int(fields["month"])
+        if fields["month"].isdecimal()
+        else get_calendar_names("months").get(fields["month"])
+    )
+    if not month or (fields.get("connector") and fields["connector"] not in get_phrases("end")):
+        return
+    weekday, start, end = read_weekday(match)
+    year = read_year(match, sent_date)
+    if weekday is None and is_other_number(match, year):
+        return
+    if year is None and fields.get("year"):
+        end = match.end("month")
 
     is_ambiguous = "." not in fields.get("separator", ".")
     written_date = WrittenDate(start, end, int(fields["day"]), month, year, weekday, is_ambiguous)

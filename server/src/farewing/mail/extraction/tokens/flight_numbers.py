@@ -4,11 +4,12 @@ import re
 from collections import Counter
 
 from farewing.locations.catalog import get_catalog
-from farewing.mail.extraction.tokens.document import Document, select_between
+from farewing.mail.extraction.tokens.document import MASK, Document, select_between
 from farewing.mail.extraction.tokens.types import AirlineToken, FlightToken, Token
 from farewing.mail.extraction.tokens.vocabulary import get_airline_index
 
-NUMBER = r"(?P<number>0?\d{1,4})(?![\w%@]|[.,:]\d|-(?!20\d\d\b)\d{3}| ?(?:kg|cm|km|lbs?|pcs?|min|x|miles|points|eur|usd)\b)"
+UNIT = r"(?:kg|cm|km|lbs?|pcs?|min|hours|x ?\d\d|miles|points|eur|usd)\b"
+NUMBER = rf"(?P<number>0?\d{{1,4}})(?![\w%@]|[.,:]\d|-(?!20\d\d\b)\d{{3}}| ?{UNIT})"
 DESIGNATOR_PATTERN = re.compile(
     rf"(?<![\w@=&])(?P<code>[a-z]{{2,3}}|[a-z]\d|\d[a-z])(?P<gap>\)?[ \t\n-]?| - ){NUMBER}"
 )
@@ -29,6 +30,7 @@ def find_designators(document: Document, named_carriers: set[str]) -> list[Fligh
     labels = [*document.get_keywords("flight"), *document.get_tokens(AirlineToken)]
     gaps = (LABEL_GAP_PATTERN.match(document.folded_text, label.end) for label in labels)
     labelled_offsets = {gap.end() for gap in gaps if gap}
+    token_starts = {token.start for token in document.tokens}
     tokens = []
     for match in DESIGNATOR_PATTERN.finditer(document.folded_text):
         code = match["code"].upper()
@@ -40,8 +42,9 @@ def find_designators(document: Document, named_carriers: set[str]) -> list[Fligh
         is_labelled = match.start() in labelled_offsets
         is_isolated = document.count_other_letters(*match.span()) <= 12
         is_word = bool(match["gap"]) and (match["code"] in WORD_CODES or code in get_catalog())
-        is_masked = document.remaining_text[match.start()] != match[0][0]
-        if AIRCRAFT_PATTERN.fullmatch(match[0]) or (is_masked and not is_named):
+        # The "am" of "10:30 am 14" and the "no" of "Flight no 14" end another token.
+        ends_token = document.remaining_text[match.start()] == MASK and match.start() not in token_starts
+        if ends_token or AIRCRAFT_PATTERN.fullmatch(match[0]):
             continue
         if is_known and (is_labelled or (is_named and (is_isolated or not is_word))):
             penalty = 0.0
@@ -49,8 +52,10 @@ def find_designators(document: Document, named_carriers: set[str]) -> list[Fligh
             penalty = 0.3 if is_isolated else 1.0
         elif is_labelled and not is_word:
             penalty = 0.5
+        elif len(match["number"]) >= 3 and is_known and is_isolated:
+            penalty = 1.0
         elif len(match["number"]) >= 3 and document.count_other_letters(*match.span()) == 0:
-            penalty = 1.0 if is_known else 2.0
+            penalty = 2.0
         else:
             continue
         number = str(int(match["number"]))

@@ -8,9 +8,11 @@ from functools import cache
 
 from farewing.locations.catalog import TravelData, get_catalog, parse_aliases
 from farewing.mail.extraction.documents.text import normalize_name
-from farewing.mail.extraction.tokens.vocabulary import build_phrase_key, get_phrases
+from farewing.mail.extraction.tokens.vocabulary import build_phrase_key, get_calendar_names, get_phrases
 
 UMLAUT_SPELLINGS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
+MAJOR_AIRPORT_RANK = 0.05
+MINOR_AIRPORT_RANK = 0.005
 MIN_NAME_LENGTH = 3
 MIN_QUALIFIER_LENGTH = 4
 
@@ -64,9 +66,10 @@ def get_gazetteer() -> Gazetteer:
             if len(name) >= MIN_QUALIFIER_LENGTH and strip_words(name, generic_words):
                 codes_by_airport_name[name].add(code)
 
+    calendar_names = get_calendar_names("days") | get_calendar_names("months")
     airport_codes_by_name = {
         name: tuple(sorted(codes, key=lambda code: (-catalog[code].rank, code)))
         for name, codes in (codes_by_airport_name | codes_by_city_name).items()
-        if len(name) >= MIN_NAME_LENGTH and not name.isdigit()
+        if len(name) >= MIN_NAME_LENGTH and not name.isdigit() and name not in calendar_names
     }
     return Gazetteer(airport_codes_by_name, qualifiers)

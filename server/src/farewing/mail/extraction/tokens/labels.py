@@ -1,6 +1,6 @@
 """Attaches a keyword such as "Departure" or "Boarding" to the values that follow it or stand below it."""
 
-from itertools import groupby
+from itertools import groupby, pairwise
 
 from farewing.mail.extraction.tokens.document import Document
 from farewing.mail.extraction.tokens.types import DurationToken, KeywordToken, LocationToken, TimeToken, Token
@@ -9,7 +9,7 @@ LABEL_KINDS = frozenset(
     {"departure", "arrival", "other_time", "other_date", "check_in", "check_out", "pickup", "dropoff"}
     | {"operated_by", "flight", "previous", "traveller", "address"}
 )
-# "From" and "to" are labels only at the start of a cell.
+# "From" and "to" label only locations.
 PREPOSITION_KINDS = frozenset({"start", "end"})
 MAX_GAP_LETTER_COUNT = 14
 MAX_LINE_DISTANCE = 2
@@ -19,7 +19,9 @@ MAX_TABLE_LINE_COUNT = 12
 def is_label(document: Document, keyword: KeywordToken) -> bool:
     if keyword.kinds & LABEL_KINDS:
         return True
-    return bool(keyword.kinds & PREPOSITION_KINDS) and document.text[keyword.start - 1] in "\t\n"
+    # The "de" of "Aéroport de Nice" is no label.
+    is_part_of_name = "airport_word" in keyword.kinds and document.text[keyword.start - 1] not in "\t\n"
+    return bool(keyword.kinds & PREPOSITION_KINDS) and not is_part_of_name
 
 
 def is_in_scope(document: Document, label: KeywordToken, token: Token) -> bool:
@@ -33,39 +35,44 @@ def is_in_scope(document: Document, label: KeywordToken, token: Token) -> bool:
     )
 
 
+def is_header_sequence(document: Document, first: KeywordToken, second: KeywordToken) -> bool:
+    """Return whether two labels head columns, in which case the next value is not that of `second`."""
+    gap = document.remaining_text[first.end : second.start].strip(" :")
+    is_adjacent = gap == "\t" or (gap == "\n" and bool(first.kinds & {"departure", "arrival"}))
+    return is_adjacent and not document.get_cell_suffix(second.end).strip(": ")
+
+
 def assign_inline_labels(document: Document) -> None:
     """A label applies to the first value of each type in the line where its first value stands."""
     label = None
-    labelled_tokens: dict[type[Token], Token] = {}
+    is_header = False
+    values: dict[type[Token], Token] = {}
     for token in document.tokens:
         if isinstance(token, KeywordToken):
-            if is_label(document, token):
-                # Labels in consecutive cells are column headers, and the next value belongs to the first.
-                gap = (
-                    document.remaining_text[label.end : token.start] if label and not labelled_tokens else ""
-                )
-                is_header = gap.strip(" :") in ("\t", "\n") and not document.get_cell_suffix(token.end).strip(
-                    ": "
-                )
-                is_header &= label is not None and (
-                    "\t" in gap or "departure" in label.kinds or not label.kinds
-                )
-                label, labelled_tokens = token, {}
-                if is_header:
-                    label = KeywordToken(start=token.start, end=token.end, kinds=frozenset())
+            if token.kinds & LABEL_KINDS:
+                is_header = bool(label and not values and is_header_sequence(document, label, token))
+                label, values = token, {}
             continue
         value_type = TimeToken if isinstance(token, DurationToken) else type(token)
-        if label is None or value_type in labelled_tokens:
+        if label is None or value_type in values:
             continue
-        is_same_line = all(other.line_index == token.line_index for other in labelled_tokens.values())
-        is_preposition = not label.kinds & LABEL_KINDS
-        if (
-            is_same_line
-            and is_in_scope(document, label, token)
-            and (value_type is LocationToken or not is_preposition)
-        ):
+        is_same_line = all(value.line_index == token.line_index for value in values.values())
+        if is_same_line and not is_header and is_in_scope(document, label, token):
             token.labels = label.kinds
-        labelled_tokens[value_type] = token
+        values[value_type] = token
+
+
+def assign_preposition_labels(document: Document) -> None:
+    for keyword, token in pairwise(document.tokens):
+        if (
+            isinstance(keyword, KeywordToken)
+            and isinstance(token, LocationToken)
+            and keyword.kinds & PREPOSITION_KINDS
+        ):
+            gap = document.text[keyword.end : token.start]
+            is_line_end = "\n" in gap and document.text[keyword.start - 1] != "\n"
+            if is_label(document, keyword) and not gap.strip(": \t\n") and not is_line_end:
+                token.labels = keyword.kinds
 
 
 def assign_column_labels(document: Document) -> None:
@@ -93,4 +100,5 @@ def assign_column_labels(document: Document) -> None:
 
 def assign_labels(document: Document) -> None:
     assign_inline_labels(document)
+    assign_preposition_labels(document)
     assign_column_labels(document)

@@ -1,72 +1,15 @@
-"""Airport codes, and the narrowing of a city name to one airport.
-
-Many three-letter words are also airport codes, and letter case is not used, so a code needs context.
-"""
+"""Merges the tokens of one location and narrows a city name to one airport."""
 
 import re
 
 from farewing.locations.catalog import get_catalog
 from farewing.mail.extraction.tokens.document import Document
-from farewing.mail.extraction.tokens.gazetteer import get_gazetteer
-from farewing.mail.extraction.tokens.types import FlightToken, KeywordToken, LocationToken, TimeToken, Token
-from farewing.mail.extraction.tokens.vocabulary import build_phrase_key, get_phrases
+from farewing.mail.extraction.tokens.gazetteer import MINOR_AIRPORT_RANK, get_gazetteer
+from farewing.mail.extraction.tokens.types import KeywordToken, LocationToken, Token
+from farewing.mail.extraction.tokens.vocabulary import build_phrase_key
 
-CODE_PATTERN = re.compile(r"(?<![\w@.'])[a-z]{3}(?![\w@']|\.[a-z])")
-CODE_PAIR_PATTERN = re.compile(r"\b([a-z]{3})([a-z]{3})\b")
-MAJOR_AIRPORT_RANK = 0.05
-MINOR_AIRPORT_RANK = 0.005
 PROSE_LETTER_COUNT = 40
 MAX_NAME_GAP = 30
-
-
-def get_code_penalty(
-    document: Document, match: re.Match[str], is_named: bool, is_scheduled: bool
-) -> float | None:
-    """Return None if the word is not used as an airport code.
-
-    `is_named`: the document also names the airport. `is_scheduled`: the line has a time or a flight number.
-    """
-    start, end = match.span()
-    rank = get_catalog()[match[0].upper()].rank
-    is_bracketed = match.string[start - 1 : start] in ("(", "[") and match.string[end : end + 1] in ")]-,"
-    other_letter_count = document.count_other_letters(start, end)
-    is_isolated = is_bracketed or other_letter_count <= 4
-    if match[0] in get_phrases("common_word"):
-        if is_isolated and is_named:
-            return 0
-        return 0.5 if is_isolated and rank > MAJOR_AIRPORT_RANK else None
-    if is_named or (is_isolated and rank):
-        return 0
-    if is_bracketed or (is_isolated and is_scheduled) or other_letter_count == 0:
-        return 0.7
-    return 0.5 if rank > MINOR_AIRPORT_RANK and (is_scheduled or other_letter_count < 15) else None
-
-
-def find_airport_codes(document: Document) -> list[LocationToken]:
-    catalog = get_catalog()
-    named_codes = {code for token in document.get_tokens(LocationToken) for code in token.airport_codes}
-    flight_lines = {token.line_index for token in document.get_tokens(FlightToken)}
-    schedule_lines = flight_lines | {token.line_index for token in document.get_tokens(TimeToken)}
-
-    def build_token(start: int, penalty: float) -> LocationToken:
-        codes = tuple(catalog[document.folded_text[start : start + 3].upper()].location.airport_codes)
-        return LocationToken(start=start, end=start + 3, airport_codes=codes, is_code=True, penalty=penalty)
-
-    tokens = []
-    for match in CODE_PATTERN.finditer(document.remaining_text):
-        if entry := catalog.get(match[0].upper()):
-            is_named = not named_codes.isdisjoint(entry.location.airport_codes)
-            is_scheduled = document.get_line_index(match.start()) in schedule_lines
-            if (penalty := get_code_penalty(document, match, is_named, is_scheduled)) is not None:
-                tokens.append(build_token(match.start(), penalty))
-    # Reservation systems print a route as one word, such as "FRAJFK".
-    for line_index in flight_lines:
-        line_start, line_end = document.line_starts[line_index : line_index + 2]
-        for match in CODE_PAIR_PATTERN.finditer(document.remaining_text, line_start, line_end):
-            entries = [catalog.get(code.upper()) for code in match.groups()]
-            if all(entry and entry.rank > MINOR_AIRPORT_RANK for entry in entries):
-                tokens += [build_token(match.start(1), 0.4), build_token(match.start(2), 0.4)]
-    return sorted(tokens, key=lambda token: token.start)
 
 
 def narrow_by_qualifier(document: Document, token: LocationToken) -> None:

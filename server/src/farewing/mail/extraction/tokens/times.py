@@ -3,7 +3,7 @@
 import re
 from datetime import time
 
-from farewing.mail.extraction.tokens.document import Document
+from farewing.mail.extraction.tokens.document import MASK, Document
 from farewing.mail.extraction.tokens.types import DurationToken, TimeToken
 
 DURATION_PATTERN = re.compile(
@@ -14,7 +14,7 @@ TIME_PATTERN = re.compile(
     r"(?=\d)(?<![\d+])(?<!\d[:.,])(?<!gmt-)(?<!utc-)(?P<hour>[0-2]?\d)"
     r"(?:(?P<separator>[:.hu]| h )(?P<minute>[0-5]\d)(?::[0-5]\d(?:[-+]\d\d:[03]0\b(?!:))?)?(?!\d|[.,]\d))?"
     r"(?:\s?(?P<meridiem>[ap])\.? ?m\b(?! \x00)|(?P<letter>[ap])\b"
-    r"| ?(?P<before_date>[ap])\.?m\b|(?P<noon> noon))?"
+    r"| ?(?P<before_date>[ap])\.?m\b|(?P<full_hour> noon| uhr| ?h\b))?"
 )
 CURRENCY = r"(?:[$€£%]|\b(?:eur|usd|gbp|chf|sek|nok|dkk|aud|cad|brl|rub|aed|kr|kg|руб)\b)"
 CURRENCY_PREFIX_PATTERN = re.compile(rf"{CURRENCY}[ \t]?$")
@@ -49,7 +49,9 @@ def find_times(text: str) -> list[TimeToken]:
     tokens = []
     for match in TIME_PATTERN.finditer(text):
         meridiem = match["meridiem"] or (match["before_date"] if has_meridiems else None)
-        if not (match["minute"] or meridiem or match["noon"]):
+        # "18h" is a time only shortly after a date.
+        follows_date = MASK in text[max(match.start() - 6, 0) : match.start()]
+        if not (match["minute"] or meridiem or (match["full_hour"] and follows_date)):
             continue
         is_ambiguous = match["separator"] == "." and not meridiem
         value = build_time(int(match["hour"]), int(match["minute"] or 0), meridiem or match["letter"])

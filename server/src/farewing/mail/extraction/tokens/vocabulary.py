@@ -17,7 +17,11 @@ from farewing.mail.extraction.documents.text import fold_text
 DATA_DIRECTORY = files("farewing.mail.extraction") / "data"
 WORD_PATTERN = re.compile(r"[^\W_]+")
 # Languages without a keyword file whose unabbreviated month and weekday names are still read.
-CALENDAR_ONLY_LANGUAGES = ("da", "nb", "fi", "pl", "tr")
+CALENDAR_ONLY_LANGUAGES = ("fi", "pl", "tr")
+# Shorter keywords, such as "de", do not identify a language.
+MIN_DISTINCTIVE_LENGTH = 5
+# A phrase has these kinds if one of its words has them.
+INHERITED_KINDS = {"confirmed", "hotel"}
 
 
 @dataclass(frozen=True)
@@ -44,12 +48,33 @@ def get_keyword_kinds() -> dict[str, frozenset[str]]:
         for kind, phrases in keywords.items():
             for phrase in phrases.split(","):
                 kinds_by_phrase[build_phrase_key(phrase)].add(kind)
+    for phrase, kinds in kinds_by_phrase.items():
+        for word in phrase.split():
+            kinds |= kinds_by_phrase.get(word, set()) & INHERITED_KINDS
     return {phrase: frozenset(kinds) for phrase, kinds in kinds_by_phrase.items()}
 
 
 @cache
 def get_phrases(kind: str) -> frozenset[str]:
     return frozenset(phrase for phrase, kinds in get_keyword_kinds().items() if kind in kinds)
+
+
+@cache
+def get_phrases_by_language() -> dict[str, frozenset[str]]:
+    return {
+        language: frozenset(map(build_phrase_key, ",".join(keywords.values()).split(",")))
+        for language, keywords in load_keyword_files().items()
+    }
+
+
+def get_words_of_languages(keywords: set[str]) -> frozenset[str]:
+    """Return the vocabulary of English and of each language that has one of the non-English `keywords`."""
+    vocabularies = get_phrases_by_language()
+    languages = {"en"}
+    for keyword in keywords - vocabularies["en"]:
+        if len(keyword) >= MIN_DISTINCTIVE_LENGTH:
+            languages.update(language for language, phrases in vocabularies.items() if keyword in phrases)
+    return frozenset().union(*(vocabularies[language] for language in languages))
 
 
 @cache
