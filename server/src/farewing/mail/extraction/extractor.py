@@ -15,7 +15,7 @@ from farewing.mail.extraction.layout.travellers import (
     find_traveller_names,
     format_traveller_name,
 )
-from farewing.mail.extraction.merging import merge_segments
+from farewing.mail.extraction.merging import merge_segments, remove_contradicted_flights
 from farewing.mail.extraction.results import Findings, MailExtraction, Segment
 from farewing.mail.extraction.senders import find_sender_carrier, get_provider_name
 from farewing.mail.extraction.sources import Sources, collect_sources
@@ -90,6 +90,9 @@ def extract_mail(raw_message: bytes, received_at: datetime) -> MailExtraction:
     )
     records = read_structured_sources(sources, MessageContext(sent_date, sender_carrier, visible_times))
     layout_segments = [segment for group in document_groups for segment in read_layout(group, sent_date)]
+    layout_segments = remove_contradicted_flights(
+        layout_segments, select_valid_segments(records.segments, sent_date)
+    )
 
     is_cancellation = (records.has_cancellation and not records.segments) or detect_cancellation(documents[0])
     if is_cancellation:

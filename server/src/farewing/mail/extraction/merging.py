@@ -1,5 +1,6 @@
 """Combines the segments that several sources give for one booking."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import fields, replace
 from datetime import UTC, time
@@ -32,6 +33,24 @@ def is_same_segment(first: Segment, second: Segment) -> bool:
         )
     is_overlapping = first.start.date < second.end.date and second.start.date < first.end.date
     return first.kind == second.kind and (is_overlapping or first.start.date == second.start.date)
+
+
+def remove_contradicted_flights(segments: list[Segment], structured_segments: list[Segment]) -> list[Segment]:
+    """Remove the flights that `structured_segments` list, but only on other dates."""
+    dates_by_designator = defaultdict(set)
+    for segment in structured_segments:
+        if isinstance(segment, FlightSegment):
+            dates_by_designator[segment.carrier, segment.flight_number].add(segment.start.date)
+
+    def is_contradicted(flight: FlightSegment) -> bool:
+        dates = dates_by_designator[flight.carrier, flight.flight_number]
+        return bool(dates) and flight.start.date not in dates
+
+    return [
+        segment
+        for segment in segments
+        if not (isinstance(segment, FlightSegment) and is_contradicted(segment))
+    ]
 
 
 def fill_missing_fields(segment: Segment, other: Segment) -> Segment:

@@ -9,7 +9,7 @@ from selectolax.lexbor import LexborHTMLParser
 
 from farewing.mail.extraction import limits
 from farewing.mail.extraction.documents.forwards import strip_forward_prefixes, unwrap_forwards
-from farewing.mail.extraction.documents.html import render_html
+from farewing.mail.extraction.documents.html import is_nested_too_deeply, render_html
 from farewing.mail.extraction.documents.mime import Headers, MailContent, Part, decode_text
 from farewing.mail.extraction.documents.pdf import render_pdf
 from farewing.mail.extraction.documents.text import normalize_text
@@ -49,7 +49,9 @@ def add_body(sources: Sources, parts: list[Part]) -> None:
         text = decode_text(part.content, part.charset)
         if part.format == "text" and not HTML_START_PATTERN.match(text):
             plain_texts.append(html.unescape(text[: limits.MAX_TEXT_CHARACTERS]))
-        elif (tag_count := tag_count + text.count("<")) <= limits.MAX_HTML_TAG_COUNT:
+            continue
+        tag_count += text.count("<")
+        if tag_count <= limits.MAX_HTML_TAG_COUNT and not is_nested_too_deeply(text):
             tree = LexborHTMLParser(text)
             sources.markup_items += read_markup(tree)
             html_texts.append(render_html(tree))

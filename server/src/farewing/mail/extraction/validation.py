@@ -16,6 +16,7 @@ WIND_KM_PER_MINUTE = 0.8
 MIN_FLIGHT_KM = 45
 # Time that a flight with one number can spend on intermediate stops.
 MAX_STOP_MINUTES = 8 * 60
+STOP_COST = 3.0
 MAX_STAY = timedelta(days=120)
 MAX_BOOKING_LEAD = timedelta(days=2 * 366)
 # A forward without a quoted header can be dated long after the trip.
@@ -62,12 +63,16 @@ def compute_arrival(
 
 
 def compute_duration_cost(duration_range: DurationRange, minutes: float) -> float:
-    """Return 0 for a typical duration, up to 1.5 for a possible one, 3 if it needs a stop, else infinity."""
+    """Return 0 for a typical duration, up to 1.5 for a possible one, STOP_COST or infinity."""
     if duration_range.minimum <= minutes <= duration_range.maximum:
         deviation = (minutes - duration_range.typical) / (0.25 * duration_range.typical + 30)
         # Schedules are padded more often than they are tight.
         return min(max(deviation, -2 * deviation), 1.5)
-    return 3 if duration_range.maximum < minutes <= duration_range.maximum + MAX_STOP_MINUTES else math.inf
+    return (
+        STOP_COST
+        if duration_range.maximum < minutes <= duration_range.maximum + MAX_STOP_MINUTES
+        else math.inf
+    )
 
 
 def select_location_code(airport_codes: tuple[str, ...]) -> str:

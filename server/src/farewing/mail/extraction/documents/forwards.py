@@ -14,6 +14,8 @@ HEADER_PATTERN = re.compile(r"([^\W\d][^:\d\t]{0,14}):\s*(.*)")
 ADDRESS_PATTERN = re.compile(r"[^,:<>\d]{0,60}<[^<>\s@]{1,64}@[^<>\s]{1,100}>")
 SUBJECT_PREFIX_PATTERN = re.compile(r"\[?(\w{1,4}) ?:\s*")
 MAX_BLOCK_LINE_COUNT = 8
+# Sender, date, subject and recipient.
+HEADER_KIND_COUNT = 4
 
 
 def strip_forward_prefixes(subject: str) -> str:
@@ -36,9 +38,9 @@ def read_header_block(lines: list[str]) -> tuple[dict[str, str], int]:
             values.setdefault(kind, normalize_name(match[2], MAX_HEADER_CHARACTERS))
             line_count = index + 1
         # One other line can be the continuation of a wrapped header.
-        elif not values or index > line_count or len(values) >= 4:
+        elif not values or index > line_count:
             break
-        if len(values) == 4:
+        if len(values) == HEADER_KIND_COUNT:
             break
     return values, line_count
 

@@ -1,9 +1,14 @@
 """HTML to text, with one line per block or table row."""
 
 import re
+from collections import Counter
 
 from selectolax.lexbor import LexborHTMLParser
 
+from farewing.mail.extraction.limits import MAX_HTML_DEPTH
+
+# Without the elements that need no end tag.
+TAG_PATTERN = re.compile(r"<(/?)(?!(?:br|hr|img|li|meta|p|td|tr|wbr)\b)([a-z]\w*)")
 BLOCK_SELECTOR = (
     "address,article,blockquote,br,center,dd,div,dt,h1,h2,h3,h4,h5,h6,hr,li,p,pre,section,table,tr"
 )
@@ -16,6 +21,16 @@ ADJACENT_INLINE_SELECTOR = "* + :is(a,b,font,label,span,strong,time)"
 VALUE_BOUNDARY_PATTERN = re.compile(
     rf"{INLINE_MARKER}(?:(?<=\d\d.)(?=[^\W\d]{{2}})|(?<=[^\W\d]{{3}}.)(?=\d|[^\W\d]{{3}})|(?=\d\d:\d\d))"
 )
+
+
+def is_nested_too_deeply(source: str) -> bool:
+    """The parser's time is quadratic in the depth of nesting, so the depth is estimated beforehand."""
+    depths: Counter[str] = Counter()
+    for slash, name in TAG_PATTERN.findall(source.lower()):
+        depths[name] = max(depths[name] - 1, 0) if slash else depths[name] + 1
+        if depths[name] > MAX_HTML_DEPTH:
+            return True
+    return False
 
 
 def render_html(tree: LexborHTMLParser) -> str:

@@ -54,6 +54,8 @@ def decode_text(content: bytes, charset: str | None) -> str:
     """Decode `content`, whose declared `charset` can be missing, unknown or wrong."""
     if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)) and charset != "utf-32":
         return content.decode("utf-16", "replace")
+    # As in browsers, Latin-1 means its superset.
+    charset = "cp1252" if charset in ("iso-8859-1", "latin1", "latin-1") else charset
     # Non-ASCII text that is valid UTF-8 is practically never in another charset.
     encodings = [charset, "ascii"] if content.isascii() else ["utf-8-sig", charset]
     for encoding in filter(None, encodings):
@@ -93,6 +95,8 @@ def detect_format(content: bytes, content_type: str, filename: str) -> PartForma
 
 
 def parse_message(raw_message: bytes) -> Message:
+    if b"\n" not in raw_message:
+        raw_message = raw_message.replace(b"\r", b"\n")
     try:
         return email.message_from_bytes(raw_message.removeprefix(codecs.BOM_UTF8), policy=RawHeaderPolicy())
     except RecursionError as error:

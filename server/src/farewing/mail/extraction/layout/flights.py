@@ -1,11 +1,14 @@
 """Flights from a tokenized document."""
 
 from datetime import date
-from itertools import pairwise
 
 from farewing.mail.extraction.layout.leg_dates import assign_dates, get_arrival
 from farewing.mail.extraction.layout.legs import Leg, find_candidate_legs, select_legs
-from farewing.mail.extraction.layout.references import find_references, select_reference
+from farewing.mail.extraction.layout.references import (
+    find_references,
+    get_trailing_distance,
+    select_flight_reference,
+)
 from farewing.mail.extraction.results import FlightSegment, LocalTime
 from farewing.mail.extraction.tokens.document import Document, select_between
 from farewing.mail.extraction.tokens.types import AirlineToken, FlightToken, LocationToken
@@ -14,7 +17,6 @@ from farewing.mail.extraction.validation import select_location_code
 CONTEXT_DISTANCE = 60
 # Between the numbers of "LH 5, LH 470".
 LIST_DISTANCE = 12
-REFERENCE_DISTANCE = 200
 
 
 def lacks_flight_evidence(document: Document, leg: Leg) -> bool:
@@ -95,7 +97,7 @@ def read_flights(document: Document, sent_date: date) -> list[FlightSegment]:
     # Only a boarding pass states a flight without its departure time.
     is_boarding_pass = bool(document.get_keywords("boarding_pass"))
     references = find_references(document)
-    next_positions = {leg: next_leg.start_position for leg, next_leg in pairwise(legs)}
+    trailing_distance = get_trailing_distance(references, legs[-1].end_position)
     flights = []
     for leg, departure_date in sorted(assign_dates(document, legs), key=lambda item: -item[0].score):
         if (
@@ -104,12 +106,10 @@ def read_flights(document: Document, sent_date: date) -> list[FlightSegment]:
             or not (leg.times or is_boarding_pass)
         ):
             continue
-        end_position = next_positions.get(leg, leg.end_position + REFERENCE_DISTANCE)
+        code = select_flight_reference(references, leg.start_position, leg.end_position + trailing_distance)
         flights.append(
             FlightSegment(
-                confirmation_code=select_reference(
-                    references, leg.start_position, leg.end_position, end_position, is_flight=True
-                ),
+                confirmation_code=code,
                 carrier=leg.flight.carrier,
                 flight_number=leg.flight.number,
                 origin=get_location_code(leg.origin, leg.route[0]),

@@ -11,13 +11,18 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from functools import lru_cache
-from itertools import product
+from itertools import islice, product
 
 from farewing.locations.catalog import get_catalog
 from farewing.mail.extraction.limits import MAX_FLIGHT_NUMBER_COUNT
 from farewing.mail.extraction.tokens.document import Document, TokenType, select_between
 from farewing.mail.extraction.tokens.types import DateToken, FlightToken, LocationToken, TimeToken, Token
-from farewing.mail.extraction.validation import compute_arrival, compute_duration_cost, get_duration_range
+from farewing.mail.extraction.validation import (
+    STOP_COST,
+    compute_arrival,
+    compute_duration_cost,
+    get_duration_range,
+)
 
 DEPARTURE_LABELS = frozenset({"departure", "start"})
 ARRIVAL_LABELS = frozenset({"arrival", "end"})
@@ -29,6 +34,7 @@ BASE_SCORES = (2.5, 4.5, 10.0)
 MAX_COSTS = (2.0, 3.0, 7.0)
 COST_PER_POSITION = 1 / 200
 SMALLER_AIRPORT_COST = 0.8
+JOURNEY_COST = 3.0
 MAX_DISTANCE = 700
 NEIGHBOR_COUNT = 6
 CANDIDATES_PER_FLIGHT = 24
@@ -165,17 +171,52 @@ def generate_legs(
                     origin.airport_codes, destination.airport_codes, clock_times, approximate_date
                 )
                 if cost + fit_cost <= MAX_COSTS[len(group)]:
-                    is_verified = len(group) == 2 and fit_cost < 3
+                    is_verified = len(group) == 2 and fit_cost < STOP_COST
                     yield Leg(
                         flight, origin, destination, group, route, start, end, cost + fit_cost, is_verified
                     )
+
+
+def is_part_of_journey(leg: Leg, journey: Leg) -> bool:
+    """Return whether `journey` summarizes connecting flights, of which `leg` is the first or the last."""
+    if not (leg.is_verified and journey.is_verified) or leg.cost > journey.cost + JOURNEY_COST / 2:
+        return False
+    shares_end = any(
+        (leg.route[index], leg.times[index].time) == (journey.route[index], journey.times[index].time)
+        and leg.times[index] is not journey.times[index]
+        for index in (0, 1)
+    )
+    leg_range, journey_range = get_duration_range(*leg.route), get_duration_range(*journey.route)
+    return bool(shares_end and leg_range and journey_range and leg_range.typical + 30 < journey_range.typical)
+
+
+def generate_primary_flights(document: Document) -> Iterator[FlightToken]:
+    """Yield the flight numbers without the second number of each codeshare."""
+    previous_token: Token | None = None
+    for token in document.tokens:
+        if isinstance(token, FlightToken):
+            is_codeshare = (
+                isinstance(previous_token, FlightToken)
+                and previous_token.penalty < 1
+                and (
+                    "operated_by" in token.labels
+                    or (
+                        previous_token.line_index == token.line_index
+                        and previous_token.penalty <= token.penalty
+                    )
+                )
+            )
+            if not is_codeshare:
+                yield token
+        if isinstance(token, FlightToken | TimeToken):
+            previous_token = token
 
 
 def find_candidate_legs(document: Document, sent_date: date) -> list[Leg]:
     locations, times = document.get_tokens(LocationToken), document.get_tokens(TimeToken)
     dates = document.get_tokens(DateToken)
     candidates = []
-    for flight in document.get_tokens(FlightToken)[:MAX_FLIGHT_NUMBER_COUNT]:
+    for flight in islice(generate_primary_flights(document), MAX_FLIGHT_NUMBER_COUNT):
         distances = {
             abs(token.position - flight.position): token.date
             for token in select_neighbors(dates, flight.position)
@@ -186,11 +227,13 @@ def find_candidate_legs(document: Document, sent_date: date) -> list[Leg]:
             select_neighbors(times, flight.position),
             distances[min(distances)] if distances else sent_date,
         )
-        for leg in heapq.nlargest(CANDIDATES_PER_FLIGHT, legs, key=lambda leg: leg.score):
+        best_legs = heapq.nlargest(CANDIDATES_PER_FLIGHT, legs, key=lambda leg: leg.score)
+        for leg in best_legs:
             enclosed_tokens = select_between(document.tokens, leg.start_position, leg.end_position)
             leg.cost += sum(compute_skip_cost(leg, token) for token in enclosed_tokens)
-            if leg.cost <= MAX_COSTS[len(leg.times)]:
-                candidates.append(leg)
+        for leg in [leg for leg in best_legs if any(is_part_of_journey(other, leg) for other in best_legs)]:
+            leg.cost += JOURNEY_COST
+        candidates += [leg for leg in best_legs if leg.cost <= MAX_COSTS[len(leg.times)]]
     return candidates
 
 

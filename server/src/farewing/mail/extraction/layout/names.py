@@ -1,7 +1,7 @@
 """Names and addresses of hotels and rental stations."""
 
 import re
-from collections import Counter
+from collections import defaultdict
 
 from farewing.locations.catalog import get_catalog
 from farewing.mail.extraction.documents.text import fold_text, normalize_name
@@ -12,6 +12,7 @@ from farewing.mail.extraction.tokens.vocabulary import build_phrase_key, get_key
 
 MAX_NAME_WORD_COUNT = 9
 SEARCH_DISTANCE = 1500
+MIN_ZONE_RANK_SHARE = 0.85
 NAME_SEPARATOR_PATTERN = re.compile(r"[:!,;]| - |\. ")
 NOT_A_NAME_PATTERN = re.compile(r"[@?€$£%©]|\.(?:com|de|net)\b|www\.|\d{5}|'s local", re.IGNORECASE)
 ADDRESS_PATTERN = re.compile(r"^(?=.*\d)(?=.*[^\W\d]{4})[^@:€$£+]{8,160}$")
@@ -72,7 +73,7 @@ def find_hotel_name(document: Document, anchor: Token) -> str | None:
         distance = abs(keyword.position - anchor.position) * (1 if keyword.start < anchor.start else 2)
         candidates.append((cut_name(document, start, keyword), 1 / (1 + distance / 500)))
 
-    scores: dict[str, float] = Counter()  # type: ignore[assignment]
+    scores: dict[str, float] = defaultdict(float)
     spellings: dict[str, str] = {}
     for name, score in candidates:
         if is_proper_name(name) and tokenize_names(name).remaining_text.count("\x00") < len(name):
@@ -136,18 +137,24 @@ def find_rental_location(document: Document, anchor: Token, kind: str) -> str | 
             )
             end = min([cell_end, *(token.start for token in values if token.start > location.start)])
             candidates.append((location.position - label.position, document.text[start:end].strip(" :,-")))
-    return normalize_name(min(candidates)[1]) if candidates else None
+    return re.sub(r"(?i)^(?:at|in) ", "", normalize_name(min(candidates)[1])) if candidates else None
+
+
+def select_city_airport(token: LocationToken, text: str) -> str | None:
+    """Return the busiest airport of `token`, or None if cities in several time zones have its name."""
+    entries = [get_catalog()[code] for code in token.airport_codes]
+    entries = [entry for entry in entries if fold_text(entry.location.country) in fold_text(text)] or entries
+    zone_rank = sum(entry.rank for entry in entries if entry.location.tz == entries[0].location.tz)
+    return (
+        entries[0].location.code
+        if zone_rank > MIN_ZONE_RANK_SHARE * sum(entry.rank for entry in entries)
+        else None
+    )
 
 
 def find_location_code(*texts: str | None) -> str | None:
     """Return the catalog code of the last city or airport in the first of `texts` that names one."""
-    catalog = get_catalog()
     for text in filter(None, texts):
-        tokens = tokenize_names(text).get_tokens(LocationToken)
-        codes = [code for token in reversed(tokens) for code in token.airport_codes if catalog[code].rank]
-        codes_in_country = [
-            code for code in codes if fold_text(catalog[code].location.country) in fold_text(text)
-        ]
-        if codes:
-            return (codes_in_country or codes)[0]
+        if tokens := tokenize_names(text).get_tokens(LocationToken):
+            return select_city_airport(tokens[-1], text)
     return None

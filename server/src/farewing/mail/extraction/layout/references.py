@@ -15,6 +15,7 @@ CODE_PATTERN = re.compile(
 )
 LETTER_CODE_PATTERN = re.compile(r"(?:[^\W\d]{1,3}:? )?[\[(]?(?P<code>[a-z]{5,10})(?P<rest>\b.*)")
 MAX_CODE_LENGTH = 24
+MAX_TRAILING_DISTANCE = 250
 
 
 @dataclass(kw_only=True, eq=False, slots=True)
@@ -73,29 +74,32 @@ def select_main_reference(references: list[Reference]) -> str | None:
     return max(references, key=lambda reference: reference.priority).code if references else None
 
 
-def select_reference(
-    references: list[Reference],
-    start_position: int,
-    end_position: int,
-    next_position: int,
-    *,
-    is_flight: bool,
+def select_flight_reference(
+    references: list[Reference], start_position: int, end_position: int
 ) -> str | None:
-    """Return the reference of the segment between two positions. The next one starts at `next_position`."""
-    if not is_flight:
-        references = [
-            reference for reference in references if reference.priority < PRIORITIES["airline_reference"]
-        ]
-    if inner_references := select_between(references, start_position, end_position):
-        return select_main_reference(inner_references)
-    # Among equals, the nearest one above the segment comes first.
-    earlier_references = select_between(references, 0, start_position)[::-1]
-    later_references = select_between(references, end_position, next_position)
-    if earlier_references and later_references:
-        is_later_nearer = (
-            later_references[0].position - end_position
-            < (start_position - earlier_references[0].position) / 2
-        )
-        if is_later_nearer and not is_flight:
-            return later_references[0].code
-    return select_main_reference(earlier_references + later_references or references)
+    """Return the reference of the most specific kind that stands within a flight or nearest above it."""
+    top_priority = max((reference.priority for reference in references), default=0)
+    references = [reference for reference in references if reference.priority == top_priority]
+    return select_nearest_reference(references, start_position, end_position)
+
+
+def select_stay_reference(references: list[Reference], start_position: int, end_position: int) -> str | None:
+    references = [
+        reference for reference in references if reference.priority < PRIORITIES["airline_reference"]
+    ]
+    return select_nearest_reference(references, start_position, end_position)
+
+
+def select_nearest_reference(
+    references: list[Reference], start_position: int, end_position: int
+) -> str | None:
+    inner_references = select_between(references, start_position, end_position)
+    return select_main_reference(
+        inner_references or select_between(references, 0, start_position)[-1:] or references
+    )
+
+
+def get_trailing_distance(references: list[Reference], last_position: int) -> int:
+    """Return how far after a segment its reference can stand: 0 unless one follows the last segment."""
+    trailers = select_between(references, last_position, last_position + MAX_TRAILING_DISTANCE)
+    return MAX_TRAILING_DISTANCE if trailers else 0

@@ -1,6 +1,6 @@
 """Hotel stays and car rentals from a tokenized document."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from itertools import islice
 
 from farewing.mail.extraction.layout import names
@@ -10,10 +10,17 @@ from farewing.mail.extraction.layout.periods import (
     find_labelled_periods,
     find_night_counts,
 )
-from farewing.mail.extraction.layout.references import Reference, find_references, select_reference
+from farewing.mail.extraction.layout.references import (
+    find_references,
+    get_trailing_distance,
+    select_main_reference,
+    select_stay_reference,
+)
 from farewing.mail.extraction.results import CarSegment, HotelSegment
 from farewing.mail.extraction.tokens.document import Document, select_between
 from farewing.mail.extraction.tokens.types import FlightToken, KeywordToken
+
+StayBuilder = Callable[[Document, Period, str | None], HotelSegment | CarSegment]
 
 KINDS_BY_PRODUCT = {
     "hotel": {"hotel", "lodging", "nights"},
@@ -22,7 +29,6 @@ KINDS_BY_PRODUCT = {
     "other": {"other_product"},
 }
 CONTEXT_DISTANCE = 1500
-REFERENCE_DISTANCE = 300
 MAX_STAY_COUNT = 20
 # Keeps one distant keyword from deciding the product.
 PRIOR_EVIDENCE = 0.04
@@ -94,9 +100,16 @@ def find_car_periods(document: Document) -> list[Period]:
     )
 
 
-def get_confirmation_code(references: list[Reference], period: Period) -> str | None:
-    start, end = period.start_token.position, period.end_token.position
-    return select_reference(references, start, end, end + REFERENCE_DISTANCE, is_flight=False)
+def select_confirmation_codes(document: Document, periods: list[Period]) -> list[str | None]:
+    references = find_references(document)
+    has_flights = any(token.penalty < 1 for token in document.get_tokens(FlightToken))
+    if not has_flights and len({(period.start, period.end) for period in periods}) == 1:
+        return [select_main_reference(references)] * len(periods)
+    distance = get_trailing_distance(references, max(period.end_token.position for period in periods))
+    return [
+        select_stay_reference(references, period.start_token.position, period.end_token.position + distance)
+        for period in periods
+    ]
 
 
 def build_hotel(document: Document, period: Period, confirmation_code: str | None) -> HotelSegment:
@@ -130,14 +143,11 @@ def read_stays(document: Document) -> list[HotelSegment | CarSegment]:
         "reference", "weak_reference", "agency_reference", "confirmed", "hotel_name_prefix"
     ):
         return []
-    references = find_references(document)
+    stays: list[tuple[Period, StayBuilder]] = [
+        (period, build_hotel) for period in find_hotel_periods(document)
+    ]
+    stays += [(period, build_car) for period in find_car_periods(document)]
+    codes = select_confirmation_codes(document, [period for period, _ in stays]) if stays else []
     return [
-        *(
-            build_hotel(document, period, get_confirmation_code(references, period))
-            for period in find_hotel_periods(document)
-        ),
-        *(
-            build_car(document, period, get_confirmation_code(references, period))
-            for period in find_car_periods(document)
-        ),
+        build_stay(document, period, code) for (period, build_stay), code in zip(stays, codes, strict=True)
     ]

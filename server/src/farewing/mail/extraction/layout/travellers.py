@@ -1,12 +1,14 @@
 """Traveller names."""
 
 import re
+from itertools import takewhile
 
 from farewing.mail.extraction.documents.text import normalize_name
 from farewing.mail.extraction.tokens.document import Document
 from farewing.mail.extraction.tokens.vocabulary import build_phrase_key, get_keyword_kinds, get_phrases
 
 NAME_PATTERN = re.compile(r"[^\W\d_]{2,}(?:[ '-][^\W\d_]+){1,4}")
+TICKET_NAME_PATTERN = re.compile(r"[^\W\d][\w -]+/[\w .-]+")
 # Kinds of words that also occur in personal names, such as "van", "de" and "John".
 NAME_WORD_KINDS = {"common_word", "airport_word", "start", "end", "header_from", "header_recipient"}
 MAX_TRAVELLER_COUNT = 9
@@ -35,5 +37,9 @@ def find_traveller_names(document: Document) -> list[str]:
         elif document.is_field_label(keyword):
             cells = (value.lstrip("0123456789():. ") for value in document.get_label_values(keyword))
             values += next(filter(None, cells), "").split(",")
+            lines = (
+                document.get_line(keyword.line_index + 1 + offset) for offset in range(MAX_TRAVELLER_COUNT)
+            )
+            values += takewhile(TICKET_NAME_PATTERN.fullmatch, (line.partition("\t")[0] for line in lines))
     names = filter(is_personal_name, map(format_traveller_name, values))
     return list(dict.fromkeys(names))[:MAX_TRAVELLER_COUNT]

@@ -9,6 +9,7 @@ from farewing.mail.extraction.documents.mime import VALID_YEARS
 from farewing.mail.extraction.results import LocalTime, Segment
 from farewing.mail.extraction.tokens.tokenizer import parse_local_time
 from farewing.mail.extraction.validation import (
+    STOP_COST,
     compute_arrival,
     compute_duration_cost,
     get_duration_range,
@@ -16,6 +17,17 @@ from farewing.mail.extraction.validation import (
 )
 
 Timestamp = datetime | date
+
+# A departure time that the message shows outweighs any duration.
+HIDDEN_TIME_COST = 10.0
+PREFERENCE_MARGIN = 0.5
+
+
+@dataclass(frozen=True)
+class FlightTimes:
+    start: LocalTime
+    end: LocalTime | None
+    cost: float
 
 
 @dataclass
@@ -63,6 +75,20 @@ def convert_timestamp(value: Timestamp, location_code: str | None) -> LocalTime:
     return get_wall_time(value)
 
 
+def evaluate_times(
+    route: tuple[str, str], start: LocalTime, end: LocalTime | None, context: MessageContext
+) -> FlightTimes:
+    cost = 0.0 if start.time in context.visible_times else HIDDEN_TIME_COST
+    duration_range = get_duration_range(*route)
+    if not (duration_range and start.time and end and end.time):
+        return FlightTimes(start, None, cost)
+    end, minutes = compute_arrival(*route, start.to_datetime(), end.time)
+    duration_cost = compute_duration_cost(duration_range, minutes)
+    return FlightTimes(
+        start, end if duration_cost <= STOP_COST else None, cost + min(duration_cost, 2 * STOP_COST)
+    )
+
+
 def resolve_flight_times(
     route: tuple[str, str],
     departure: Timestamp,
@@ -72,28 +98,11 @@ def resolve_flight_times(
     is_offset_reliable: bool,
 ) -> tuple[LocalTime, LocalTime | None]:
     """Return local times. Senders often add "Z" or their own offset to a time that is already local."""
-    duration_range = get_duration_range(*route)
-
-    def evaluate_reading(
-        start: LocalTime, end: LocalTime | None
-    ) -> tuple[tuple[bool, float], LocalTime, LocalTime | None]:
-        cost = 0.0
-        if duration_range and start.time and end and end.time:
-            end, minutes = compute_arrival(*route, start.to_datetime(), end.time)
-            cost = compute_duration_cost(duration_range, minutes)
-        return (
-            (start.time not in context.visible_times, cost),
-            start,
-            end if cost <= 3 and start.time and end and end.time else None,
-        )
-
-    readings = [
-        evaluate_reading(get_wall_time(departure), get_wall_time(arrival) if arrival else None),
-        evaluate_reading(
-            convert_timestamp(departure, route[0]), convert_timestamp(arrival, route[1]) if arrival else None
-        ),
-    ]
-    preferred, other = reversed(readings) if is_offset_reliable else readings
-    (is_hidden, cost), _, _ = preferred
-    _, start, end = other if other[0] < (is_hidden, cost - 0.5) else preferred
-    return start, end
+    written = evaluate_times(
+        route, get_wall_time(departure), get_wall_time(arrival) if arrival else None, context
+    )
+    converted_arrival = convert_timestamp(arrival, route[1]) if arrival else None
+    converted = evaluate_times(route, convert_timestamp(departure, route[0]), converted_arrival, context)
+    preferred, other = (converted, written) if is_offset_reliable else (written, converted)
+    times = other if other.cost + PREFERENCE_MARGIN < preferred.cost else preferred
+    return times.start, times.end

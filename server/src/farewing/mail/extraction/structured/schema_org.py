@@ -35,7 +35,11 @@ def get_name(item: Item, *keys: str) -> str | None:
 
 
 def get_confirmation_code(reservation: Item) -> str | None:
-    return get_text(reservation, "reservationnumber", "reservationid").upper()[:40] or None
+    # A suffix such as "/1A" names the reservation system.
+    return (
+        re.sub(r"/1[A-Z]$", "", get_text(reservation, "reservationnumber", "reservationid").upper())[:40]
+        or None
+    )
 
 
 def get_airport_code(airport: Item) -> str | None:

@@ -46,6 +46,9 @@ def find_designators(document: Document, named_carriers: set[str]) -> list[Fligh
         ends_token = document.remaining_text[match.start()] == MASK and match.start() not in token_starts
         if ends_token or AIRCRAFT_PATTERN.fullmatch(match[0]):
             continue
+        if is_word and not (is_named or is_labelled) and not document.get_cell_suffix(match.end()):
+            # A country or state with its postal code.
+            continue
         if is_known and (is_labelled or (is_named and (is_isolated or not is_word))):
             penalty = 0.0
         elif is_known and not is_word:

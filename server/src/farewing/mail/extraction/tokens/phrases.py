@@ -8,7 +8,14 @@ from farewing.mail.extraction.tokens.vocabulary import WORD_PATTERN, get_airline
 
 WORD_SEPARATORS = {" ", "-", "'", ".", ". ", "/", "&", "(", " (", " - ", "° ", ".-", " & ", ", "}
 # Words of only these kinds make no token. Listing them stops them from being read as names.
-UNMARKED_KINDS = {"common_word", "forward_prefix", "header_date", "header_recipient", "header_subject"}
+UNMARKED_KINDS = {
+    "common_word",
+    "forward_prefix",
+    "header_date",
+    "header_recipient",
+    "header_subject",
+    "not_name",
+}
 
 
 @cache
