@@ -7,6 +7,7 @@ from farewing.errors import InvalidInputError
 from farewing.locations.catalog import get_catalog
 from farewing.locations.distance import compute_distance_km
 from farewing.locations.index import tokenize_text
+from farewing.locations.main_towns import find_main_towns
 from farewing.locations.schemas import Location
 from farewing.locations.service import MAX_RESULT_COUNT, find_location, search_locations
 from farewing.locations.towns import find_town, search_towns
@@ -44,7 +45,7 @@ def search_destinations(query: str, kind: Literal["hotel", "car"]) -> list[Locat
         for location in search_locations(query)
         if location.kind == "airport" and get_catalog()[location.code].rank
     ][:MAX_AIRPORT_COUNT]
-    towns = find_served_towns(airports[0], query) if airports else []
+    towns = find_main_towns(query) + (find_served_towns(airports[0], query) if airports else [])
     towns += search_towns(query, MAX_RESULT_COUNT - len(airports) - len(towns))
     if not towns:
         return airports
