@@ -4,7 +4,9 @@ import { hotelCriteria, memberHotelResults } from '@dev/fixtures/hotelResults';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
 
 import { EMPTY_HOTEL_FILTERS, filterHotelRows, type HotelFilters } from '../hotels/hotelFilters';
+import { hotelResultKind } from '../hotels/hotelResultKind';
 import { buildHotelRows, HOTEL_SORTS } from '../hotels/hotelRows';
+import { findClosestOffer } from '../offerSelection';
 import { findTopRow } from '../resultRows';
 
 const rows = buildHotelRows(memberHotelResults);
@@ -36,6 +38,13 @@ it.each<[Partial<HotelFilters>, string[]]>([
 
 it('puts the hotel with the highest rating first in the top rated sort', () => {
   expect(findTopRow(rows, HOTEL_SORTS[2])?.id).toBe('halcyra');
+});
+
+it('keeps the selected room after a refresh replaces the offer ids', () => {
+  const suiteOffer = rows[0].offers.at(-1);
+  const refreshedOffers = rows[0].offers.map(offer => ({ ...offer, id: `refreshed.${offer.id}` }));
+
+  expect(findClosestOffer(refreshedOffers, suiteOffer, hotelResultKind.getVariantId).price).toBe('870.00');
 });
 
 it('advertises the cheapest refundable rate when free cancellation is selected', async () => {

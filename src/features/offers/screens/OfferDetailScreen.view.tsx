@@ -19,6 +19,7 @@ import { formatPrice } from '@/i18n/money';
 import { ProviderOption } from '../components/ProviderOption';
 import { RefreshNotice } from '../components/RefreshNotice';
 import { ResultsSkeleton } from '../components/ResultsEmptyState';
+import { findClosestOffer } from '../offerSelection';
 import type { ResultFilters } from '../resultFilters';
 import type { ResultKind } from '../resultKind';
 import type { ResultRow } from '../resultRows';
@@ -90,8 +91,8 @@ function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
 ) {
   const { kind, results, row, error, onRefresh } = props;
   const { t } = useTranslation('offers');
-  const [selectedOfferId, setSelectedOfferId] = useState(props.initialOfferId);
-  const selectedOffer = row.offers.find(({ id }) => id === selectedOfferId) ?? row.offers[0];
+  const [chosenOffer, setChosenOffer] = useState(row.offers.find(({ id }) => id === props.initialOfferId));
+  const selectedOffer = findClosestOffer(row.offers, chosenOffer, kind.getVariantId);
   const variantOffers = row.offers.filter(
     offer => kind.getVariantId?.(offer) === kind.getVariantId?.(selectedOffer),
   );
@@ -99,7 +100,7 @@ function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
     results,
     row,
     offer: selectedOffer,
-    onOfferChange: (offer: Offer) => setSelectedOfferId(offer.id),
+    onOfferChange: setChosenOffer,
   };
   return (
     <>
@@ -120,7 +121,7 @@ function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
                 providerName={getProviderName(results, offer)}
                 terms={kind.formatOfferTerms(offer)}
                 isSelected={offer === selectedOffer}
-                onPress={() => setSelectedOfferId(offer.id)}
+                onPress={() => setChosenOffer(offer)}
               />
             ))}
           </Column>
