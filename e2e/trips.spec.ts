@@ -67,9 +67,7 @@ test('a flight and a hotel that are entered by hand form one timeline in local t
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName(new RegExp(` ${dayOfMonth}$`));
 });
 
-test('acceptance 8: a trip opens with its cache time after a cold start in airplane mode', async ({
-  page,
-}) => {
+test('a trip opens with its cache time after a cold start in airplane mode', async ({ page }) => {
   const tripId = await signInWithLisbonTrip(page);
   await page.waitForFunction(
     id => Object.values(localStorage).filter(row => row.includes(id)).length >= 2,

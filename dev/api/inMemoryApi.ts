@@ -7,6 +7,7 @@ import { createAccountHandlers } from './accountHandlers';
 import { createForecastHandlers } from './forecastHandlers';
 import { createAirportHandlers } from './airportHandlers';
 import { createFareHandlers } from './fareHandlers';
+import { createFlightStatusHandlers } from './flightStatusHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createInMemorySockets, type InMemorySockets } from './inMemorySockets';
 import { createNotificationHandlers } from './notificationHandlers';
@@ -40,6 +41,7 @@ function createDefaultHandlers(): Handlers {
     ...createTripHandlers(),
     ...createFareHandlers(),
     ...createAirportHandlers(),
+    ...createFlightStatusHandlers(),
     ...createForecastHandlers(),
   };
 }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AirportGuideScreen } from '@/features/airport-guide';
 import { SignInScreen } from '@/features/auth';
 import { BudgetSearchScreen } from '@/features/budget-search';
 import { FareCalendarScreen } from '@/features/fare-calendar';
@@ -35,6 +36,7 @@ export function RootNavigator() {
       <Stack.Screen name="CarSegment" component={SegmentScreen} />
       <Stack.Screen name="BookingForm" component={BookingFormScreen} />
       <Stack.Screen name="SharedTrip" component={SharedTripScreen} />
+      <Stack.Screen name="AirportGuide" component={AirportGuideScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Travellers" component={TravellersScreen} />
       <Stack.Screen name="TravellerForm" component={TravellerFormScreen} />

@@ -12,6 +12,7 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     Tabs: { screens: { Trips: 'trips', Alerts: 'alerts', FlightStatus: 'flights', Profile: 'profile' } },
     TripDetail: 'trips/:tripId',
     SharedTrip: 't/:token',
+    AirportGuide: 'airports/:iata([A-Z]{3})',
   },
 };
 

@@ -7,6 +7,7 @@ import {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Search } from '@/api/schema';
+import type { AirportGuideParams } from '@/features/airport-guide';
 import type {
   BudgetSearchParams,
   FareCalendarParams,
@@ -38,6 +39,7 @@ export type RootStackParamList = {
   SharedTrip: { token: string };
   Inbox: undefined;
   NotificationSettings: undefined;
+  AirportGuide: AirportGuideParams;
   SignIn: undefined;
   Travellers: undefined;
   TravellerForm: { travellerId: string } | undefined;

@@ -7,10 +7,20 @@ import { buildPersistedKey, removePersistedQueries } from '@/api/persistedQuerie
 import type { MergeSuggestion, TripDetail } from '@/api/schema';
 import { getAccountId, useAccountId, useIsSignedIn } from '@/api/session';
 import { showErrorToast } from '@/components/common';
+import { prefetchGuides } from '@/features/airport-guide';
 
 /** Without `parts`, the prefix of every query about the account's trips. */
 export function buildTripsKey(accountId: string | null, ...parts: string[]): QueryKey {
   return buildPersistedKey(accountId, 'trips', ...parts);
+}
+
+function listUpcomingAirportCodes(trips: TripDetail[]): string[] {
+  return trips
+    .flatMap(trip => trip.segments)
+    .filter(segment => segment.kind === 'flight' && Date.parse(segment.endAt) > Date.now())
+    .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt))
+    .flatMap(flight => [flight.startLocation.code, flight.endLocation.code])
+    .filter(code => code !== null);
 }
 
 export function isNotFoundError(error: Error | null): boolean {
@@ -33,6 +43,8 @@ export function useTripList() {
         buildTripsKey(accountId, 'detail'),
         key => !tripIds.has(key[key.length - 1]),
       );
+      // Not awaited, so that the list does not wait for the maps.
+      prefetchGuides(client, api, listUpcomingAirportCodes(upcomingTrips));
       return list;
     },
   });

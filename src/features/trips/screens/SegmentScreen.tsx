@@ -2,6 +2,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 
 import { useTrip } from '../api';
 import { BookingActions } from '../components/BookingActions';
+import { DepartureGuideCard } from '../components/DepartureGuideCard';
 import { useLoadState } from '../hooks/useLoadState';
 import { SegmentScreenView } from './SegmentScreen.view';
 
@@ -18,6 +19,7 @@ export function SegmentScreen({
       segment={segment}
       booking={booking}
       isMissing={trip !== undefined && segment === undefined}
+      airportGuide={segment?.kind === 'flight' && <DepartureGuideCard flight={segment} />}
       footer={trip && booking && <BookingActions trip={trip} booking={booking} />}
       onBack={navigation.goBack}
     />

@@ -20,6 +20,7 @@ interface SegmentScreenViewProps extends LoadState {
   booking?: TripBooking;
   /** The trip has loaded, and no longer has the segment. */
   isMissing: boolean;
+  airportGuide?: ReactNode;
   footer?: ReactNode;
   onBack: () => void;
 }
@@ -48,6 +49,7 @@ function Body({
   segment,
   booking,
   isMissing,
+  airportGuide,
   footer,
   error,
   isSignedIn,
@@ -60,6 +62,7 @@ function Body({
     return (
       <ScreenBody isRefreshing={isRefreshing} onRefresh={onRefresh}>
         {segment.kind === 'flight' ? <FlightSummary flight={segment} /> : <StaySummary stay={segment} />}
+        {airportGuide}
         <BookingDetails booking={booking} segment={segment} />
         {footer}
       </ScreenBody>

@@ -12,6 +12,7 @@ import { TripActions } from '../components/TripActions';
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
 import { useLoadState } from '../hooks/useLoadState';
 import { SEGMENT_ROUTES, type Segment } from '../segments';
+import type { Layover } from '../timeline/layovers';
 import { TripDetailScreenView } from './TripDetailScreen.view';
 
 export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDetail'>) {
@@ -23,6 +24,15 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
   const openSegment = useCallback(
     ({ id, kind }: Segment) => navigation.navigate(SEGMENT_ROUTES[kind], { tripId, segmentId: id }),
     [navigation, tripId],
+  );
+  const openLayoverGuide = useCallback(
+    ({ inbound, outbound }: Layover) =>
+      navigation.navigate('AirportGuide', {
+        iata: outbound.startLocation.code ?? '',
+        departureFlightKey: outbound.flightKey,
+        arrivalFlightKey: inbound.endLocation.code === outbound.startLocation.code ? inbound.flightKey : null,
+      }),
+    [navigation],
   );
 
   function openSettings() {
@@ -37,6 +47,7 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
         trip={trip}
         footer={trip && <TripActions trip={trip} />}
         onOpenSegment={openSegment}
+        onOpenLayoverGuide={openLayoverGuide}
         onAddToCalendar={calendar.addTrip}
         onShare={() => setIsShareSheetOpen(true)}
         onBack={navigation.goBack}

@@ -12,12 +12,14 @@ import { joinDetails } from '@/i18n/text';
 import { TripError, TripsSignedOut } from '../components/TripUnavailable';
 import type { LoadState } from '../hooks/useLoadState';
 import type { Segment } from '../segments';
+import type { Layover } from '../timeline/layovers';
 import { Timeline, TimelineSkeleton } from '../timeline/Timeline';
 
 interface TripDetailScreenViewProps extends LoadState {
   trip?: TripDetail;
   footer?: ReactNode;
   onOpenSegment: (segment: Segment) => void;
+  onOpenLayoverGuide?: (layover: Layover) => void;
   onAddToCalendar: (trip: TripDetail) => void;
   onShare: () => void;
   onBack: () => void;
@@ -65,6 +67,7 @@ function Body({
   isRefreshing,
   onRefresh,
   onOpenSegment,
+  onOpenLayoverGuide,
   onBack,
 }: TripDetailScreenViewProps) {
   if (trip) {
@@ -76,6 +79,7 @@ function Body({
         isRefreshing={isRefreshing}
         onRefresh={onRefresh}
         onOpenSegment={onOpenSegment}
+        onOpenLayoverGuide={onOpenLayoverGuide}
       />
     );
   }

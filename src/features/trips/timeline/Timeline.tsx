@@ -8,6 +8,7 @@ import { radius, spacing } from '@/theme';
 
 import type { Segment } from '../segments';
 import { buildTimeline, findNextEntry, type TimelineDay } from './buildTimeline';
+import type { Layover } from './layovers';
 import { TimelineRow } from './TimelineRow';
 
 // A day's tab is selected once its heading is this close to the top.
@@ -20,6 +21,7 @@ interface TimelineProps {
   isRefreshing: boolean;
   onRefresh: () => void;
   onOpenSegment?: (segment: Segment) => void;
+  onOpenLayoverGuide?: (layover: Layover) => void;
 }
 
 function findCurrentDay(days: TimelineDay[]): TimelineDay {
@@ -35,6 +37,7 @@ export function Timeline({
   isRefreshing,
   onRefresh,
   onOpenSegment,
+  onOpenLayoverGuide,
 }: TimelineProps) {
   const days = useMemo(() => buildTimeline(segments), [segments]);
   const [selectedKey, setSelectedKey] = useState(() => findCurrentDay(days).key);
@@ -95,7 +98,12 @@ export function Timeline({
               {formatDate(day.date, 'dayHeading')}
             </Text>
             {day.entries.map(entry => (
-              <TimelineRow key={entry.key} entry={entry} onOpenSegment={onOpenSegment} />
+              <TimelineRow
+                key={entry.key}
+                entry={entry}
+                onOpenSegment={onOpenSegment}
+                onOpenLayoverGuide={onOpenLayoverGuide}
+              />
             ))}
           </View>
         ))}

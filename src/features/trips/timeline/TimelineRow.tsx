@@ -11,17 +11,19 @@ import type { Segment } from '../segments';
 import type { TimelineEntry } from './buildTimeline';
 import { FlightEntryCard } from './FlightEntryCard';
 import { LayoverCard } from './LayoverCard';
+import type { Layover } from './layovers';
 import { StayEntryCard } from './StayEntryCard';
 
 interface TimelineRowProps {
   entry: TimelineEntry;
   onOpenSegment?: (segment: Segment) => void;
+  onOpenLayoverGuide?: (layover: Layover) => void;
 }
 
-function renderCard({ entry, onOpenSegment }: TimelineRowProps) {
+function renderCard({ entry, onOpenSegment, onOpenLayoverGuide }: TimelineRowProps) {
   switch (entry.type) {
     case 'layover':
-      return <LayoverCard layover={entry.layover} />;
+      return <LayoverCard layover={entry.layover} onOpenGuide={onOpenLayoverGuide} />;
     case 'flight':
       return <FlightEntryCard flight={entry.segment} onPress={onOpenSegment} />;
     default:
