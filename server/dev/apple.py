@@ -65,7 +65,7 @@ class FakeAppleIdProvider:
             "email_verified": True,
             **claim_overrides,
         }
-        token = jwt.encode(claims, self._private_key, "RS256", headers={"kid": KEY_ID})
+        token = jwt.encode(claims, jwt.Key.load(self._private_key, "RS256"), headers={"kid": KEY_ID})
         self._redis.set(f"{self._prefix}:code:{code}", token, ex=CODE_LIFETIME)
         return AppleCredential(identity_token=token, authorization_code=code, nonce=nonce)
 

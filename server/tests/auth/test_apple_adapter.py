@@ -30,8 +30,7 @@ async def read_authenticated_form(request):
     form = dict(parse_qsl((await request.body()).decode()))
     jwt.decode(
         form["client_secret"],
-        TEAM_KEY.public_key(),
-        ["ES256"],
+        jwt.Key.load(TEAM_KEY.public_key(), "ES256"),
         audience="https://appleid.apple.com",
         issuer="TEAM123456",
         subject=CLIENT_ID,

@@ -15,7 +15,7 @@ from tests.auth.sign_ins import (
     post_email_sign_in,
 )
 
-OTHER_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+OTHER_KEY = jwt.Key.load(rsa.generate_private_key(public_exponent=65537, key_size=2048), "RS256")
 
 
 def test_valid_credential_starts_a_session(client, adapters):
@@ -85,7 +85,7 @@ def test_token_with_an_invalid_claim_is_rejected(client, adapters, claims):
     [
         (OTHER_KEY, "RS256", KEY_ID),
         (OTHER_KEY, "RS256", "other"),
-        ("k" * 32, "HS256", KEY_ID),
+        (jwt.Key.load("k" * 32, "HS256"), "HS256", KEY_ID),
         (None, "none", KEY_ID),
     ],
 )

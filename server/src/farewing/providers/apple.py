@@ -40,6 +40,7 @@ class HttpAppleIdProvider:
     def __init__(self, credentials: AppleCredentials, base_url: str = APPLE_ISSUER) -> None:
         self.client_ids = credentials.client_ids
         self._credentials = credentials
+        self._private_key = jwt.Key.load(credentials.private_key.get_secret_value(), "ES256")
         self._base_url = base_url
         self._key_client = jwt.PyJWKClient(f"{base_url}/auth/keys", timeout=TIMEOUT_SECONDS)
 
@@ -89,5 +90,4 @@ class HttpAppleIdProvider:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        private_key = self._credentials.private_key.get_secret_value()
-        return jwt.encode(claims, private_key, "ES256", headers={"kid": self._credentials.key_id})
+        return jwt.encode(claims, self._private_key, headers={"kid": self._credentials.key_id})

@@ -1,0 +1,145 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, test, type Page } from '@playwright/test';
+
+import { API_URL } from './support/addresses';
+import { getVisibleText } from './support/locators';
+import { pickDateTime } from './support/pickers';
+import { readRowLabels, searchFlights } from './support/search';
+import { createEmail, signIn } from './support/session';
+
+async function openProfile(page: Page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+}
+
+async function openSignIn(page: Page) {
+  await page.goto('/');
+  await openProfile(page);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+async function enterEmailCode(page: Page, email: string) {
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'E-mail me a code' }).click();
+  const subject = await getVisibleText(page, /\d{6} is your Farewing code/).innerText();
+  await page.getByLabel('6-digit code').fill(subject.replace(/\D/g, ''));
+}
+
+async function continueWithApple(page: Page, email: string) {
+  await page.route('**/dev/apple/credentials', route => route.continue({ postData: { email } }));
+  await page.getByRole('button', { name: 'Continue with Apple' }).click();
+}
+
+async function listAppleGrants(page: Page): Promise<string[]> {
+  return (await page.request.get(`${API_URL}/dev/apple/grants`)).json();
+}
+
+test('an e-mail code starts a session that survives a restart', async ({ page }) => {
+  const email = createEmail('code');
+  await openSignIn(page);
+  await enterEmailCode(page, email);
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+
+  await page.goto('/');
+  await openProfile(page);
+
+  await expect(getVisibleText(page, email)).toBeVisible();
+});
+
+test('Sign in with Apple creates an account with the name that Apple shares', async ({ page }) => {
+  const email = createEmail('apple');
+  await openSignIn(page);
+
+  await continueWithApple(page, email);
+
+  await expect(page.getByRole('button', { name: `Alex Rivera · ${email}` })).toBeVisible();
+});
+
+test('the test login opens the sample account with its travellers', async ({ page }) => {
+  await openSignIn(page);
+
+  await page.getByRole('button', { name: 'Test login: Maya Okafor' }).click();
+  await page.getByRole('button', { name: 'Travellers · 2' }).click();
+
+  await expect(getVisibleText(page, 'Passport ···· 4417')).toBeVisible();
+});
+
+test('a guest returns from the sign-in prompt to the results with deals revealed', async ({ page }) => {
+  await page.goto('/');
+  await searchFlights(page);
+  const prompt = page.getByRole('button', { name: /member deals? on this search/ });
+
+  await prompt.click();
+  await enterEmailCode(page, createEmail('deals'));
+
+  await expect(getVisibleText(page, /^(App only|Member deal)$/).first()).toBeVisible();
+  await expect(prompt).toHaveCount(0);
+});
+
+test("a guest's currency survives a restart and prices the search", async ({ page }) => {
+  await page.goto('/');
+  await openProfile(page);
+  await page.getByRole('button', { name: 'Currency · USD' }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('eur');
+  await page.getByRole('radio', { name: 'Euro · EUR' }).click();
+
+  await page.goto('/');
+  await searchFlights(page);
+
+  expect((await readRowLabels(page))[0]).toContain('€');
+});
+
+test('a saved traveller is masked in the list and complete in the data download', async ({ page }) => {
+  await signIn(page, createEmail('traveller'));
+  await openProfile(page);
+  await page.getByRole('button', { name: 'Travellers · None' }).click();
+  await page.getByRole('button', { name: 'Add traveller' }).click();
+  await page.getByLabel('First and middle names').fill('Inês');
+  await page.getByLabel('Last name').fill('Costa');
+  await pickDateTime(page, 'Date of birth', '1988-07-03');
+  await page.getByRole('button', { name: /^Nationality/ }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('portu');
+  await page.getByRole('radio', { name: 'Portugal' }).click();
+  await page.getByLabel('Passport number').fill('ca 123456');
+  await pickDateTime(page, 'Expiry date', `${new Date().getFullYear() + 3}-01-15`);
+  await page.getByRole('button', { name: 'Save traveller' }).click();
+  await expect(getVisibleText(page, 'Passport ···· 3456')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download my data' }).click();
+
+  const { data } = JSON.parse(readFileSync(await (await download).path(), 'utf8'));
+  expect(data.travellers).toMatchObject([{ firstName: 'Inês', passportNo: 'CA123456' }]);
+});
+
+test('sign-out ends the session on the server', async ({ page }) => {
+  const headers = { Authorization: `Bearer ${await signIn(page, createEmail('sign-out'))}` };
+  await openProfile(page);
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect
+    .poll(async () => (await page.request.get(`${API_URL}/account`, { headers })).status())
+    .toBe(401);
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('deleting the account clears the phone and revokes the Apple token', async ({ page }) => {
+  const email = createEmail('deleted');
+  await openSignIn(page);
+  const signInResponse = page.waitForResponse('**/auth/apple');
+  await continueWithApple(page, email);
+  const { account, token } = await (await signInResponse).json();
+  expect(await listAppleGrants(page)).toContain(email);
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect.poll(() => listAppleGrants(page)).not.toContain(email);
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp([account.id, email, token].join('|')));
+});
