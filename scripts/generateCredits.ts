@@ -43,9 +43,11 @@ function buildCredit(row: Record<string, string>) {
   };
 }
 
+/** Omits the sections on sample data, which a release does not contain. */
 function readSections() {
   const [, ...sections] = readFileSync('CREDITS.md', 'utf8').split(/^## /m);
   return sections
+    .filter(section => !section.startsWith('Sample'))
     .map(section => ({ title: section.split('\n')[0], credits: parseTable(section).map(buildCredit) }))
     .filter(section => section.credits.length > 0);
 }

@@ -1,0 +1,3 @@
+PUBLIC_ROUTES = ["GET /forecast"]
+
+UNOWNED_TABLES = ["forecast_policies"]
