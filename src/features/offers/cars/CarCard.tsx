@@ -47,9 +47,9 @@ export const CarCard = memo(({ row, onPress }: CarCardProps) => {
       onPress={() => onPress(row)}
       style={styles.card}
     >
+      <DealBadge offer={offer} publicOffer={offers.find(({ dealType }) => dealType === 'none')} />
       <Row gap="sm">
         <Column fill gap="xxs">
-          <DealBadge offer={offer} publicOffer={offers.find(({ dealType }) => dealType === 'none')} />
           <Text variant="title">{className}</Text>
           <Text variant="caption" color="caption">
             {model}
