@@ -102,3 +102,9 @@ def test_rate_whose_cancellation_deadline_has_passed_is_not_refundable(search_ba
     [offer] = search_batches(build_hotel_request(), batch)["offers"]
 
     assert offer["payload"]["freeCancellationUntil"] is None
+
+
+def test_budget_applies_to_the_total_with_fees(search_batches):
+    batch = build_hotel_batch(build_hotel_offer(), build_hotel_offer(price="480", propertyFee="40"))
+
+    assert list_prices(search_batches(build_hotel_request(maxBudget=500), batch)) == ["500.00"]

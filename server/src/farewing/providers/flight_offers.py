@@ -29,11 +29,6 @@ class FlightQuery(OfferQuery):
     infants: int = Field(description="Under two years old, without a seat.")
     cabin: Cabin
     checked_bags: int = Field(description="Per adult and child.")
-    max_budget: Amount | None = Field(
-        default=None,
-        exclude_if=lambda value: value is None,
-        description="In `currency`. Farewing discards offers whose total is higher.",
-    )
 
     @property
     def seat_count(self) -> int:

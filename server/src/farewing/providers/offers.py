@@ -18,6 +18,11 @@ ShortText = Annotated[str, StringConstraints(min_length=1, max_length=120, patte
 class OfferQuery(ApiModel):
     kind: ProductKind
     currency: str = Field(description="The user's currency. A provider may quote in any other.")
+    max_budget: Amount | None = Field(
+        default=None,
+        exclude_if=lambda value: value is None,
+        description="In `currency`. Farewing discards offers whose total is higher.",
+    )
 
 
 class ProviderOffer(ApiModel):

@@ -50,6 +50,6 @@ def price_batch(
     # A response of only unusable offers must not read as "nothing is available".
     if merged_batch.received_offer_count and not batch.offers:
         batch.state = "failed"
-    if search.query.kind == "flight" and search.query.max_budget is not None:
+    if search.query.max_budget is not None:
         batch.offers = [offer for offer in batch.offers if offer.price <= search.query.max_budget]
     return batch

@@ -23,7 +23,7 @@ RETENTION = timedelta(hours=1)
 
 OFFER_LIST = TypeAdapter(list[Offer])
 RECORD_LISTS: dict[str, TypeAdapter[Any]] = {
-    name: TypeAdapter(field.annotation) for name, field in OfferCatalog.model_fields.items()
+    name: TypeAdapter(field.rebuild_annotation()) for name, field in OfferCatalog.model_fields.items()
 }
 PROVIDER_STATES = TypeAdapter(dict[str, ProviderState])
 

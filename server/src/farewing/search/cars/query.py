@@ -40,6 +40,7 @@ def build_car_query(request: CarSearchRequest, currency: str, now: datetime) -> 
 
     return CarQuery(
         currency=currency,
+        max_budget=request.max_budget,
         pickup_location=pickup_location,
         drop_off_location=drop_off_location,
         pickup_at=pickup_at,

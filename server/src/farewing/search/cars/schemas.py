@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, Field
 
 from farewing.currency.money import CurrencyCode
+from farewing.fares.schemas import Budget
 from farewing.providers.car_offers import BranchAccess, CarClass, FuelPolicy, Transmission
 from farewing.schemas import ApiModel, ApiRecord, LocationCode
 
@@ -31,6 +32,7 @@ class CarSearchRequest(ApiModel):
     end_time: LocalTime = datetime.time(10)
     driver_age: int = Field(default=30, ge=18, le=99)
     passengers: int = Field(default=1, ge=1, le=9, description="Including the driver.")
+    max_budget: Budget | None = Field(default=None, description="Highest total price, in `currency`.")
     currency: CurrencyCode | None = Field(default=None, description="Defaults to the user's, or USD.")
 
 

@@ -26,6 +26,7 @@ def build_hotel_query(request: HotelSearchRequest, currency: str, now: datetime)
 
     query = HotelQuery(
         currency=currency,
+        max_budget=request.max_budget,
         destination=destination,
         check_in_date=request.start_date,
         check_out_date=request.end_date or request.start_date + timedelta(days=1),

@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from farewing.currency.money import CurrencyCode
+from farewing.fares.schemas import Budget
 from farewing.providers.hotel_offers import HotelAmenity
 from farewing.schemas import ApiModel, ApiRecord, LocationCode
 
@@ -18,6 +19,7 @@ class HotelSearchRequest(ApiModel):
     end_date: datetime.date | None = Field(default=None, description="Defaults to the day after `startDate`.")
     passengers: int = Field(default=2, ge=1, le=9, description="Guests in all rooms together.")
     rooms: int | None = Field(default=None, ge=1, le=9, description="Defaults to one for every two guests.")
+    max_budget: Budget | None = Field(default=None, description="Highest total price, in `currency`.")
     currency: CurrencyCode | None = Field(default=None, description="Defaults to the user's, or USD.")
 
 
