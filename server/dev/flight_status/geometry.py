@@ -1,13 +1,13 @@
 """Great circles, in degrees."""
 
 import math
-from typing import NamedTuple
+from dataclasses import dataclass
 
-from dev.flights.network import EARTH_RADIUS_KM
 from farewing.locations.service import get_location
 
 
-class Point(NamedTuple):
+@dataclass
+class Point:
     lat: float
     lon: float
 
@@ -18,17 +18,13 @@ def get_airport_point(code: str) -> Point:
 
 
 def convert_to_vector(point: Point) -> tuple[float, float, float]:
-    lat, lon = map(math.radians, point)
+    lat, lon = math.radians(point.lat), math.radians(point.lon)
     return math.cos(lat) * math.cos(lon), math.cos(lat) * math.sin(lon), math.sin(lat)
 
 
 def compute_angle(start: Point, end: Point) -> float:
     """Return the central angle in radians."""
     return 2 * math.asin(min(math.dist(convert_to_vector(start), convert_to_vector(end)) / 2, 1))
-
-
-def compute_distance_km(start: Point, end: Point) -> float:
-    return compute_angle(start, end) * EARTH_RADIUS_KM
 
 
 def interpolate_point(start: Point, end: Point, fraction: float) -> Point:

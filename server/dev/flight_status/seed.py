@@ -58,17 +58,17 @@ def add_trip_flights_to_feed(context: Context, user_id: uuid.UUID) -> None:
             continue
         plan = feed.find_plan(draft.list_flight_keys()[0])
         if plan is None or (plan.departure_at, plan.arrival_at) != (draft.start_at, draft.end_at):
-            feed.add_plan(
-                FlightPlan(
-                    carrier=draft.carrier,
-                    number=draft.number,
-                    origin=draft.start_location.code or "",
-                    destination=draft.end_location.code or "",
-                    departure_at=draft.start_at,
-                    arrival_at=draft.end_at,
-                    aircraft=draft.aircraft,
-                )
+            plan = FlightPlan(
+                carrier=draft.carrier,
+                number=draft.number,
+                origin=draft.start_location.code or "",
+                destination=draft.end_location.code or "",
+                departure_at=draft.start_at,
+                arrival_at=draft.end_at,
+                aircraft=draft.aircraft,
             )
+            feed.add_plan(plan)
+            save_statuses(context, [simulate_status(plan, FlightOverride(), datetime.now(UTC))])
 
 
 def seed_flight_statuses(context: Context) -> None:

@@ -8,7 +8,6 @@ from pydantic import Field
 from dev.airports.gates import SAMPLE_TERMINALS
 from dev.flight_status.geometry import (
     Point,
-    compute_distance_km,
     compute_heading,
     get_airport_point,
     interpolate_point,
@@ -16,6 +15,7 @@ from dev.flight_status.geometry import (
 from dev.flight_status.timetable import FlightPlan
 from dev.flights.schedule import CRUISE_SPEED_KMH
 from dev.randomness import sample_boolean, sample_item
+from farewing.locations.distance import compute_distance_km
 from farewing.providers.flight_status import (
     AirportCode,
     FlightState,

@@ -66,6 +66,15 @@ def test_muted_category_is_listed_but_not_pushed(client, worker, headers, notify
     assert client.get("/notifications", headers=headers).json()["notifications"][0]["isMuted"] is True
 
 
+def test_sign_out_stops_the_pushes_of_that_device_only(client, worker, headers, notify_user):
+    sign_in_with_device(client, token="tablet")
+    client.delete("/auth/session", headers=headers).raise_for_status()
+
+    notify_user()
+
+    assert [len(deliver_pushes(worker, token)) for token in ("phone", "tablet")] == [0, 1]
+
+
 def test_device_that_another_user_registers_stops_receiving_pushes(client, worker, notify_user):
     sign_in_with_device(client, "other@example.com", token="phone")
 

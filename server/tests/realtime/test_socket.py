@@ -1,7 +1,10 @@
 import asyncio
+import threading
 
 import pytest
 from fastapi import WebSocketDisconnect
+from redis import RedisError
+from redis.asyncio.client import PubSub
 
 from farewing.realtime.connection import MAX_SUBSCRIPTION_COUNT
 from farewing.realtime.events import NotificationsReadEvent
@@ -89,6 +92,15 @@ def test_closing_a_topic_closes_only_its_sockets(client, socket, context):
         assert other_socket.receive_json()["type"] == "event"
 
 
+def test_sign_out_closes_the_socket_of_the_session(client, socket):
+    headers = sign_in(client)
+    subscribe_to_topic(socket, "user", get_session_token(headers))
+
+    client.delete("/auth/session", headers=headers).raise_for_status()
+
+    assert receive_close_code(socket) == 4403
+
+
 def test_subscription_past_the_limit_is_rejected(socket):
     for subscription_id in range(MAX_SUBSCRIPTION_COUNT):
         subscribe_to_topic(socket, "flight", FLIGHT_KEY, subscription_id)
@@ -112,6 +124,42 @@ def test_socket_closes_when_redis_is_unreachable(create_client, refusing_port):
         socket.send_json({"type": "subscribe", "id": 1, "topic": "flight", "key": FLIGHT_KEY})
 
         assert receive_close_code(socket) == 1013
+
+
+def test_lost_redis_subscription_closes_the_sockets_and_recovers(client, socket, context, monkeypatch):
+    async def raise_redis_error(*_):
+        raise RedisError
+
+    subscribe_to_topic(socket, "flight", FLIGHT_KEY)
+    with monkeypatch.context() as patch:
+        patch.setattr(PubSub, "handle_message", raise_redis_error)
+        publish_event(context, build_topic("flight", FLIGHT_KEY), EVENT)
+        assert receive_close_code(socket) == 1013
+
+    with client.websocket_connect("/realtime") as new_socket:
+        subscribe_to_topic(new_socket, "flight", FLIGHT_KEY)
+        publish_event(context, build_topic("flight", FLIGHT_KEY), EVENT)
+        assert new_socket.receive_json()["type"] == "event"
+
+
+def test_idle_redis_subscription_stays_open(socket, context, monkeypatch):
+    ping_sent = threading.Event()
+    send_ping = PubSub.ping
+
+    async def record_ping(pubsub):
+        monkeypatch.undo()
+        await send_ping(pubsub)
+        ping_sent.set()
+
+    subscribe_to_topic(socket, "flight", FLIGHT_KEY)
+    monkeypatch.setattr(PubSub, "ping", record_ping)
+    monkeypatch.setattr("farewing.realtime.hub.REDIS_PING_INTERVAL_SECONDS", 0.01)
+    publish_event(context, build_topic("flight", OTHER_FLIGHT_KEY), EVENT)
+    assert ping_sent.wait(60)
+
+    publish_event(context, build_topic("flight", FLIGHT_KEY), EVENT)
+
+    assert socket.receive_json()["type"] == "event"
 
 
 def test_queue_overflow_requests_a_close():

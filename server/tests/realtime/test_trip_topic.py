@@ -50,3 +50,14 @@ def test_ended_link_closes_its_socket_and_cannot_subscribe_again(client, change_
             viewer.receive_json()
     with client.websocket_connect("/realtime") as viewer:
         assert subscribe_to_topic(viewer, "trip", SHARE_TOKEN)["type"] == "rejected"
+
+
+@pytest.mark.usefixtures("change_shared_trip")
+def test_account_deletion_closes_the_sockets_of_its_shared_trips(client, headers):
+    with client.websocket_connect("/realtime") as viewer:
+        subscribe_to_topic(viewer, "trip", SHARE_TOKEN)
+
+        client.delete("/account", headers=headers).raise_for_status()
+
+        with pytest.raises(WebSocketDisconnect):
+            viewer.receive_json()

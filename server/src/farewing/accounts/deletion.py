@@ -14,6 +14,7 @@ from farewing.context import Context
 from farewing.encryption import decrypt_text, encrypt_text
 from farewing.realtime.publishing import close_topic
 from farewing.realtime.topics import build_topic
+from farewing.trips.changes import load_share_tokens
 
 EXTERNAL_CLEANUPS = [
     APPLE_GRANT_CLEANUP,
@@ -38,7 +39,10 @@ def delete_account(context: Context, user_id: uuid.UUID) -> None:
                         due_at=datetime.now(UTC),
                     )
                 )
+        shared_trip_ids = list(load_share_tokens(session, user_id))
         session.delete(user)
+    for trip_id in shared_trip_ids:
+        close_topic(context, build_topic("trip", trip_id))
     close_topic(context, build_topic("user", user_id))
     context.adapters.task_queue.enqueue_task(CLEANUP_TASK_NAME)
 
