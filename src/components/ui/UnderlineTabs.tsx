@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { joinDetails } from '@/i18n/text';
@@ -18,9 +19,23 @@ interface UnderlineTabsProps<Value extends string> {
 /** Tabs that share the screen's width, and scroll horizontally when they do not fit. */
 export function UnderlineTabs<Value extends string>({ tabs, value, onChange }: UnderlineTabsProps<Value>) {
   const styles = useStyles();
-  const minWidth = useWindowDimensions().width / Math.min(tabs.length, MAX_VISIBLE_TAB_COUNT);
+  const { width } = useWindowDimensions();
+  const minWidth = width / Math.min(tabs.length, MAX_VISIBLE_TAB_COUNT);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const selectedTabCenter = (tabs.findIndex(tab => tab.value === value) + 0.5) * minWidth;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedTabCenter - width / 2, 0) });
+  }, [selectedTabCenter, width]);
+
   return (
-    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} style={styles.bar}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+    >
       {tabs.map(tab => {
         const isSelected = tab.value === value;
         const color = isSelected ? 'accent' : 'secondary';

@@ -6,6 +6,7 @@ import { ApiError } from '@/api/errors';
 import { buildPersistedKey, removePersistedQueries } from '@/api/persistedQueries';
 import type { MergeSuggestion, TripDetail } from '@/api/schema';
 import { getAccountId, useAccountId, useIsSignedIn } from '@/api/session';
+import { useTopic } from '@/api/useTopic';
 import { showErrorToast } from '@/components/common';
 import { prefetchGuides } from '@/features/airport-guide';
 
@@ -63,11 +64,16 @@ export function useTrip(tripId: string | undefined) {
 /** Not persisted, so that a revoked link leaves nothing on the viewer's phone. */
 export function useSharedTrip(token: string) {
   const api = useApi();
-  return useQuery({
+  const query = useQuery({
     queryKey: ['sharedTrip', token],
     queryFn: ({ signal }) => api.get('/shared-trips/{token}', { path: { token }, signal }),
     staleTime: 0,
   });
+  useTopic('trip', token, {
+    onEvent: event => event.type === 'tripsChanged' && query.refetch(),
+    onResync: query.refetch,
+  });
+  return query;
 }
 
 export function useInvalidateTrips(): () => void {

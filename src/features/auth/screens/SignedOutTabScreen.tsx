@@ -6,10 +6,7 @@ import { TAB_ICONS } from '@/navigation/TabBar';
 
 import { SignedOutCard } from '../components/SignedOutCard';
 
-export function SignedOutTabScreen({
-  route,
-  navigation,
-}: TabScreenProps<'Trips' | 'Alerts' | 'FlightStatus'>) {
+export function SignedOutTabScreen({ route, navigation }: TabScreenProps<'Alerts' | 'FlightStatus'>) {
   const { t } = useTranslation(['auth', 'common']);
   return (
     <Screen>

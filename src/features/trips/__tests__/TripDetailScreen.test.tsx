@@ -9,7 +9,7 @@ import {
   romeTrip,
   SHARE_LINK,
 } from '@dev/fixtures/trips';
-import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, openScreen, renderApp, TEST_SESSION_TOKEN } from '@dev/testing/renderApp';
 
 import type { OwnedSegment } from '../segments';
 import { pressControl } from './pressControl';
@@ -139,4 +139,13 @@ it('opens the trip to which a booking was moved', async () => {
   await pressControl(/^Berlin/);
 
   expect(await screen.findByText('Boston to Berlin')).toBeOnTheScreen();
+});
+
+it('shows a change that the server announces', async () => {
+  const { api, sockets } = await openTrip();
+  Object.assign(api.handlers, createTripHandlers([{ ...romeTrip, title: 'Spring break' }]));
+
+  await act(async () => sockets.publishEvent('user', TEST_SESSION_TOKEN, { type: 'tripsChanged' }));
+
+  expect(await screen.findByText('Spring break')).toBeOnTheScreen();
 });

@@ -59,7 +59,6 @@ export function TripsScreenView(props: TripsScreenViewProps) {
               icon={Plus}
               label={t('addBooking')}
               onPress={onAddBooking}
-              style={styles.addButton}
             />
           )
         }
@@ -162,7 +161,6 @@ function TripList({
 }
 
 const styles = StyleSheet.create({
-  addButton: { marginRight: spacing.sm },
   skeleton: { gap: spacing.md },
   list: { padding: spacing.lg },
   header: { marginBottom: spacing.md },
