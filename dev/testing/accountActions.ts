@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { SIGN_IN_CODE } from '../api/accountHandlers';
 import { advanceTime } from './renderApp';
@@ -20,6 +20,7 @@ export async function requestSignInCode(email = 'maya@example.com'): Promise<voi
 
 export async function signInByEmail(email?: string): Promise<void> {
   await requestSignInCode(email);
-  await fillField('6-digit code', SIGN_IN_CODE);
+  // The last digit closes the screen, so the blur event of userEvent would have no target.
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), SIGN_IN_CODE);
   await advanceTime(300);
 }

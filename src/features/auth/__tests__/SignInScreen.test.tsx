@@ -94,11 +94,13 @@ describe('after a 401', () => {
     const { api } = await renderApp({
       isSignedIn: true,
       handlers: {
-        'get /account': refuseWith(401, { message: 'Your session has ended.' }),
+        'get /travellers': refuseWith(401, { message: 'Your session has ended.' }),
         'post /auth/email': () => ({ token: NEW_SESSION_TOKEN, account: nextAccount }),
       },
     });
+    await openScreen('Travellers');
     await screen.findByRole('heading', { name: 'Sign in' });
+    api.handlers['get /travellers'] = () => [];
     api.handlers['get /account'] = () => nextAccount;
   }
 
