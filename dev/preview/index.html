@@ -53,6 +53,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A phone applies a switch's thumbColor in both states; react-native-web turns the thumb teal when on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

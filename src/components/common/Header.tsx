@@ -34,7 +34,7 @@ export function TabHeader({ title, actions }: TabHeaderProps) {
         ) : (
           title
         )}
-        <Row>{actions}</Row>
+        <Row style={styles.tabActions}>{actions}</Row>
       </Row>
     </HeaderBar>
   );
@@ -78,6 +78,7 @@ const useStyles = createStyles(colors => ({
   bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
   content: { minHeight: size.header, paddingHorizontal: spacing.xs },
   tabContent: { paddingHorizontal: spacing.md },
+  tabActions: { flexShrink: 1 },
   back: { minWidth: size.touchTarget, flexShrink: 10_000 },
   titles: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   actions: { minWidth: size.touchTarget },

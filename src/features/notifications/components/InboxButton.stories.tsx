@@ -2,13 +2,27 @@ import { createNotificationHandlers } from '@dev/api/notificationHandlers';
 import { buildNotification } from '@dev/fixtures/notifications';
 import type { Meta, StoryObj } from '@storybook/react';
 
-import { TabHeader, Wordmark } from '@/components/common';
+import { EnvironmentBadge, EnvironmentLabelContext, TabHeader, Wordmark } from '@/components/common';
+import { AccountButton } from '@/features/auth';
 
 import { InboxButton } from './InboxButton';
 
 export default {
   title: 'Notifications/Button',
-  render: () => <TabHeader title={<Wordmark />} actions={<InboxButton />} />,
+  render: () => (
+    <EnvironmentLabelContext value="Sample data">
+      <TabHeader
+        title={<Wordmark />}
+        actions={
+          <>
+            <EnvironmentBadge />
+            <InboxButton />
+            <AccountButton />
+          </>
+        }
+      />
+    </EnvironmentLabelContext>
+  ),
 } satisfies Meta;
 
 function buildStory(unreadCount: number): StoryObj {
