@@ -12,6 +12,8 @@ import { LocationPickerView } from './LocationPicker.view';
 interface LocationPickerProps {
   /** Flights, the default, need an airport or its city. Hotels and cars also accept any town. */
   kind?: SearchKind;
+  /** Omits the cities that stand for several airports. */
+  isAirportRequired?: boolean;
   onSelect: (location: Location) => void;
   /** Adds "Anywhere" to the choices. */
   onSelectAnywhere?: () => void;
@@ -25,16 +27,28 @@ export function LocationPopup({
 }: PopupProps & LocationPickerProps) {
   return (
     <Popup style={styles.popup} {...popupProps}>
-      <LocationPicker kind={kind} onSelect={onSelect} onSelectAnywhere={onSelectAnywhere} />
+      <LocationPicker
+        kind={kind}
+        isAirportRequired={isAirportRequired}
+        onSelect={onSelect}
+        onSelectAnywhere={onSelectAnywhere}
+      />
     </Popup>
   );
 }
 
-function LocationPicker({ kind = 'flight', onSelect, onSelectAnywhere }: LocationPickerProps) {
+function LocationPicker({
+  kind = 'flight',
+  isAirportRequired,
+  onSelect,
+  onSelectAnywhere,
+}: LocationPickerProps) {
   const [text, setText] = useState('');
   const matches = useLocationSearch(text, kind);
   const recentLocations = useSearchHistoryStore(state => state.recentLocations);
   const excludedLocationKind = kind === 'flight' ? 'town' : 'city';
+  const isAccepted = (location: Location) =>
+    isAirportRequired ? location.kind === 'airport' : location.kind !== excludedLocationKind;
 
   function selectLocation(location: Location) {
     addRecentLocation(location);
@@ -45,9 +59,9 @@ function LocationPicker({ kind = 'flight', onSelect, onSelectAnywhere }: Locatio
     <LocationPickerView
       acceptsTowns={kind !== 'flight'}
       text={text}
-      matches={matches.data}
+      matches={isAirportRequired ? matches.data?.filter(isAccepted) : matches.data}
       error={matches.error}
-      recentLocations={recentLocations.filter(location => location.kind !== excludedLocationKind)}
+      recentLocations={recentLocations.filter(isAccepted)}
       onTextChange={setText}
       onRetry={matches.refetch}
       onSelect={selectLocation}

@@ -65,6 +65,7 @@ export function LocationField({ kind, name, label, emptyLabel }: LocationFieldPr
       />
       <LocationPopup
         kind={kind}
+        isAirportRequired={kind === 'flight'}
         isOpen={isOpen}
         title={label}
         onSelect={selectLocation}
