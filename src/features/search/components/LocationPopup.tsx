@@ -21,6 +21,7 @@ interface LocationPickerProps {
 
 export function LocationPopup({
   kind,
+  isAirportRequired,
   onSelect,
   onSelectAnywhere,
   ...popupProps
