@@ -34,7 +34,7 @@ export function SegmentTimes({
             <TimeText isoDateTime={at} variant="hero" isCompact />
             {segment.kind === 'flight' && <DayOffset departureAt={segment.startAt} arrivalAt={at} />}
           </Row>
-          <Text weight="semibold" align={side}>
+          <Text weight="semibold" align={side} isCompact>
             {formatDate(at, 'withWeekday')}
           </Text>
           {details.filter(Boolean).map(detail => (

@@ -6,12 +6,11 @@
 {% set day_offset = (flight.end_at.date() - flight.start_at.date()).days %}
 <h3>{{ flight.start_location.city }} to {{ flight.end_location.city }}</h3>
 <p class="caption tabular">
-  {{ flight.start_location.code }} – {{ flight.end_location.code }} ·
-  lands {{ flight.end_at.strftime("%H:%M") }}{% if day_offset %} on {{ day_label(flight.end_at) }}{% endif %} ·
+  Lands {{ flight.end_at.strftime("%H:%M") }}{% if day_offset %} on {{ day_label(flight.end_at) }}{% endif %} ·
   {{ format_duration(flight.end_at - flight.start_at) }}
 </p>
 <p class="caption">
-  {{ flight.airline.name }}
+  {{ flight.start_location.code }} – {{ flight.end_location.code }} · {{ flight.airline.name }}
   {% if flight.operating_number %} · operated as {{ flight.operating_carrier }} {{ flight.operating_number }}{% endif %}
   {% if flight.departure_terminal %} · Terminal {{ flight.departure_terminal }}{% endif %}
 </p>
