@@ -100,3 +100,8 @@ def test_mutated_attachment_gives_a_storable_result(seed):
     random = Random(seed)
     for filename, content in list(ATTACHMENTS.items()) * 6:
         assert_storable_result(build_message_with_attachment(mutate_bytes(content, random), filename))
+
+
+@pytest.mark.parametrize("parameter", [b"name*0*=a; name*=b", b"name*=idna''%ff", b"name*=a\x00''x"])
+def test_malformed_mime_parameter_does_not_hide_the_body(parameter):
+    assert extract_message(b"Content-Type: text/plain; " + parameter + b"\n\nHello").text == "Hello"

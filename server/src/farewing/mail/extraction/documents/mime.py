@@ -7,8 +7,8 @@ from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from email.message import Message
-from email.utils import parsedate_to_datetime
-from typing import Literal
+from email.utils import collapse_rfc2231_value, parsedate_to_datetime
+from typing import Any, Literal
 
 import charset_normalizer
 
@@ -25,6 +25,19 @@ class RawHeaderPolicy(email.policy.Compat32):
 
     def header_fetch_parse(self, name: str, value: str) -> str:
         return value if value.isascii() else decode_text(value.encode("utf-8", "surrogateescape"), None)
+
+
+class LenientMessage(Message):
+    """Treats a malformed RFC 2231 parameter, on which the base class raises, as absent."""
+
+    def get_param(
+        self, param: str, failobj: object = None, header: str = "content-type", unquote: bool = True
+    ) -> Any:  # noqa: ANN401
+        try:
+            value = super().get_param(param, failobj, header, unquote)
+            return collapse_rfc2231_value(value) if isinstance(value, tuple) else value
+        except (TypeError, ValueError):
+            return failobj
 
 
 @dataclass(frozen=True)
@@ -98,7 +111,9 @@ def parse_message(raw_message: bytes) -> Message:
     if b"\n" not in raw_message:
         raw_message = raw_message.replace(b"\r", b"\n")
     try:
-        return email.message_from_bytes(raw_message.removeprefix(codecs.BOM_UTF8), policy=RawHeaderPolicy())
+        return email.message_from_bytes(
+            raw_message.removeprefix(codecs.BOM_UTF8), LenientMessage, policy=RawHeaderPolicy()
+        )
     except RecursionError as error:
         raise MailLimitError(f"MIME nesting exceeds {limits.MAX_MIME_DEPTH} levels") from error
 

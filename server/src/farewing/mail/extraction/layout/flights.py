@@ -3,7 +3,8 @@
 from datetime import date
 
 from farewing.mail.extraction.layout.leg_dates import assign_dates, get_arrival
-from farewing.mail.extraction.layout.legs import Leg, find_candidate_legs, select_legs
+from farewing.mail.extraction.layout.leg_selection import select_legs
+from farewing.mail.extraction.layout.legs import Leg, find_candidate_legs
 from farewing.mail.extraction.layout.references import (
     find_references,
     get_trailing_distance,

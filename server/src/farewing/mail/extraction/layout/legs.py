@@ -1,7 +1,6 @@
 """Groups a flight number with two locations and two times, in whatever order the layout has them.
 
-Every grouping near a flight number is scored by compactness, labels and plausible duration. The result is
-the set of non-overlapping groupings with the highest total score.
+Every grouping near a flight number is scored by compactness, labels and plausible duration.
 """
 
 import heapq
@@ -24,6 +23,9 @@ from farewing.mail.extraction.validation import (
     get_duration_range,
 )
 
+# Cost, origin and destination, and times.
+Grouping = tuple[float, tuple[LocationToken, LocationToken], tuple[TimeToken, ...]]
+
 DEPARTURE_LABELS = frozenset({"departure", "start"})
 ARRIVAL_LABELS = frozenset({"arrival", "end"})
 UNRELATED_LABELS = frozenset(
@@ -38,8 +40,6 @@ JOURNEY_COST = 3.0
 MAX_DISTANCE = 700
 NEIGHBOR_COUNT = 6
 CANDIDATES_PER_FLIGHT = 24
-# The flights of one message share a layout.
-SAME_ORDER_BONUS = 0.8
 
 
 @dataclass(eq=False)
@@ -66,6 +66,11 @@ class Leg:
         return sorted(
             [self.flight, self.origin, self.destination, *self.times], key=lambda token: token.start
         )
+
+
+def get_extent(*tokens: Token) -> tuple[int, int]:
+    positions = [token.position for token in tokens]
+    return min(positions), max(positions)
 
 
 def select_neighbors(tokens: list[TokenType], position: int) -> list[TokenType]:
@@ -142,39 +147,38 @@ def compute_skip_cost(leg: Leg, token: Token) -> float:
     return 0
 
 
+def rank_groupings(
+    flight: FlightToken, locations: list[LocationToken], times: list[TimeToken]
+) -> list[Grouping]:
+    """Return the groupings around `flight` by descending score, before their durations are checked."""
+    single_times = [(token,) for token in times if not token.penalty or token.labels]
+    time_groups: list[tuple[TimeToken, ...]] = [*generate_pairs(times), *single_times, ()]
+    time_options = [(group, compute_pair_cost(group), *get_extent(flight, *group)) for group in time_groups]
+    flight_cost = flight.penalty + (1.5 if "operated_by" in flight.labels else 0)
+    groupings = []
+    for pair in generate_location_pairs(locations):
+        pair_cost = flight_cost + compute_pair_cost(pair)
+        pair_start, pair_end = get_extent(*pair)
+        for group, time_cost, time_start, time_end in time_options:
+            length = max(pair_end, time_end) - min(pair_start, time_start)
+            cost = pair_cost + time_cost + length * COST_PER_POSITION
+            if cost <= MAX_COSTS[len(group)]:
+                groupings.append((cost, pair, group))
+    return sorted(groupings, key=lambda grouping: grouping[0] - BASE_SCORES[len(grouping[2])])
+
+
 def generate_legs(
     flight: FlightToken, locations: list[LocationToken], times: list[TimeToken], approximate_date: date
 ) -> Iterator[Leg]:
-    time_groups: list[tuple[TimeToken, ...]] = [
-        *generate_pairs(times),
-        *((token,) for token in times if not token.penalty or token.labels),
-        (),
-    ]
-    time_options = [
-        (
-            group,
-            compute_pair_cost(group),
-            tuple(token.time for token in group),
-            [token.position for token in group],
+    for cost, (origin, destination), group in rank_groupings(flight, locations, times):
+        clock_times = tuple(token.time for token in group)
+        fit_cost, route = select_route(
+            origin.airport_codes, destination.airport_codes, clock_times, approximate_date
         )
-        for group in time_groups
-    ]
-    flight_cost = flight.penalty + (1.5 if "operated_by" in flight.labels else 0)
-    for origin, destination in generate_location_pairs(locations):
-        route_cost = flight_cost + compute_pair_cost((origin, destination))
-        route_positions = [flight.position, origin.position, destination.position]
-        for group, time_cost, clock_times, time_positions in time_options:
-            start, end = min(route_positions + time_positions), max(route_positions + time_positions)
-            cost = route_cost + time_cost + (end - start) * COST_PER_POSITION
-            if cost <= MAX_COSTS[len(group)]:
-                fit_cost, route = select_route(
-                    origin.airport_codes, destination.airport_codes, clock_times, approximate_date
-                )
-                if cost + fit_cost <= MAX_COSTS[len(group)]:
-                    is_verified = len(group) == 2 and fit_cost < STOP_COST
-                    yield Leg(
-                        flight, origin, destination, group, route, start, end, cost + fit_cost, is_verified
-                    )
+        if cost + fit_cost <= MAX_COSTS[len(group)]:
+            start, end = get_extent(flight, origin, destination, *group)
+            is_verified = len(group) == 2 and fit_cost < STOP_COST
+            yield Leg(flight, origin, destination, group, route, start, end, cost + fit_cost, is_verified)
 
 
 def is_part_of_journey(leg: Leg, journey: Leg) -> bool:
@@ -227,7 +231,9 @@ def find_candidate_legs(document: Document, sent_date: date) -> list[Leg]:
             select_neighbors(times, flight.position),
             distances[min(distances)] if distances else sent_date,
         )
-        best_legs = heapq.nlargest(CANDIDATES_PER_FLIGHT, legs, key=lambda leg: leg.score)
+        best_legs = heapq.nlargest(
+            CANDIDATES_PER_FLIGHT, islice(legs, 3 * CANDIDATES_PER_FLIGHT), key=lambda leg: leg.score
+        )
         for leg in best_legs:
             enclosed_tokens = select_between(document.tokens, leg.start_position, leg.end_position)
             leg.cost += sum(compute_skip_cost(leg, token) for token in enclosed_tokens)
@@ -235,30 +241,3 @@ def find_candidate_legs(document: Document, sent_date: date) -> list[Leg]:
             leg.cost += JOURNEY_COST
         candidates += [leg for leg in best_legs if leg.cost <= MAX_COSTS[len(leg.times)]]
     return candidates
-
-
-def select_legs(candidates: list[Leg]) -> list[Leg]:
-    """Return the non-overlapping legs with the highest total score, by weighted interval scheduling."""
-    orders = {leg: tuple(map(type, leg.tokens)) for leg in candidates}
-    totals: dict[Leg, float] = {}
-    predecessors: dict[Leg, Leg | None] = {}
-    best_by_order: dict[tuple[type[Token], ...], Leg] = {}
-    open_legs = sorted(candidates, key=lambda leg: -leg.end_position)
-    for leg in sorted(candidates, key=lambda leg: leg.start_position):
-        while open_legs[-1].end_position < leg.start_position:
-            closed_leg = open_legs.pop()
-            best_leg = best_by_order.get(orders[closed_leg], closed_leg)
-            best_by_order[orders[closed_leg]] = max(best_leg, closed_leg, key=totals.__getitem__)
-        options = {
-            other: totals[other] + SAME_ORDER_BONUS * (order == orders[leg])
-            for order, other in best_by_order.items()
-        }
-        predecessors[leg] = max(options, key=options.__getitem__, default=None)
-        totals[leg] = leg.score + max(options.values(), default=0)
-
-    selected_legs = []
-    last_leg = max(totals, key=totals.__getitem__, default=None)
-    while last_leg:
-        selected_legs.append(last_leg)
-        last_leg = predecessors[last_leg]
-    return selected_legs[::-1]
