@@ -32,7 +32,7 @@ def find_query_key(query: FlightQuery) -> FareKey | None:
 
 
 def find_lowest_quote(key: FareKey, query: FlightQuery, batches: Sequence[OfferBatch]) -> FareQuote | None:
-    """Return None unless `query` is for one adult without bags: a party's total does not divide into fares."""
+    """Return None unless `query` is for one adult without bags; a party's total is not divisible."""
     if (query.adults, query.children, query.infants, query.checked_bags) != (1, 0, 0, 0):
         return None
     public_offers = (offer for batch in batches for offer in batch.offers if offer.deal_type == "none")

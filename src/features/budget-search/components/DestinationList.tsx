@@ -17,6 +17,8 @@ interface DestinationListProps {
   header: ReactElement;
   emptyState: ReactElement;
   bottomPadding: number;
+  isRefreshing: boolean;
+  onRefresh: () => void;
   onFarePress: (fare: DestinationFare) => void;
 }
 
@@ -27,6 +29,8 @@ export function DestinationList({
   header,
   emptyState,
   bottomPadding,
+  isRefreshing,
+  onRefresh,
   onFarePress,
 }: DestinationListProps) {
   const listRef = useRef<FlashListRef<DestinationFare>>(null);
@@ -54,6 +58,8 @@ export function DestinationList({
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{ paddingBottom: bottomPadding }}
     />

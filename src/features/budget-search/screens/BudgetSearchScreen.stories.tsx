@@ -13,6 +13,7 @@ const meta = {
     currency: 'USD',
     result: destinationFares,
     error: null,
+    isRefreshing: false,
     isOffline: false,
     onSearchChange: noop,
     onSelect: noop,

@@ -23,6 +23,7 @@ export function BudgetSearchScreen({ route, navigation }: RootScreenProps<'Budge
       result={destinationFares.data}
       error={destinationFares.isFetching ? null : destinationFares.error}
       selectedCode={selectedCode}
+      isRefreshing={destinationFares.isRefetching}
       isOffline={isOffline}
       onSearchChange={changes => setSearch(current => ({ ...current, ...changes }))}
       onSelect={setSelectedCode}

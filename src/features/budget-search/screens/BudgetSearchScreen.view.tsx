@@ -35,6 +35,7 @@ export interface BudgetSearchScreenViewProps {
   result?: BudgetSearchResult;
   error: Error | null;
   selectedCode?: string;
+  isRefreshing: boolean;
   isOffline: boolean;
   onSearchChange: (changes: Partial<BudgetSearchParams>) => void;
   onSelect: (code: string) => void;
@@ -82,7 +83,9 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
         <View style={styles.controls}>
           <Row wrap justify="space-between">
             <Text variant="heading" role="heading" aria-live="polite" isCompact>
-              {result ? t('destinations.count', { count: fares.length }) : t('destinations.heading')}
+              {fares.length > 0
+                ? t('destinations.count', { count: fares.length })
+                : t('destinations.heading')}
             </Text>
             <TextButton
               label={formatBudget(search.maxBudget, currency)}
@@ -115,6 +118,8 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
           }
           emptyState={<View style={styles.stateCard}>{renderEmptyState()}</View>}
           bottomPadding={bottomInset}
+          isRefreshing={props.isRefreshing}
+          onRefresh={onRetry}
           onFarePress={props.onFarePress}
         />
       </>
