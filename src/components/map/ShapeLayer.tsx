@@ -22,9 +22,10 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 // A long line can leave one side of the screen and enter the other.
 const WORLD_REPETITIONS = [-1, 0, 1];
+// Accent dots form dense clusters, in which outlines would cover the neighbouring dots.
 const DOT_STYLES = {
-  accent: { radius: 4, color: 'accentFill' },
-  neutral: { radius: 5.5, color: 'text' },
+  accent: { radius: 3, outlineWidth: 0, color: 'accentFill' },
+  neutral: { radius: 5.5, outlineWidth: 1.5, color: 'text' },
 } as const;
 
 function GreatCircle({ line, camera, viewport }: LayerProps & { line: MapLine }) {
@@ -64,7 +65,7 @@ interface DotsProps extends LayerProps {
 /** Draws all dots of a tone as one path, because hundreds of animated views would drop frames. */
 function Dots({ markers, tone, camera, viewport }: DotsProps) {
   const { colors } = useTheme();
-  const { radius, color } = DOT_STYLES[tone];
+  const { radius, outlineWidth, color } = DOT_STYLES[tone];
   const points = useMemo(
     () =>
       markers
@@ -81,7 +82,12 @@ function Dots({ markers, tone, camera, viewport }: DotsProps) {
     return { d: `M0 0${subpaths.join('')}` };
   });
   return (
-    <AnimatedPath animatedProps={animatedProps} fill={colors[color]} stroke={colors.card} strokeWidth={1.5} />
+    <AnimatedPath
+      animatedProps={animatedProps}
+      fill={colors[color]}
+      stroke={colors.card}
+      strokeWidth={outlineWidth}
+    />
   );
 }
 

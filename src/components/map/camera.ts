@@ -16,6 +16,7 @@ export type CameraClamp = (camera: Camera, viewport: Viewport) => Camera;
 
 const MAX_WORLD_SIZE = 8192;
 const MAX_FITTED_WORLD_SIZE = 5800;
+const MAX_FITTED_WORLD_SHARE = 0.75;
 // Leaves room for the labels, which are above their markers.
 const FIT_PADDING = { top: 48, bottom: 24, horizontal: 36 };
 
@@ -65,7 +66,7 @@ function findHorizontalRange(xValues: number[]): { start: number; width: number 
   return { start: sortedValues[gaps.indexOf(widestGap)], width: 1 - widestGap };
 }
 
-/** Frames `focus` in the part of the viewport above `bottomInset`. */
+/** Frames `focus` above `bottomInset`. A focus that circles the world is centred on its first position. */
 export function fitCamera(focus: Coordinates[], viewport: Viewport, bottomInset = 0): Camera {
   if (focus.length === 0) {
     return clampCamera({ x: 0.5, y: 0.5, worldSize: 0 }, viewport);
@@ -85,5 +86,6 @@ export function fitCamera(focus: Coordinates[], viewport: Viewport, bottomInset 
   );
   const worldSize = clampWorldSize(1 / unitsPerDp, viewport);
   const y = (minY + maxY) / 2 + (bottomPadding - FIT_PADDING.top) / 2 / worldSize;
-  return clampCamera({ x: start + width / 2, y, worldSize }, viewport);
+  const x = width > MAX_FITTED_WORLD_SHARE ? points[0].x : start + width / 2;
+  return clampCamera({ x, y, worldSize }, viewport);
 }

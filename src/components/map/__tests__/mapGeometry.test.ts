@@ -42,6 +42,12 @@ describe('camera', () => {
     expect(getScreenPoint(projectCoordinates(sanFrancisco), camera, viewport).x).toBeCloseTo(354);
   });
 
+  it('centres a worldwide focus on its first position', () => {
+    const focus = [-90, -150, -30, 30, 90, 150].map(lon => ({ lat: 0, lon }));
+
+    expect(fitCamera(focus, viewport).x).toBe(0.25);
+  });
+
   it('frames a single position at a finite scale', () => {
     expect(fitCamera([hongKong], viewport).worldSize).toBeCloseTo(5800);
   });
