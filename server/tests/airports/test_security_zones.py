@@ -112,3 +112,16 @@ def test_every_side_is_unknown_without_a_checkpoint():
     draw_cafe(drawing, 180)
 
     assert build_data(drawing).report.unknown_side_venue_names == ["Café Nord"]
+
+
+def test_pier_whose_checkpoint_is_not_mapped_does_not_turn_the_hall_airside():
+    drawing = draw_terminal()
+    drawing.add_walkway((60, 0), (60, 600))
+    for number in range(1, 9):
+        drawing.add_feature(Point(70, 300 + 30 * number), aeroway="gate", ref=f"B{number}")
+    draw_cafe(drawing, 80, -5)
+
+    data = build_data(drawing)
+
+    assert data.venues[0].airside is False
+    assert len(data.report.unrouted_gate_names) == 8

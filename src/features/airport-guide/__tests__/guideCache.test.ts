@@ -8,7 +8,7 @@ import { bostonGuide, bostonMap } from '@dev/fixtures/airportGuides';
 import { noop } from '@dev/stories/noop';
 
 import { buildGuideQuery, combineGuideSources } from '../guideQuery';
-import { recordCachedGuide, useGuideStore } from '../guideStore';
+import { useGuideStore } from '../guideStore';
 import storedStateV1 from './guideStore.v1.json';
 
 const bundledGuide = { guide: bostonGuide, map: bostonMap, savedAt: 1000 };
@@ -68,9 +68,10 @@ it('does not pair cached venues with a bundled map of another version', () => {
 });
 
 it('removes the least recently fetched guide from storage when the cache is full', async () => {
-  const { fetchGuide } = createGuideFetcher();
+  const { server, fetchGuide } = createGuideFetcher();
+  server.handlers['get /airports/{iata}'] = () => bostonGuide;
+  server.handlers['get /airports/{iata}/map'] = () => ({ ...bostonMap, outlinePath: 'M0 0'.repeat(350_000) });
   await fetchGuide('BOS');
-  await recordCachedGuide('SFO', 2_490_000);
 
   await fetchGuide('OSL');
 

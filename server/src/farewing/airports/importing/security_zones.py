@@ -6,7 +6,6 @@ are nearly free to cut. A node that changes side between equally small cuts has 
 """
 
 from collections import Counter
-from collections.abc import Collection
 from enum import IntEnum
 from functools import partial
 from itertools import pairwise
@@ -14,6 +13,7 @@ from itertools import pairwise
 import networkx as nx
 from networkx.algorithms.flow import boykov_kolmogorov
 
+from farewing.airports.importing.approaches import find_approaches
 from farewing.airports.importing.checkpoints import CheckpointSite
 from farewing.airports.importing.spatial_index import SpatialIndex
 from farewing.airports.importing.walkways import Link, Node, Walkways, iterate_links, measure_distance
@@ -26,12 +26,8 @@ ONE_WAY_LINK_CAPACITY = 400
 LANDMARK_CAPACITY = 600
 MAPPED_LINK_CAPACITY = 1000
 GATE_CAPACITY = 1600
-# The way from a gate or a landmark to its nearest checkpoint stays on one side.
+# Added for each approach that uses a link, so that the neck of a pier is not taken for an exit lane.
 APPROACH_CAPACITY = 300
-
-# An approach avoids the surroundings of the other side's evidence, and with them the exit lanes.
-AVOIDED_RADIUS_METERS = 40
-AVOIDANCE_FACTOR = 5
 
 MAX_CHECKPOINT_DISTANCE_METERS = 30
 
@@ -55,34 +51,6 @@ def get_link_capacity(link: Link) -> int:
     return ONE_WAY_LINK_CAPACITY if link.entry_node and link.kind == "walk" else MAPPED_LINK_CAPACITY
 
 
-def measure_distances(
-    walkways: Walkways, sources: Collection[Node], cutoff: float | None = None
-) -> dict[Node, float]:
-    return dict(
-        nx.multi_source_dijkstra_path_length(
-            walkways, set(sources), cutoff, weight=lambda start, end, _: measure_distance(start, end)
-        )
-    )
-
-
-def find_approaches(
-    walkways: Walkways,
-    checkpoint_nodes: set[Node],
-    nodes: Collection[Node],
-    other_side_nodes: Collection[Node],
-) -> list[list[Node]]:
-    """Return the path from the nearest checkpoint to each of `nodes` that is connected to one."""
-    avoided_nodes = (
-        measure_distances(walkways, other_side_nodes, AVOIDED_RADIUS_METERS) if other_side_nodes else {}
-    )
-
-    def compute_weight(start: Node, end: Node, _: object) -> float:
-        return measure_distance(start, end) * (AVOIDANCE_FACTOR if end in avoided_nodes else 1)
-
-    paths = nx.multi_source_dijkstra_path(walkways, checkpoint_nodes, weight=compute_weight)
-    return [paths[node] for node in nodes if node in paths]
-
-
 def build_capacities(
     walkways: Walkways, sites: list[CheckpointSite], gate_nodes: list[Node], landside_nodes: list[Node]
 ) -> Capacities:
@@ -90,27 +58,16 @@ def build_capacities(
     for start, end, link in iterate_links(walkways):
         capacities[start, end] = capacities[end, start] = get_link_capacity(link)
 
-    checkpoint_nodes = {node for site in sites for node in site.nodes}
-    gate_paths = find_approaches(walkways, checkpoint_nodes, gate_nodes, landside_nodes)
-    landside_paths = find_approaches(walkways, checkpoint_nodes, landside_nodes, gate_nodes)
-    for path in gate_paths:
+    approaches = find_approaches(walkways, sites, gate_nodes, landside_nodes)
+    for path in approaches.airside:
         capacities[SOURCE, path[0]] += APPROACH_CAPACITY
         capacities[SOURCE, path[-1]] += GATE_CAPACITY
-    for path in landside_paths:
+    for path in approaches.landside:
         capacities[path[0], SINK] += APPROACH_CAPACITY
         capacities[path[-1], SINK] += LANDMARK_CAPACITY
-    for path in gate_paths + landside_paths:
+    for path in approaches.airside + approaches.landside:
         for start, end in pairwise(path):
             capacities.update({(start, end): APPROACH_CAPACITY, (end, start): APPROACH_CAPACITY})
-
-    # Where no landmark is mapped, a checkpoint's far end from the gates is the only sign of the landside.
-    gate_distances = measure_distances(walkways, gate_nodes)
-    landside_ends = {path[0] for path in landside_paths}
-    for site in sites:
-        if (nodes := site.nodes & gate_distances.keys()) and nodes.isdisjoint(landside_ends):
-            capacities[max(nodes, key=gate_distances.__getitem__), SINK] += (
-                LANDMARK_CAPACITY if landside_ends else 2 * GATE_CAPACITY
-            )
     return capacities
 
 
