@@ -1,6 +1,7 @@
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders, type AppProps } from './AppProviders';
+import { AlertSync } from './features/alerts';
 import { AccountSync } from './features/auth';
 import { NotificationReceiver } from './features/notifications';
 import { TripSync } from './features/trips';
@@ -13,6 +14,7 @@ export function App(props: AppProps) {
         <RootNavigator />
         <NotificationReceiver />
         <TripSync />
+        <AlertSync />
         <AccountSync />
       </AppProviders>
     </SafeAreaProvider>

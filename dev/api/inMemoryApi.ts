@@ -6,6 +6,7 @@ import type { ApiConnection } from '@/api/client';
 import { createAccountHandlers } from './accountHandlers';
 import { createForecastHandlers } from './forecastHandlers';
 import { createAirportHandlers } from './airportHandlers';
+import { createAlertHandlers } from './alertHandlers';
 import { createFareHandlers } from './fareHandlers';
 import { createFlightStatusHandlers } from './flightStatusHandlers';
 import { Refusal, type Handlers } from './handlers';
@@ -39,6 +40,7 @@ function createDefaultHandlers(): Handlers {
     ...createNotificationHandlers(),
     ...createSearchHandlers(),
     ...createTripHandlers(),
+    ...createAlertHandlers(),
     ...createFareHandlers(),
     ...createAirportHandlers(),
     ...createFlightStatusHandlers(),

@@ -4,9 +4,11 @@ from datetime import UTC, datetime
 from fastapi import APIRouter, HTTPException, Request, Response
 
 from dev.flights.calendars import generate_destination_fares, generate_fare_calendar
+from dev.price_factors import PriceFactors
 from dev.provider_profiles import PROVIDER_PROFILES, ProviderProfile
 from farewing.context import AppContext, Context
 from farewing.providers.fares import FareBatch, FareCalendarQuery, FareProvider, FareQuery
+from farewing.settings import Settings
 
 # Sites answer from a cache of fares, which is faster than their live search.
 SEARCH_DELAY_SHARE = 0.2
@@ -15,26 +17,30 @@ provider_router = APIRouter(prefix="/fares", tags=["fares"])
 
 
 class FakeFareProvider:
-    def __init__(self, profile: ProviderProfile, *, has_delay: bool) -> None:
+    def __init__(self, profile: ProviderProfile, factors: PriceFactors, *, has_delay: bool) -> None:
         self.code = profile.code
         self.name = profile.name
         self._profile = profile
+        self._factors = factors
         self._delay_seconds = profile.delay_seconds * SEARCH_DELAY_SHARE if has_delay else 0
 
     async def fetch_fare_calendar(self, query: FareCalendarQuery) -> bytes:
         await asyncio.sleep(self._delay_seconds)
         batch = generate_fare_calendar(self._profile, query, datetime.now(UTC).date())
+        self._factors.scale_fares(query, batch.fares)
         return batch.model_dump_json().encode()
 
     async def fetch_destination_fares(self, query: FareQuery) -> bytes:
         await asyncio.sleep(self._delay_seconds)
         batch = generate_destination_fares(self._profile, query, datetime.now(UTC).date())
+        self._factors.scale_fares(query, batch.fares)
         return batch.model_dump_json().encode()
 
 
-def build_fake_fare_providers(*, has_delays: bool) -> list[FakeFareProvider]:
+def build_fake_fare_providers(settings: Settings, *, has_delays: bool) -> list[FakeFareProvider]:
+    factors = PriceFactors(settings)
     return [
-        FakeFareProvider(profile, has_delay=has_delays)
+        FakeFareProvider(profile, factors, has_delay=has_delays)
         for profile in PROVIDER_PROFILES
         if profile.kind == "flight"
     ]

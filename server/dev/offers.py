@@ -3,11 +3,11 @@ import time
 from datetime import UTC, datetime
 
 from fastapi import APIRouter, HTTPException, Request, Response
-from pydantic import BaseModel
 
 from dev.cars.offers import generate_car_offers
 from dev.flights.offers import generate_flight_offers
 from dev.hotels.offers import generate_hotel_offers
+from dev.price_factors import PriceFactors
 from dev.provider_profiles import PROVIDER_PROFILES, ProviderProfile
 from farewing.context import AppContext, Context
 from farewing.providers.car_offers import CarOfferBatch, CarQuery
@@ -15,25 +15,29 @@ from farewing.providers.flight_offers import FlightOfferBatch, FlightQuery
 from farewing.providers.hotel_offers import HotelOfferBatch, HotelQuery
 from farewing.providers.http import ProviderError
 from farewing.providers.offers import OfferQuery
+from farewing.settings import Settings
 
 provider_router = APIRouter(tags=["offers"])
 
 
 class FakeOfferProvider:
-    def __init__(self, profile: ProviderProfile, *, has_delay: bool) -> None:
+    def __init__(self, profile: ProviderProfile, factors: PriceFactors, *, has_delay: bool) -> None:
         self.code = profile.code
         self.name = profile.name
         self.kinds = frozenset([profile.kind])
         self._profile = profile
+        self._factors = factors
         self._delay_seconds = profile.delay_seconds if has_delay else 0
 
     async def fetch_offers(self, query: OfferQuery) -> bytes:
         response_time = time.monotonic() + self._delay_seconds
-        body = self._generate_batch(query).model_dump_json().encode()
+        batch = self._generate_batch(query)
+        self._factors.scale_offers(query, batch.offers)
+        body = batch.model_dump_json().encode()
         await asyncio.sleep(response_time - time.monotonic())
         return body
 
-    def _generate_batch(self, query: OfferQuery) -> BaseModel:
+    def _generate_batch(self, query: OfferQuery) -> FlightOfferBatch | HotelOfferBatch | CarOfferBatch:
         today = datetime.now(UTC).date()
         if isinstance(query, FlightQuery):
             return generate_flight_offers(self._profile, query, today)
@@ -44,8 +48,9 @@ class FakeOfferProvider:
         raise ProviderError(f"Provider {self.code} does not sell kind {query.kind}")
 
 
-def build_fake_offer_providers(*, has_delays: bool) -> list[FakeOfferProvider]:
-    return [FakeOfferProvider(profile, has_delay=has_delays) for profile in PROVIDER_PROFILES]
+def build_fake_offer_providers(settings: Settings, *, has_delays: bool) -> list[FakeOfferProvider]:
+    factors = PriceFactors(settings)
+    return [FakeOfferProvider(profile, factors, has_delay=has_delays) for profile in PROVIDER_PROFILES]
 
 
 async def respond_with_offers(request: Request, context: Context, query: OfferQuery) -> Response:

@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from farewing.accounts.router import router as accounts_router
 from farewing.adapters import Adapters
 from farewing.airports.router import router as airports_router
+from farewing.alerts.router import router as alerts_router
 from farewing.auth.router import router as auth_router
 from farewing.context import create_context
 from farewing.currency.router import router as currency_router
@@ -49,6 +50,7 @@ ROUTERS = [
     realtime_router,
     notifications_router,
     flight_status_router,
+    alerts_router,
 ]
 
 

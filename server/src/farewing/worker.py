@@ -8,6 +8,7 @@ from celery import Celery
 
 from farewing.accounts.tasks import ACCOUNT_TASKS
 from farewing.adapters import Adapters
+from farewing.alerts.tasks import ALERT_TASKS
 from farewing.auth.tasks import AUTH_TASKS
 from farewing.context import Context, create_context
 from farewing.currency.tasks import CURRENCY_TASKS
@@ -20,6 +21,7 @@ from farewing.task_queue import Task, create_celery
 
 TASKS = [
     *ACCOUNT_TASKS,
+    *ALERT_TASKS,
     *AUTH_TASKS,
     *CURRENCY_TASKS,
     *FARE_TASKS,

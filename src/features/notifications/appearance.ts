@@ -9,6 +9,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import Split from 'lucide-react-native/icons/split';
 import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
 
 import type { Notification } from '@/api/schema';
@@ -25,6 +27,8 @@ const APPEARANCES_BY_KIND: Partial<Record<Notification['kind'], Appearance>> = {
   cancellation: { icon: Ban, tone: 'danger' },
   diversion: { icon: Split, tone: 'danger' },
   scheduleChange: { icon: CalendarClock, tone: 'warning' },
+  priceDrop: { icon: TrendingDown, tone: 'success' },
+  priceRise: { icon: TrendingUp, tone: 'danger' },
   baggageBelt: { icon: Luggage, tone: 'success' },
 };
 

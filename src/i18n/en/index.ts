@@ -1,4 +1,5 @@
 export { default as airportGuide } from './airportGuide.json';
+export { default as alerts } from './alerts.json';
 export { default as auth } from './auth.json';
 export { default as cars } from './cars.json';
 export { default as charts } from './charts.json';

@@ -12,12 +12,15 @@ NotificationKind = Literal[
     "diversion",
     "scheduleChange",
     "baggageBelt",
+    "priceDrop",
+    "priceRise",
 ]
 
 # The screen that a tap opens.
 NotificationTargetType = Literal[
     "flight",
     "trip",
+    "alert",
 ]
 
 CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
@@ -27,4 +30,6 @@ CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
     "diversion": "flightStatus",
     "scheduleChange": "flightStatus",
     "baggageBelt": "flightStatus",
+    "priceDrop": "priceAlerts",
+    "priceRise": "priceAlerts",
 }

@@ -35,7 +35,17 @@ class TripsChangedEvent(ApiModel):
     type: Literal["tripsChanged"] = "tripsChanged"
 
 
+class AlertsChangedEvent(ApiModel):
+    """Topic `user`. An alert was changed or checked."""
+
+    type: Literal["alertsChanged"] = "alertsChanged"
+
+
 RealtimeEvent = Annotated[
-    NotificationCreatedEvent | NotificationsReadEvent | FlightStatusEvent | TripsChangedEvent,
+    NotificationCreatedEvent
+    | NotificationsReadEvent
+    | FlightStatusEvent
+    | TripsChangedEvent
+    | AlertsChangedEvent,
     Field(discriminator="type"),
 ]
