@@ -36,3 +36,7 @@ export function getErrorMessage(error: unknown): string {
 export function getFieldErrors(error: unknown): Record<string, string> {
   return error instanceof ApiError ? error.fieldErrors : {};
 }
+
+export function isNotFoundError(error: Error | null): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}

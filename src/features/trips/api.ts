@@ -2,7 +2,6 @@ import { skipToken, useMutation, useQuery, useQueryClient, type QueryKey } from 
 
 import { useApi } from '@/api/ApiContext';
 import type { ApiClient } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import { buildPersistedKey, removePersistedQueries } from '@/api/persistedQueries';
 import type { MergeSuggestion, TripDetail } from '@/api/schema';
 import { getAccountId, useAccountId, useIsSignedIn } from '@/api/session';
@@ -22,10 +21,6 @@ function listUpcomingAirportCodes(trips: TripDetail[]): string[] {
     .sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt))
     .flatMap(flight => [flight.startLocation.code, flight.endLocation.code])
     .filter(code => code !== null);
-}
-
-export function isNotFoundError(error: Error | null): boolean {
-  return error instanceof ApiError && error.code === 'not_found';
 }
 
 /** Also stores each upcoming trip for offline use, and removes the trips that no longer exist. */

@@ -1,9 +1,9 @@
 import { AirlineTile } from '@/components/common';
 import { Card, Column, Row, Text } from '@/components/ui';
+import { countMinutesBetween } from '@/i18n/countdown';
 import { formatDuration } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
-import { countMinutesBetween } from '../countdown';
 import { formatFlightNumber, formatOperatingFlight, formatTerminal, type Flight } from '../segments';
 import { RemainingTime } from '../timeline/Countdown';
 import { EntryStatus } from '../timeline/EntryCard';

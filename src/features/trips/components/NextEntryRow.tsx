@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AirlineTile } from '@/components/common';
 import { IconTile, LinkRow } from '@/components/ui';
+import { useClockValue } from '@/hooks/useClockValue';
 import { formatDate, formatTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
-import { useClockValue } from '../hooks/useClockValue';
 import { formatFlightNumber, formatTerminal, type Segment } from '../segments';
 import { buildTimeline, findNextEntry, listSegmentEntries } from '../timeline/buildTimeline';
 import { FlightProgress } from '../timeline/FlightProgress';

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { TripSummary } from '@/api/schema';
 import { Badge, Card, Text, Touchable } from '@/components/ui';
 import { useDevice } from '@/device/DeviceContext';
+import { useClockValue } from '@/hooks/useClockValue';
+import { countMinutesBetween, formatCountdown } from '@/i18n/countdown';
 import { joinDetails } from '@/i18n/text';
 import { heroGradient, spacing } from '@/theme';
 
-import { countMinutesBetween, formatCountdown } from '../countdown';
-import { useClockValue } from '../hooks/useClockValue';
 import type { Segment } from '../segments';
 import { describeTrip } from '../tripSummary';
 import { NextEntryRow } from './NextEntryRow';

@@ -6,11 +6,11 @@ import { Linking, Platform, StyleSheet } from 'react-native';
 import type { SegmentLocation } from '@/api/schema';
 import { showToast } from '@/components/common';
 import { Badge, Card, Column, Divider, IconTile, LinkRow, Row, Text } from '@/components/ui';
+import { countMinutesBetween, DAY_MINUTES } from '@/i18n/countdown';
 import { countDaysBetween } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
-import { countMinutesBetween, DAY_MINUTES } from '../countdown';
 import type { OwnedSegment } from '../segments';
 import { EntryStatus } from '../timeline/EntryCard';
 import { KIND_STYLES } from './kindStyles';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { TripSummary } from '@/api/schema';
 import { Column, Text, TouchableCard } from '@/components/ui';
+import { useClockValue } from '@/hooks/useClockValue';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { countMinutesBetween } from '@/i18n/countdown';
 import { joinDetails } from '@/i18n/text';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { countMinutesBetween } from '../countdown';
-import { useClockValue } from '../hooks/useClockValue';
 import { describeTrip } from '../tripSummary';
 import { TripImage } from './TripImage';
 

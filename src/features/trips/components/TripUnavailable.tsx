@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
 
+import { isNotFoundError } from '@/api/errors';
 import { ErrorCard, ScreenBody, StateCard } from '@/components/common';
 import { SignedOutCard } from '@/features/auth';
-
-import { isNotFoundError } from '../api';
 
 export function TripsSignedOut() {
   const { t } = useTranslation('trips');

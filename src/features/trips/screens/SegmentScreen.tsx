@@ -1,9 +1,9 @@
+import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useTrip } from '../api';
 import { BookingActions } from '../components/BookingActions';
 import { DepartureGuideCard } from '../components/DepartureGuideCard';
-import { useLoadState } from '../hooks/useLoadState';
 import { SegmentScreenView } from './SegmentScreen.view';
 
 export function SegmentScreen({

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { TripBooking } from '@/api/schema';
 import { OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
 import { Column, Skeleton, SkeletonBlock } from '@/components/ui';
+import type { LoadState } from '@/hooks/useLoadState';
 import { formatDateRange } from '@/i18n/dates';
 import { radius } from '@/theme';
 
@@ -12,7 +13,6 @@ import { BookingDetails } from '../components/BookingDetails';
 import { FlightSummary } from '../components/FlightSummary';
 import { StaySummary } from '../components/StaySummary';
 import { TripError, TripsSignedOut } from '../components/TripUnavailable';
-import type { LoadState } from '../hooks/useLoadState';
 import { getSegmentTitle, type OwnedSegment } from '../segments';
 
 interface SegmentScreenViewProps extends LoadState {

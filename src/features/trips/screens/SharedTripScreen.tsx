@@ -1,7 +1,7 @@
+import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useSharedTrip } from '../api';
-import { useLoadState } from '../hooks/useLoadState';
 import { SharedTripScreenView } from './SharedTripScreen.view';
 
 export function SharedTripScreen({ route, navigation }: RootScreenProps<'SharedTrip'>) {

@@ -1,13 +1,13 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 
+import { isNotFoundError } from '@/api/errors';
 import type { SharedTrip } from '@/api/schema';
 import { ErrorCard, OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
+import type { LoadState } from '@/hooks/useLoadState';
 import { formatDateRange } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
-import { isNotFoundError } from '../api';
-import type { LoadState } from '../hooks/useLoadState';
 import { Timeline, TimelineSkeleton } from '../timeline/Timeline';
 
 interface SharedTripScreenViewProps extends LoadState {

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { ConfirmDialog } from '@/components/modals';
+import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useTrip } from '../api';
 import { ShareTripSheet } from '../components/ShareTripSheet';
 import { TripActions } from '../components/TripActions';
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
-import { useLoadState } from '../hooks/useLoadState';
 import { SEGMENT_ROUTES, type Segment } from '../segments';
 import type { Layover } from '../timeline/layovers';
 import { TripDetailScreenView } from './TripDetailScreen.view';

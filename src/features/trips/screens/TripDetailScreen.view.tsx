@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { TripDetail } from '@/api/schema';
 import { OfflineBanner, Screen, StackHeader } from '@/components/common';
 import { IconButton } from '@/components/ui';
+import type { LoadState } from '@/hooks/useLoadState';
 import { formatDateRange, formatInstant } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
 import { TripError, TripsSignedOut } from '../components/TripUnavailable';
-import type { LoadState } from '../hooks/useLoadState';
 import type { Segment } from '../segments';
 import type { Layover } from '../timeline/layovers';
 import { Timeline, TimelineSkeleton } from '../timeline/Timeline';

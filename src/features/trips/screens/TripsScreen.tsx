@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { HOUR_MS } from '@/api/queryClient';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useLoadState } from '@/hooks/useLoadState';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { useTrip, useTripList } from '../api';
 import { AddBookingSheet } from '../components/AddBookingSheet';
 import { MergeSuggestionCard } from '../components/MergeSuggestionCard';
-import { useClockValue } from '../hooks/useClockValue';
-import { useLoadState } from '../hooks/useLoadState';
 import { SEGMENT_ROUTES, type SegmentKind } from '../segments';
 import { isCancelledTrip, splitTrips } from '../tripSummary';
 import { TripsScreenView, type TripPeriod } from './TripsScreen.view';

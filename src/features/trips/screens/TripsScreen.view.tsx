@@ -17,12 +17,12 @@ import {
   TabHeader,
 } from '@/components/common';
 import { Button, Column, Skeleton, SkeletonBlock, UnderlineTabs } from '@/components/ui';
+import type { LoadState } from '@/hooks/useLoadState';
 import { radius, spacing } from '@/theme';
 
 import { NextTripCard } from '../components/NextTripCard';
 import { TripRow } from '../components/TripRow';
 import { TripsSignedOut } from '../components/TripUnavailable';
-import type { LoadState } from '../hooks/useLoadState';
 import type { Segment } from '../segments';
 
 const PERIODS = ['upcoming', 'past'] as const;

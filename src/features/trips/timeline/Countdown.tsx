@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Text, type TextProps } from '@/components/ui';
+import { useClockValue } from '@/hooks/useClockValue';
+import { countMinutesBetween, DAY_MINUTES, formatCountdown } from '@/i18n/countdown';
 import { formatDuration } from '@/i18n/dates';
-
-import { countMinutesBetween, DAY_MINUTES, formatCountdown } from '../countdown';
-import { useClockValue } from '../hooks/useClockValue';
 
 /** "in 2h 14m" until `at`, and nothing afterwards. */
 export function StartCountdown({ at }: { at: string }) {

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { DayOffset } from '@/components/common';
 import { Badge, Row, Text } from '@/components/ui';
+import { countMinutesBetween } from '@/i18n/countdown';
 import { formatDuration, formatTime } from '@/i18n/dates';
 import { DETAIL_SEPARATOR, joinDetails } from '@/i18n/text';
 
 import { KIND_STYLES } from '../components/kindStyles';
-import { countMinutesBetween } from '../countdown';
 import {
   formatFlightNumber,
   formatOperatingFlight,

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row } from '@/components/ui';
+import { useClockValue } from '@/hooks/useClockValue';
 import { createStyles, radius, size, spacing, useTheme } from '@/theme';
-
-import { useClockValue } from '../hooks/useClockValue';
 
 /** A plane that moves along a line between `startAt` and `endAt`, and nothing at other times. */
 export function FlightProgress({ startAt, endAt }: { startAt: string; endAt: string }) {

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { TimeText } from '@/components/common';
 import { Column, Row, Text } from '@/components/ui';
+import { useClockValue } from '@/hooks/useClockValue';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { useClockValue } from '../hooks/useClockValue';
 import type { Segment } from '../segments';
 import type { TimelineEntry } from './buildTimeline';
 import { FlightEntryCard } from './FlightEntryCard';

@@ -1,4 +1,5 @@
-import { countMinutesBetween, DAY_MINUTES } from '../countdown';
+import { countMinutesBetween, DAY_MINUTES } from '@/i18n/countdown';
+
 import type { Flight } from '../segments';
 
 const TIGHT_CONNECTION_MINUTES = 45;

@@ -2,10 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
+import { isNotFoundError } from '@/api/errors';
 import { useIsSignedIn } from '@/api/session';
 import { showErrorToast } from '@/components/common';
-
-import { isNotFoundError } from '../api';
 
 /** The props with which a view shows the state of its query. */
 export interface LoadState {
