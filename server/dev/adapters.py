@@ -1,5 +1,7 @@
 from dev.airports.security_waits import FakeSecurityWaitProvider
 from dev.apple import FakeAppleIdProvider
+from dev.bookings.payments import FakePaymentProcessor
+from dev.bookings.provider import FakeBookingProvider
 from dev.exchange_rates import FakeExchangeRateProvider
 from dev.fares import build_fake_fare_providers
 from dev.flight_status.feed import FakeFlightStatusProvider
@@ -13,12 +15,15 @@ from farewing.task_queue import CeleryTaskQueue
 
 
 def build_fake_adapters(settings: Settings, *, has_delays: bool = True) -> Adapters:
+    offer_providers = build_fake_offer_providers(settings, has_delays=has_delays)
     return Adapters(
         task_queue=CeleryTaskQueue(settings),
         apple_id_provider=FakeAppleIdProvider(settings),
         mailer=FakeMailer(settings),
         object_store=build_dev_object_store(settings),
-        offer_providers=build_fake_offer_providers(settings, has_delays=has_delays),
+        offer_providers=offer_providers,
+        booking_providers=[FakeBookingProvider(settings, provider) for provider in offer_providers],
+        payment_processor=FakePaymentProcessor(settings),
         fare_providers=build_fake_fare_providers(settings, has_delays=has_delays),
         exchange_rate_provider=FakeExchangeRateProvider(),
         security_wait_provider=FakeSecurityWaitProvider(),

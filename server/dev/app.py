@@ -3,6 +3,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.alerts.router import router as prices_router
 from dev.apple import router as apple_router
+from dev.bookings.router import router as bookings_router
 from dev.fare_history import backfill_requested_fares
 from dev.flight_status.router import router as flight_status_router
 from dev.mailbox import router as mailbox_router
@@ -20,6 +21,7 @@ DEV_ROUTERS = [
     mailbox_router,
     apple_router,
     push_router,
+    bookings_router,
     flight_status_router,
     prices_router,
     page_router,

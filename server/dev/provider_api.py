@@ -3,6 +3,7 @@
 from fastapi import Depends, FastAPI, HTTPException
 
 from dev.airports.security_waits import provider_router as security_waits_router
+from dev.bookings.provider_api import card_entry_router, payments_router, reservations_router
 from dev.exchange_rates import provider_router as exchange_rates_router
 from dev.fares import provider_router as fares_router
 from dev.flight_status.feed import provider_router as flight_status_router
@@ -17,6 +18,8 @@ PROVIDER_KEY = "dev-only-provider-key"
 
 PROVIDER_ROUTERS = [
     offers_router,
+    reservations_router,
+    payments_router,
     fares_router,
     exchange_rates_router,
     security_waits_router,
@@ -47,5 +50,7 @@ def create_provider_api(settings: Settings, adapters: Adapters) -> FastAPI:
     api = define_provider_api()
     api.state.context = create_context(settings, adapters)
     app = FastAPI(openapi_url=None)
+    app.state.context = api.state.context
+    app.include_router(card_entry_router)
     app.mount("/{provider_code}", api)
     return app

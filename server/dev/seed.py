@@ -2,6 +2,7 @@
 
 from datetime import UTC, datetime
 
+from dev.bookings.seed import seed_price_checks, seed_sample_card
 from dev.exchange_rates import build_daily_rates
 from dev.fare_history import seed_training_fares
 from dev.flight_status.seed import seed_flight_statuses
@@ -19,6 +20,8 @@ def seed_sample_data(context: Context) -> None:
     save_rates(context, build_daily_rates())
     seed_training_fares(context)
     seed_sample_account(context)
+    seed_sample_card(context)
+    seed_price_checks(context)
     seed_sample_trips(context, datetime.now(UTC))
     seed_hotel_photos(context)
     seed_sample_airports(context)

@@ -4,11 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from farewing.providers.apple import AppleIdProvider, HttpAppleIdProvider
+from farewing.providers.bookings import BookingProvider, HttpBookingProvider
 from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
 from farewing.providers.fares import FareProvider, HttpFareProvider
 from farewing.providers.flight_status import FlightStatusProvider, HttpFlightStatusProvider
 from farewing.providers.mailer import Mailer, SmtpMailer
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
+from farewing.providers.payments import HttpPaymentProcessor, PaymentProcessor
 from farewing.providers.push import PushGateway, RelayPushGateway
 from farewing.providers.security_waits import HttpSecurityWaitProvider, SecurityWaitProvider
 from farewing.settings import Settings
@@ -27,6 +29,8 @@ class Adapters:
     object_store: ObjectStore | None
     offer_providers: Sequence[OfferProvider]
     fare_providers: Sequence[FareProvider]
+    booking_providers: Sequence[BookingProvider]
+    payment_processor: PaymentProcessor | None
     exchange_rate_provider: ExchangeRateProvider | None
     security_wait_provider: SecurityWaitProvider | None
     flight_status_provider: FlightStatusProvider | None
@@ -45,6 +49,10 @@ def build_adapters(settings: Settings) -> Adapters:
             for endpoint in settings.offer_providers
             if "flight" in endpoint.kinds and endpoint.serves_fares
         ],
+        booking_providers=[HttpBookingProvider(endpoint) for endpoint in settings.offer_providers],
+        payment_processor=(
+            HttpPaymentProcessor(settings.payment_processor) if settings.payment_processor else None
+        ),
         exchange_rate_provider=(
             HttpExchangeRateProvider(settings.exchange_rate_provider)
             if settings.exchange_rate_provider

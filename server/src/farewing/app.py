@@ -10,6 +10,7 @@ from farewing.adapters import Adapters
 from farewing.airports.router import router as airports_router
 from farewing.alerts.router import router as alerts_router
 from farewing.auth.router import router as auth_router
+from farewing.bookings.router import router as bookings_router
 from farewing.context import create_context
 from farewing.currency.router import router as currency_router
 from farewing.errors import ErrorResponse, add_error_handlers
@@ -20,6 +21,7 @@ from farewing.health import router as health_router
 from farewing.locations.router import router as locations_router
 from farewing.logs import RequestLogMiddleware
 from farewing.notifications.router import router as notifications_router
+from farewing.payments.router import router as cards_router
 from farewing.realtime.hub import Hub
 from farewing.realtime.router import router as realtime_router
 from farewing.search.fan_out import wait_for_fan_outs
@@ -45,6 +47,8 @@ ROUTERS = [
     airports_router,
     trips_router,
     shared_trips_router,
+    cards_router,
+    bookings_router,
     app_links_router,
     photos_router,
     realtime_router,

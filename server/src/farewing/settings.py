@@ -75,6 +75,7 @@ class Settings(BaseSettings):
     apple_sign_in: AppleCredentials | None = None
 
     offer_providers: list[OfferProviderEndpoint] = []
+    payment_processor: ProviderEndpoint | None = None
     exchange_rate_provider: ProviderEndpoint | None = None
     security_wait_provider: ProviderEndpoint | None = None
     flight_status_provider: ProviderEndpoint | None = None

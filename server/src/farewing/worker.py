@@ -10,6 +10,7 @@ from farewing.accounts.tasks import ACCOUNT_TASKS
 from farewing.adapters import Adapters
 from farewing.alerts.tasks import ALERT_TASKS
 from farewing.auth.tasks import AUTH_TASKS
+from farewing.bookings.tasks import BOOKING_TASKS
 from farewing.context import Context, create_context
 from farewing.currency.tasks import CURRENCY_TASKS
 from farewing.fares.tasks import FARE_TASKS
@@ -23,6 +24,7 @@ TASKS = [
     *ACCOUNT_TASKS,
     *ALERT_TASKS,
     *AUTH_TASKS,
+    *BOOKING_TASKS,
     *CURRENCY_TASKS,
     *FARE_TASKS,
     *FORECAST_TASKS,

@@ -5,6 +5,7 @@ const OPENERS_BY_TARGET_TYPE: Record<NotificationTarget['type'], (id: string) =>
   flight: () => navigationRef.navigate('Tabs', { screen: 'FlightStatus' }, { pop: true }),
   alert: () => navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true }),
   trip: tripId => navigationRef.navigate('TripDetail', { tripId }),
+  booking: () => navigationRef.navigate('Tabs', { screen: 'Trips' }, { pop: true }),
 };
 
 /** Opens the inbox for a `type` that only a newer version of the app knows. */

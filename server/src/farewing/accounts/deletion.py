@@ -7,20 +7,24 @@ from datetime import UTC, datetime, timedelta
 import structlog
 from sqlalchemy import delete, select
 
+from farewing.accounts.external_cleanup import schedule_cleanup
 from farewing.accounts.models import CleanupJob
 from farewing.auth.apple_grants import APPLE_GRANT_CLEANUP
 from farewing.auth.users import lock_user
+from farewing.bookings.reversal import CHECKOUT_CLEANUP
 from farewing.context import Context
-from farewing.encryption import decrypt_text, encrypt_text
+from farewing.encryption import decrypt_text
+from farewing.payments.cards import CARD_TOKEN_CLEANUP
 from farewing.realtime.publishing import close_topic
 from farewing.realtime.topics import build_topic
 from farewing.trips.changes import load_share_tokens
 
 EXTERNAL_CLEANUPS = [
     APPLE_GRANT_CLEANUP,
+    CARD_TOKEN_CLEANUP,
+    CHECKOUT_CLEANUP,
 ]
 
-CLEANUP_TASK_NAME = "accounts.run_cleanup_jobs"
 FIRST_RETRY_DELAY = timedelta(minutes=5)
 MAX_RETRY_DELAY = timedelta(hours=12)
 
@@ -32,19 +36,12 @@ def delete_account(context: Context, user_id: uuid.UUID) -> None:
         user = lock_user(session, user_id)
         for cleanup in EXTERNAL_CLEANUPS:
             for reference in cleanup.list_references(session, user_id):
-                session.add(
-                    CleanupJob(
-                        cleanup_name=cleanup.name,
-                        encrypted_reference=encrypt_text(context.settings, reference),
-                        due_at=datetime.now(UTC),
-                    )
-                )
+                schedule_cleanup(context, session, cleanup, reference)
         shared_trip_ids = list(load_share_tokens(session, user_id))
         session.delete(user)
     for trip_id in shared_trip_ids:
         close_topic(context, build_topic("trip", trip_id))
     close_topic(context, build_topic("user", user_id))
-    context.adapters.task_queue.enqueue_task(CLEANUP_TASK_NAME)
 
 
 async def run_cleanup_jobs(context: Context) -> None:

@@ -14,6 +14,10 @@ NotificationKind = Literal[
     "baggageBelt",
     "priceDrop",
     "priceRise",
+    "bookingConfirmed",
+    "bookingFailed",
+    "bookingCancelled",
+    "bookingPriceDrop",
 ]
 
 # The screen that a tap opens.
@@ -21,6 +25,7 @@ NotificationTargetType = Literal[
     "flight",
     "trip",
     "alert",
+    "booking",
 ]
 
 CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
@@ -32,4 +37,8 @@ CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
     "baggageBelt": "flightStatus",
     "priceDrop": "priceAlerts",
     "priceRise": "priceAlerts",
+    "bookingConfirmed": "bookings",
+    "bookingFailed": "bookings",
+    "bookingCancelled": "bookings",
+    "bookingPriceDrop": "bookings",
 }

@@ -43,6 +43,10 @@ async def run_search(
 ) -> SearchResults:
     """Start or join a search, and return its results once it is complete."""
     search = await start_search(context, request, user=None)
+    return await collect_results(context, search, include_deals=include_deals)
+
+
+async def collect_results(context: Context, search: Search, *, include_deals: bool) -> SearchResults:
     await wait_for_fan_out(search.id)
     batches = await store.read_batches(context, search.id, 0)
     # The fan-out may be running in another process.

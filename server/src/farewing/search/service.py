@@ -23,7 +23,10 @@ async def start_search(context: Context, request: SearchRequest, user: User | No
     currency = request.currency or (user.currency if user else DEFAULT_CURRENCY)
     if request.kind == "flight":
         request = await resolve_flexible_month(context, request, currency)
-    query = build_query(request, currency, datetime.now(UTC))
+    return await start_query_search(context, build_query(request, currency, datetime.now(UTC)))
+
+
+async def start_query_search(context: Context, query: SearchQuery) -> Search:
     providers = get_providers(context, query.kind)
     rates = await get_rates(context)
 
