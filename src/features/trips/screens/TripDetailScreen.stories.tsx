@@ -39,6 +39,7 @@ const meta = {
     trip: romeTrip,
     footer: <TripActions trip={romeTrip} />,
     onOpenSegment: noop,
+    onOpenLayoverGuide: noop,
     onAddToCalendar: noop,
     onShare: noop,
     onBack: noop,
