@@ -69,7 +69,11 @@ function writeColorSet(catalog: string, name: ColorName): void {
 
 async function writeIosIcon(): Promise<void> {
   const directory = `${APP_CATALOG}/AppIcon.appiconset`;
-  const lightIcon = renderMark({ pixels: 1024, color: lightColors.onFill, background: lightColors.accentFill });
+  const lightIcon = renderMark({
+    pixels: 1024,
+    color: lightColors.onFill,
+    background: lightColors.accentFill,
+  });
   // The App Store rejects an alpha channel in the default icon, and iOS draws the dark icon's background.
   writeFile(`${directory}/light.png`, await lightIcon.removeAlpha().toBuffer());
   writeFile(`${directory}/dark.png`, await renderMark({ pixels: 1024, color: darkColors.accent }).toBuffer());

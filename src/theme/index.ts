@@ -1,3 +1,4 @@
+export * from './brandMark';
 export * from './colors';
 export * from './pictureColors';
 export * from './ThemeProvider';
