@@ -46,6 +46,7 @@ def compute_base_fare_usd(*airports: str) -> float:
     return fare + small_airport_surcharge
 
 
+@lru_cache(maxsize=10_000)
 def compute_leg_fare_usd(leg: MarketLeg, observed_date: date) -> float:
     airports = [get_location(code).airport_codes[0] for code in (leg.origin, leg.destination)]
     demand = sample_smooth_noise(observed_date.toordinal() / 8, "demand", airports, leg.date.toordinal())

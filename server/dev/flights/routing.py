@@ -6,7 +6,7 @@ from functools import lru_cache
 from itertools import pairwise, product
 from zoneinfo import ZoneInfo
 
-from dev.flights.network import Route, get_distance_km, get_network, is_domestic
+from dev.flights.network import Route, get_distance_km, get_network, get_rank, is_domestic
 from dev.flights.schedule import ScheduledFlight, list_route_flights
 from farewing.locations.service import get_location
 
@@ -16,6 +16,7 @@ MAX_STOP_COUNT = 4
 # Indexed by stop count.
 MAX_ROUTING_COUNTS = (8, 22, 5, 3, 3)
 MAX_LEG_COUNT = 48
+MAX_AIRPORT_PAIR_COUNT = 20
 
 Path = tuple[str, ...]
 Routing = tuple[Route, ...]
@@ -106,11 +107,18 @@ def list_routing_legs(routing: Routing, origin: str, local_date: date) -> list[S
     return list(legs_by_last_number.values())
 
 
+def select_airport_pairs(origins: Sequence[str], destinations: Sequence[str]) -> list[tuple[str, str]]:
+    """Keep the busiest pairs, because nearby airports multiply them to about a hundred."""
+    pairs = list(product(origins, destinations))
+    pairs_by_rank = sorted(pairs, key=lambda pair: get_rank(pair[0]) * get_rank(pair[1]), reverse=True)
+    return [pair for pair in pairs if pair in pairs_by_rank[:MAX_AIRPORT_PAIR_COUNT]]
+
+
 def find_legs(origins: Sequence[str], destinations: Sequence[str], local_date: date) -> list[ScheduledLeg]:
     """Return the legs between any of the airports, fastest first."""
     legs = [
         leg
-        for origin, destination in product(origins, destinations)
+        for origin, destination in select_airport_pairs(origins, destinations)
         for routing in find_routings(origin, destination)
         for leg in list_routing_legs(routing, origin, local_date)
     ]

@@ -1,2 +1,2 @@
-PUBLIC_ROUTES = ["GET /fares/calendar", "GET /fares/destinations"]
+PUBLIC_ROUTES = ["GET /fares/calendar", "GET /fares/destinations", "GET /fares/meet-up"]
 UNOWNED_TABLES = ["daily_fares", "searched_fares"]

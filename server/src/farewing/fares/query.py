@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from farewing.errors import InvalidInputError
-from farewing.fares.schemas import FareCalendarRequest, FareRequest
+from farewing.fares.schemas import FareCalendarRequest, FareRequest, MonthRequest
 from farewing.locations.schemas import Location
 from farewing.locations.service import find_location
 from farewing.providers.fares import FareCalendarQuery, FareQuery
@@ -43,7 +43,10 @@ def add_destination(query: FareQuery, destination: Location) -> FareCalendarQuer
 
 
 def build_month_query(request: FareRequest, now: datetime) -> FareQuery:
-    origin = resolve_location(request.origin, "origin")
+    return build_origin_query(resolve_location(request.origin, "origin"), request, now)
+
+
+def build_origin_query(origin: Location, request: MonthRequest, now: datetime) -> FareQuery:
     first_date = date.fromisoformat(f"{request.month}-01")
     last_date = first_date.replace(day=calendar.monthrange(first_date.year, first_date.month)[1])
     if query := build_bookable_query(origin, first_date, last_date, request.nights, request.cabin, now):

@@ -13,6 +13,7 @@ from farewing.currency.money import Rates
 from farewing.fares.history import FareKey, FareQuote, build_key_values, record_fares
 from farewing.fares.models import SearchedFare
 from farewing.fares.tasks import REFRESH_FARES_TASK
+from farewing.locations.service import get_location
 from farewing.providers.flight_offers import FlightQuery
 from farewing.search.batches import OfferBatch
 from farewing.search.schemas import Search
@@ -20,8 +21,18 @@ from farewing.search.schemas import Search
 logger = structlog.get_logger()
 
 
+def includes_nearby_airports(query: FlightQuery) -> bool:
+    return any(
+        leg.origin_airports != get_location(leg.origin).airport_codes
+        or leg.destination_airports != get_location(leg.destination).airport_codes
+        for leg in query.legs
+    )
+
+
 def find_query_key(query: FlightQuery) -> FareKey | None:
-    """Return None for a multi-city query."""
+    """Return None for a multi-city or nearby-airport query, whose prices are not those of one route."""
+    if includes_nearby_airports(query):
+        return None
     first_leg, *other_legs = query.legs
     key = FareKey(first_leg.origin, first_leg.destination, first_leg.date, None, query.cabin)
     if not other_legs:

@@ -13,12 +13,18 @@ Nights = Annotated[int, Field(ge=0, le=365)]
 Budget = Annotated[Amount, Field(decimal_places=4)]
 
 
-class FareRequest(ApiModel):
-    origin: LocationCode
+MAX_ORIGIN_COUNT = 4
+
+
+class MonthRequest(ApiModel):
     month: Month = Field(description="Of departure, as YYYY-MM.")
     nights: Nights | None = Field(default=None, description="Length of a round trip. Omit for one way.")
     cabin: Cabin = "economy"
     currency: CurrencyCode | None = Field(default=None, description="Defaults to the user's, or USD.")
+
+
+class FareRequest(MonthRequest):
+    origin: LocationCode
 
 
 class FareCalendarRequest(FareRequest):
@@ -29,6 +35,13 @@ class BudgetSearchRequest(FareRequest):
     max_budget: Budget | None = Field(default=None, description="Highest one-adult fare, in `currency`.")
 
 
+class MeetUpRequest(MonthRequest):
+    origins: list[LocationCode] = Field(
+        min_length=2, max_length=MAX_ORIGIN_COUNT, description="One per traveller; a code can repeat."
+    )
+    max_budget: Budget | None = Field(default=None, description="Highest fare per traveller, in `currency`.")
+
+
 class DatedFare(ApiModel):
     departure_date: datetime.date
     return_date: datetime.date | None
@@ -37,6 +50,16 @@ class DatedFare(ApiModel):
 
 class DestinationFare(DatedFare):
     destination: Location
+
+
+class OriginFare(ApiModel):
+    origin: Location
+    price: Decimal = Field(description="Lowest public fare for one adult, rounded up to a whole unit.")
+
+
+class MeetUpFare(DestinationFare):
+    price: Decimal = Field(description="The group's total: the sum of `originFares`.")
+    origin_fares: list[OriginFare] = Field(description="In the order of the request's `origins`.")
 
 
 class FareResponse(ApiModel):
@@ -51,3 +74,7 @@ class FareCalendar(FareResponse):
 
 class BudgetSearchResult(FareResponse):
     fares: list[DestinationFare] = Field(description="One per city, cheapest first.")
+
+
+class MeetUpResult(FareResponse):
+    fares: list[MeetUpFare] = Field(description="Up to ten cities, lowest total first.")

@@ -1,6 +1,7 @@
 """Fare calendars and Budget Search. Neither needs a request, so background tasks can call them too."""
 
 import asyncio
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from functools import cache
 
@@ -22,8 +23,8 @@ from farewing.fares.schemas import (
     DestinationFare,
     FareCalendar,
     FareCalendarRequest,
-    FareRequest,
     FareResponse,
+    MonthRequest,
 )
 from farewing.locations.catalog import get_catalog
 from farewing.locations.service import get_location
@@ -53,11 +54,11 @@ async def search_within_budget(
     return BudgetSearchResult(**dict(summary), fares=fares)
 
 
-def select_currency(request: FareRequest, user: User | None) -> str:
+def select_currency(request: MonthRequest, user: User | None) -> str:
     return request.currency or (user.currency if user else DEFAULT_CURRENCY)
 
 
-def reject_uncertain_emptiness(summary: FareResponse, fares: list[DestinationFare]) -> None:
+def reject_uncertain_emptiness(summary: FareResponse, fares: Sequence[DestinationFare]) -> None:
     """An empty result is true only if every provider answered."""
     if not fares and summary.unanswered_providers:
         raise FaresUnavailableError
@@ -69,12 +70,16 @@ def get_city_codes_by_airport() -> dict[str, str]:
     return {airport_code: city.code for city in cities for airport_code in city.airport_codes}
 
 
+def get_city_code(code: str) -> str:
+    """Return the metropolitan code that covers `code`, or else `code` itself."""
+    return get_city_codes_by_airport().get(code, code)
+
+
 def select_lowest_city_fares(fares: list[DestinationFare]) -> list[DestinationFare]:
     """Return one fare per city, cheapest first. The history can hold both a city and its airports."""
     fares_by_city: dict[str, DestinationFare] = {}
     for fare in sorted(fares, key=lambda fare: (fare.price, fare.departure_date)):
-        code = fare.destination.code
-        fares_by_city.setdefault(get_city_codes_by_airport().get(code, code), fare)
+        fares_by_city.setdefault(get_city_code(fare.destination.code), fare)
     return list(fares_by_city.values())
 
 

@@ -16,7 +16,9 @@ FareRule = Literal["free", "fee", "notAllowed", "unknown"]
 class FlightQueryLeg(ApiModel):
     origin: str = Field(description="IATA airport or metropolitan code, as the user chose it.")
     destination: str
-    origin_airports: list[str] = Field(description="The airports that `origin` covers.")
+    origin_airports: list[str] = Field(
+        description="The airports to search: those of `origin`, and nearby ones if the user asked."
+    )
     destination_airports: list[str]
     date: datetime.date = Field(description="Local date of departure.")
 

@@ -43,6 +43,13 @@ def matches_query_leg(leg: Leg, query_leg: FlightQueryLeg) -> bool:
     )
 
 
+def is_possible_itinerary(legs: list[Leg]) -> bool:
+    return all(
+        count_minutes(earlier.flights[-1].arrival_at, later.flights[0].departure_at) > 0
+        for earlier, later in pairwise(legs)
+    )
+
+
 def build_leg(leg_id: str, leg: ProviderLeg) -> Leg:
     return Leg(
         id=leg_id,

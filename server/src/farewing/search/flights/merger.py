@@ -4,7 +4,13 @@ from farewing.currency.money import Rates, convert_amount
 from farewing.locations.airlines import get_airline
 from farewing.locations.service import get_location
 from farewing.providers.flight_offers import FlightOfferBatch, FlightQuery, ProviderFlightOffer, ProviderLeg
-from farewing.search.flights.legs import build_leg, compute_leg_id, is_possible_leg, matches_query_leg
+from farewing.search.flights.legs import (
+    build_leg,
+    compute_leg_id,
+    is_possible_itinerary,
+    is_possible_leg,
+    matches_query_leg,
+)
 from farewing.search.flights.schemas import FlightFare, Itinerary, Leg
 from farewing.search.merging import MergedBatch, MergedOffer, parse_batch
 from farewing.search.schemas import OfferCatalog
@@ -41,7 +47,7 @@ class FlightMerger:
         for offer in batch.offers:
             choices = zip(candidates, offer.leg_ids, strict=False)
             legs = [legs_by_id[leg_id] for legs_by_id, leg_id in choices if leg_id in legs_by_id]
-            if len(legs) == len(offer.leg_ids) == len(candidates):
+            if len(legs) == len(offer.leg_ids) == len(candidates) and is_possible_itinerary(legs):
                 offers.append(self._build_offer(offer, self._add_itinerary(legs, new_records)))
         return MergedBatch(offers, new_records, received_offer_count=len(batch.offers))
 

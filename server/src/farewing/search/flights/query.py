@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 
 from farewing.errors import InvalidInputError
+from farewing.locations.nearby import expand_airport_codes
 from farewing.locations.service import find_location, get_location
 from farewing.providers.flight_offers import FlightQuery, FlightQueryLeg
 from farewing.search.dates import find_date_error
@@ -37,7 +38,10 @@ def build_flight_query(request: FlightSearchRequest, currency: str, now: datetim
 
     return FlightQuery(
         currency=currency,
-        legs=[build_query_leg(requested_leg.leg) for requested_leg in requested_legs],
+        legs=[
+            build_query_leg(requested_leg.leg, include_nearby=request.include_nearby_airports)
+            for requested_leg in requested_legs
+        ],
         adults=adults,
         children=request.children,
         infants=request.infants,
@@ -47,12 +51,15 @@ def build_flight_query(request: FlightSearchRequest, currency: str, now: datetim
     )
 
 
-def build_query_leg(leg: SearchLeg) -> FlightQueryLeg:
+def build_query_leg(leg: SearchLeg, *, include_nearby: bool) -> FlightQueryLeg:
+    origin, destination = get_location(leg.origin), get_location(leg.destination)
     return FlightQueryLeg(
         origin=leg.origin,
         destination=leg.destination,
-        origin_airports=get_location(leg.origin).airport_codes,
-        destination_airports=get_location(leg.destination).airport_codes,
+        origin_airports=expand_airport_codes(origin, destination) if include_nearby else origin.airport_codes,
+        destination_airports=(
+            expand_airport_codes(destination, origin) if include_nearby else destination.airport_codes
+        ),
         date=leg.date,
     )
 

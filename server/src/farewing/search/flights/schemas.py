@@ -28,6 +28,9 @@ class FlightSearchRequest(ApiModel):
     start_date: datetime.date | None = None
     end_date: datetime.date | None = None
     legs: list[SearchLeg] | None = Field(default=None, min_length=1, max_length=MAX_LEG_COUNT)
+    include_nearby_airports: bool = Field(
+        default=False, description="Also search the airports close to both ends of each leg."
+    )
     flexible_month: Month | None = Field(
         default=None, description="In place of dates: search the cheapest departure of this month."
     )
