@@ -1,12 +1,13 @@
 import { t } from 'i18next';
 
 import type { CarQuery, FlightQuery, HotelQuery, OfferSnapshot } from '@/api/schema';
-import { describeSearch, formatPartySize } from '@/features/search';
+import { describeSearch, formatPartySize, formatRoute } from '@/features/search';
 import { formatDateRange, formatDuration, formatTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
 import { formatCancellationSummary } from './cancellation';
 import { getCarRate } from './cars/carRows';
+import { isMultiCityRoute, listEndAirportCodes } from './flights/routeShape';
 import { getHotelRate } from './hotels/hotelRows';
 import { indexBy } from './resultRows';
 
@@ -30,13 +31,15 @@ export function describeOffer(snapshot: OfferSnapshot): OfferDescription {
   }
 }
 
-function formatRoute({ locations }: OfferSnapshot, { legs }: FlightQuery): string {
-  const locationsByCode = indexBy(locations, location => location.code);
-  const destinationCodes = legs.map(leg => leg.destination).filter(code => code !== legs[0].origin);
-  return t('route', {
-    origin: locationsByCode[legs[0].origin].city,
-    destination: destinationCodes.map(code => locationsByCode[code].city).join(', '),
-  });
+/** Names the searched city, or the airport's own where the offer uses a nearby airport. */
+function formatOfferRoute({ locations, airports, legs }: OfferSnapshot): string {
+  const airportsByCode = indexBy(airports, airport => airport.code);
+  return formatRoute(
+    listEndAirportCodes(legs).map(
+      code =>
+        (locations.find(({ airportCodes }) => airportCodes.includes(code)) ?? airportsByCode[code]).city,
+    ),
+  );
 }
 
 function describeFlightOffer(snapshot: OfferSnapshot, query: FlightQuery): OfferDescription {
@@ -44,7 +47,7 @@ function describeFlightOffer(snapshot: OfferSnapshot, query: FlightQuery): Offer
   const carrierCodes = new Set(snapshot.legs.flatMap(leg => leg.flights.map(flight => flight.carrier)));
   const [{ flights, durationMinutes }] = snapshot.legs;
   return {
-    title: formatRoute(snapshot, query),
+    title: formatOfferRoute(snapshot),
     subtitle: joinDetails(
       formatDateRange(query.legs[0].date, query.legs.at(-1)?.date),
       formatPartySize(query),
@@ -53,8 +56,9 @@ function describeFlightOffer(snapshot: OfferSnapshot, query: FlightQuery): Offer
     details: joinDetails(
       Array.from(carrierCodes, code => airlinesByCode[code].name).join(', '),
       formatTime(flights[0].departureAt),
-      formatDuration(durationMinutes),
-      t('flights:stops', { count: flights.length - 1 }),
+      isMultiCityRoute(query.legs)
+        ? t('flights:count', { count: query.legs.length })
+        : joinDetails(formatDuration(durationMinutes), t('flights:stops', { count: flights.length - 1 })),
     ),
   };
 }

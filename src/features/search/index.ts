@@ -15,8 +15,8 @@ export {
 export { MonthPicker } from './flexible/MonthPicker';
 export { useDestinationFares } from './flexible/useDestinationFares';
 export { useOpenFare } from './flexible/useOpenFare';
-export { formatPartySize } from './flights/describeFlightSearch';
-export { countCheckedBags, type FlightCriteria } from './flights/flightForm';
+export { formatPartySize, formatRoute } from './flights/describeFlightSearch';
+export { countCheckedBags, isSingleRouteSearch, type FlightCriteria } from './flights/flightForm';
 export type { HotelCriteria } from './hotels/hotelForm';
 export { SearchScreen } from './screens/SearchScreen';
 export { clearSearchHistory } from './searchHistoryStore';

@@ -23,6 +23,7 @@ import {
   mapHotelFieldErrors,
   type HotelForm,
 } from './hotels/hotelForm';
+import { findMissingLegErrors } from './multi-city/legDrafts';
 
 export interface SearchForms {
   kind: SearchKind;
@@ -56,6 +57,9 @@ export function buildCriteria(forms: SearchForms): SearchCriteria | null {
 export function findMissingFieldErrors(forms: SearchForms): FormErrors {
   switch (forms.kind) {
     case 'flight':
+      if (forms.flightForm.tripType === 'multiCity') {
+        return findMissingLegErrors(forms.flightForm.legs);
+      }
       return Object.fromEntries(
         listMissingFields(forms.flightForm).map(field => [field, t(`search:missing.${field}`)]),
       );
@@ -71,10 +75,10 @@ export function findMissingFieldErrors(forms: SearchForms): FormErrors {
 }
 
 /** Maps the server's errors, keyed by request field, to the fields of the form. */
-export function mapServerErrors(kind: SearchKind, errors: Record<string, string>): FormErrors {
-  switch (kind) {
+export function mapServerErrors(forms: SearchForms, errors: Record<string, string>): FormErrors {
+  switch (forms.kind) {
     case 'flight':
-      return mapFlightFieldErrors(errors);
+      return mapFlightFieldErrors(forms.flightForm, errors);
     case 'hotel':
       return mapHotelFieldErrors(errors);
     case 'car':

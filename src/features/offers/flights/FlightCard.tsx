@@ -1,9 +1,11 @@
 import Luggage from 'lucide-react-native/icons/luggage';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, Divider, Row, SkeletonBlock, Text, TouchableCard } from '@/components/ui';
+import { formatDate } from '@/i18n/dates';
 import { formatPrice } from '@/i18n/money';
 import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
@@ -19,20 +21,32 @@ interface FlightCardProps {
 }
 
 export const FlightCard = memo(({ row, onPress }: FlightCardProps) => {
-  const { t } = useTranslation('offers');
+  const { t } = useTranslation(['offers', 'flights']);
   const [offer] = row.offers;
   const price = formatPrice(offer.price, offer.currency);
   const airlineNames = row.airlines.map(airline => airline.name).join(', ');
   const bagLabel = formatBagLabel(offer);
+  const nearbyCount = row.nearbyAirportCodes.length;
+  const nearbyLabel =
+    nearbyCount > 0
+      ? t('flights:nearbyAirports', { count: nearbyCount, codes: row.nearbyAirportCodes.join(', ') })
+      : undefined;
   return (
     <TouchableCard
       testID="result-row"
-      label={joinDetails(price, airlineNames, ...row.legs.map(formatLegLabel), bagLabel)}
+      label={joinDetails(price, airlineNames, ...row.legs.map(formatLegLabel), nearbyLabel, bagLabel)}
       onPress={() => onPress(row)}
       style={styles.card}
     >
       {row.legs.map((leg, index) => (
-        <LegLine key={index} leg={leg} />
+        <Column key={index}>
+          {row.isMultiCity && (
+            <Text variant="caption" weight="semibold" color="secondary">
+              {formatDate(leg.flights[0].departureAt, 'withWeekday')}
+            </Text>
+          )}
+          <LegLine leg={leg} />
+        </Column>
       ))}
       <Divider />
       <Row gap="md">
@@ -42,6 +56,7 @@ export const FlightCard = memo(({ row, onPress }: FlightCardProps) => {
           </Text>
           <Row gap="xs" wrap>
             <DealBadge offer={offer} />
+            {nearbyLabel !== undefined && <Badge icon={MapPin} label={nearbyLabel} tone="warning" />}
             {bagLabel !== undefined && (
               <Badge
                 icon={Luggage}

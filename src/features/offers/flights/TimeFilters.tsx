@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { OptionTile, Row, Slider } from '@/components/ui';
-import { formatDuration } from '@/i18n/dates';
+import { formatDate, formatDuration } from '@/i18n/dates';
 import { getRegionalSettings } from '@/i18n/regionalSettings';
+import { joinDetails } from '@/i18n/text';
 
 import { FilterSection } from '../components/FilterSection';
 import { toggleValue } from '../resultFilters';
 import { indexBy } from '../resultRows';
 import type { FlightFilterProps } from './flightFilters';
 import { DEPARTURE_WINDOWS, type DepartureWindow } from './flightRows';
+import { getQueryLegs, isMultiCityRoute } from './routeShape';
 
 const DURATION_STEP_MINUTES = 15;
 
-export function DepartureWindowFilters({ results, rows, filters, onChange }: FlightFilterProps) {
+export function DepartureWindowFilters({ results, filters, onChange }: FlightFilterProps) {
   const { t } = useTranslation('flights');
-  const airportsByCode = indexBy(results.airports, airport => airport.code);
-  const originCities = rows[0]?.legs.map(leg => airportsByCode[leg.flights[0].origin].city) ?? [];
-  const windowsByLeg = originCities.map((_, legIndex) => filters.departureWindows[legIndex] ?? []);
+  const locationsByCode = indexBy(results.search.locations, location => location.code);
+  const legs = getQueryLegs(results.search);
+  const windowsByLeg = legs.map((_, legIndex) => filters.departureWindows[legIndex] ?? []);
   const hoursKey = getRegionalSettings().uses24HourClock ? 'hours24' : 'hours12';
 
   function toggleWindow(legIndex: number, departureWindow: DepartureWindow) {
@@ -26,8 +28,14 @@ export function DepartureWindowFilters({ results, rows, filters, onChange }: Fli
     onChange({ ...filters, departureWindows });
   }
 
-  return originCities.map((city, legIndex) => (
-    <FilterSection key={legIndex} title={t('filters.leaves', { city })}>
+  return legs.map((leg, legIndex) => (
+    <FilterSection
+      key={legIndex}
+      title={joinDetails(
+        t('filters.leaves', { city: locationsByCode[leg.origin].city }),
+        isMultiCityRoute(legs) && formatDate(leg.date),
+      )}
+    >
       <Row gap="sm" align="stretch" wrap>
         {DEPARTURE_WINDOWS.map(departureWindow => (
           <OptionTile
@@ -43,7 +51,7 @@ export function DepartureWindowFilters({ results, rows, filters, onChange }: Fli
   ));
 }
 
-export function DurationFilter({ rows, filters, onChange }: FlightFilterProps) {
+export function DurationFilter({ results, rows, filters, onChange }: FlightFilterProps) {
   const { t } = useTranslation(['flights', 'offers']);
   const steps = [...new Set(rows.map(row => Math.ceil(row.longestLegMinutes / DURATION_STEP_MINUTES)))];
   if (steps.length < 2) {
@@ -51,13 +59,13 @@ export function DurationFilter({ rows, filters, onChange }: FlightFilterProps) {
   }
   const longestMinutes = Math.max(...steps) * DURATION_STEP_MINUTES;
   const selectedMinutes = filters.maxLegMinutes ?? longestMinutes;
+  const title = t(
+    isMultiCityRoute(getQueryLegs(results.search)) ? 'filters.multiCityDuration' : 'filters.duration',
+  );
   return (
-    <FilterSection
-      title={t('filters.duration')}
-      value={t('offers:upTo', { value: formatDuration(selectedMinutes) })}
-    >
+    <FilterSection title={title} value={t('offers:upTo', { value: formatDuration(selectedMinutes) })}>
       <Slider
-        label={t('filters.duration')}
+        label={title}
         value={selectedMinutes}
         min={Math.min(...steps) * DURATION_STEP_MINUTES}
         max={longestMinutes}

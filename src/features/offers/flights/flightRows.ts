@@ -9,6 +9,7 @@ import {
   type ResultSort,
 } from '../resultRows';
 import type { SearchResults } from '../searchResults';
+import { getQueryLegs, isMultiCityRoute, listNearbyAirportCodes } from './routeShape';
 
 export const DEPARTURE_WINDOWS = ['early', 'morning', 'day', 'evening'] as const;
 const HOURS_PER_WINDOW = 6;
@@ -34,6 +35,8 @@ export interface FlightRow extends ResultRow {
   longestLegMinutes: number;
   /** The stop count of the leg that has the most. */
   stopCount: number;
+  isMultiCity: boolean;
+  nearbyAirportCodes: string[];
 }
 
 export const FLIGHT_SORTS: ResultSort<FlightRow>[] = [
@@ -76,6 +79,7 @@ export function buildFlightRows(results: SearchResults): FlightRow[] {
     leg => leg.id,
   );
   const itinerariesById = indexBy(results.itineraries, itinerary => itinerary.id);
+  const isMultiCity = isMultiCityRoute(getQueryLegs(results.search));
 
   return groupOffers(results.offers, compareFlightOffers).map(({ id, offers, price }) => {
     const legs = itinerariesById[id].legIds.map(legId => legsById[legId]);
@@ -89,6 +93,8 @@ export function buildFlightRows(results: SearchResults): FlightRow[] {
       averageLegMinutes: Math.round(durations.reduce((sum, minutes) => sum + minutes) / legs.length),
       longestLegMinutes: Math.max(...durations),
       stopCount: Math.max(...legs.map(leg => leg.flights.length - 1)),
+      isMultiCity,
+      nearbyAirportCodes: listNearbyAirportCodes(legs, results.search),
     };
   });
 }

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
 import { ForecastBanner } from '@/features/forecast';
-import { buildFareCalendarParams, getSearchKey } from '@/features/search';
+import { buildFareCalendarParams, getSearchKey, isSingleRouteSearch } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useResultSelection } from '../hooks/useResultSelection';
@@ -17,6 +17,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
   const { refresh, ...searchState } = useSearchResults(criteria, startedSearch);
   const [selection, setSelection] = useResultSelection(getSearchKey(criteria), kind.emptyFilters);
   const isOffline = useIsOffline();
+  const isSingleRoute = criteria.kind === 'flight' && isSingleRouteSearch(criteria);
   const openRow = useCallback(
     (row: ResultRow) =>
       navigation.navigate('OfferDetail', { criteria, itemId: row.id, offerId: row.offers[0].id }),
@@ -29,7 +30,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
       kind={kind}
       criteria={criteria}
       banner={
-        criteria.kind === 'flight' && (
+        isSingleRoute && (
           <ForecastBanner criteria={criteria} onPress={() => navigation.navigate('Forecast', { criteria })} />
         )
       }
@@ -37,7 +38,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
       isOffline={isOffline}
       onSelectionChange={setSelection}
       onCompareDates={
-        criteria.kind === 'flight'
+        isSingleRoute
           ? () => navigation.navigate('FareCalendar', buildFareCalendarParams(criteria))
           : undefined
       }

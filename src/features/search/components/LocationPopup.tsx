@@ -1,8 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Location } from '@/api/schema';
 import { Popup, type PopupProps } from '@/components/modals';
+import { Divider } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import type { SearchKind } from '../criteria';
 import { useLocationSearch } from '../hooks/useLocationSearch';
@@ -24,8 +26,9 @@ export function LocationPopup({
   isAirportRequired,
   onSelect,
   onSelectAnywhere,
+  footer,
   ...popupProps
-}: PopupProps & LocationPickerProps) {
+}: PopupProps & LocationPickerProps & { footer?: ReactNode }) {
   return (
     <Popup style={styles.popup} {...popupProps}>
       <LocationPicker
@@ -34,6 +37,12 @@ export function LocationPopup({
         onSelect={onSelect}
         onSelectAnywhere={onSelectAnywhere}
       />
+      {Boolean(footer) && (
+        <>
+          <Divider />
+          <View style={styles.footer}>{footer}</View>
+        </>
+      )}
     </Popup>
   );
 }
@@ -71,5 +80,8 @@ function LocationPicker({
   );
 }
 
-// A constant height keeps the field from moving as the matches change.
-const styles = StyleSheet.create({ popup: { height: 540 } });
+const styles = StyleSheet.create({
+  // A constant height keeps the field from moving as the matches change.
+  popup: { height: 540 },
+  footer: { paddingHorizontal: spacing.lg },
+});

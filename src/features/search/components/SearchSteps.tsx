@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,31 +27,39 @@ export function SearchSteps({ steps }: { steps: SearchStep[] }) {
   return (
     <Column>
       {steps.map((step, index) => (
-        <StepRow key={index} step={step} index={index} isLast={index === steps.length - 1} />
+        <StepFrame
+          key={index}
+          index={index}
+          isLast={index === steps.length - 1}
+          isFilled={step.value !== undefined}
+          isInvalid={step.error !== undefined}
+        >
+          <StepField step={step} />
+        </StepFrame>
       ))}
     </Column>
   );
 }
 
-function StepRow({ step, index, isLast }: { step: SearchStep; index: number; isLast: boolean }) {
-  const { t } = useTranslation();
+interface StepFrameProps extends PropsWithChildren {
+  index: number;
+  isLast: boolean;
+  isFilled: boolean;
+  isInvalid: boolean;
+}
+
+/** A row with its number on the line that joins the steps. */
+export function StepFrame({ index, isLast, isFilled, isInvalid, children }: StepFrameProps) {
   const styles = useStyles();
-  const { label, value, valueDetail, placeholder, error, icon, iconAction, onPress } = step;
   return (
     <Row gap="md" align="stretch">
       <Column align="center" aria-hidden>
         <View style={[styles.line, index === 0 && styles.hidden]} />
-        <View
-          style={[
-            styles.circle,
-            value !== undefined && styles.filledCircle,
-            error !== undefined && styles.invalidCircle,
-          ]}
-        >
+        <View style={[styles.circle, isFilled && styles.filledCircle, isInvalid && styles.invalidCircle]}>
           <Text
             variant="tab"
             weight="bold"
-            color={value || error ? 'onFill' : 'caption'}
+            color={isFilled || isInvalid ? 'onFill' : 'caption'}
             maxFontSizeMultiplier={1}
           >
             {index + 1}
@@ -58,32 +67,43 @@ function StepRow({ step, index, isLast }: { step: SearchStep; index: number; isL
         </View>
         <View style={[styles.line, isLast && styles.hidden]} />
       </Column>
-      <Row fill gap="sm" style={!isLast && styles.separated}>
-        <Touchable
-          label={joinDetails(t('labelledValue', { label, value: value ?? placeholder }), valueDetail, error)}
-          onPress={onPress}
-          style={styles.field}
-        >
-          <Column fill>
-            <Text variant="caption" color="caption">
-              {label}
-            </Text>
-            <Text variant="value" weight={value ? 'semibold' : 'regular'} color={value ? 'text' : 'caption'}>
-              {value ?? placeholder}{' '}
-              <Text variant="value" weight="regular" color="caption">
-                {valueDetail}
-              </Text>
-            </Text>
-            <FieldError message={error} />
-          </Column>
-          {!iconAction && <IconTile icon={icon} />}
-        </Touchable>
-        {iconAction && (
-          <Touchable hitSlop={spacing.xs} {...iconAction}>
-            <IconTile icon={icon} />
-          </Touchable>
-        )}
+      <Row fill style={!isLast && styles.separated}>
+        {children}
       </Row>
+    </Row>
+  );
+}
+
+export function StepField({ step }: { step: SearchStep }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { label, value, valueDetail, placeholder, error, icon, iconAction, onPress } = step;
+  return (
+    <Row fill gap="sm">
+      <Touchable
+        label={joinDetails(t('labelledValue', { label, value: value ?? placeholder }), valueDetail, error)}
+        onPress={onPress}
+        style={styles.field}
+      >
+        <Column fill>
+          <Text variant="caption" color="caption">
+            {label}
+          </Text>
+          <Text variant="value" weight={value ? 'semibold' : 'regular'} color={value ? 'text' : 'caption'}>
+            {value ?? placeholder}{' '}
+            <Text variant="value" weight="regular" color="caption">
+              {valueDetail}
+            </Text>
+          </Text>
+          <FieldError message={error} />
+        </Column>
+        {!iconAction && <IconTile icon={icon} />}
+      </Touchable>
+      {iconAction && (
+        <Touchable hitSlop={spacing.xs} {...iconAction}>
+          <IconTile icon={icon} />
+        </Touchable>
+      )}
     </Row>
   );
 }

@@ -10,17 +10,23 @@ import { StyleSheet } from 'react-native';
 
 import { useCurrency } from '@/api/currency';
 import type { Location } from '@/api/schema';
-import { Row, TextButton } from '@/components/ui';
+import { Divider, Row, SwitchRow, TextButton } from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
-import { SearchSteps, type SearchStep } from '../components/SearchSteps';
+import { SearchSteps, StepField, type SearchStep } from '../components/SearchSteps';
 import { formatBudget } from '../flexible/budget';
 import { formatTripLength, getFlexibleDates } from '../flexible/flexibleSearch';
 import { formatPickedDates } from '../formPickers';
+import { MultiCityLegs } from '../multi-city/MultiCityLegs';
 import { formatPartySize } from './describeFlightSearch';
-import type { FlightField, FlightFieldErrors, FlightForm } from './flightForm';
+import {
+  canIncludeNearbyAirports,
+  type FlightField,
+  type FlightFieldErrors,
+  type FlightForm,
+} from './flightForm';
 import { FlightPickers, type FlightPickerName } from './FlightPickers';
 
 interface FlightFieldsProps {
@@ -51,6 +57,12 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
     icon: Wallet,
     onPress: () => setOpenPicker('budget'),
   };
+  const partyStep: SearchStep = {
+    ...bindField('party'),
+    label: t('travellers'),
+    value: joinDetails(formatPartySize(form.party), t(`cabins.${form.party.cabin}`)),
+    icon: UserRound,
+  };
   const steps: SearchStep[] = [
     {
       ...bindField('origin'),
@@ -80,13 +92,16 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
       icon: CalendarDays,
     },
     ...(form.isAnywhere ? [budgetStep] : []),
-    {
-      ...bindField('party'),
-      label: t('travellers'),
-      value: joinDetails(formatPartySize(form.party), t(`cabins.${form.party.cabin}`)),
-      icon: UserRound,
-    },
+    partyStep,
   ];
+  // Always in the location pickers, and also on the card while it is on.
+  const nearbySwitch = canIncludeNearbyAirports(form) && (
+    <SwitchRow
+      title={t('nearby.switch')}
+      value={form.includeNearbyAirports}
+      onChange={includeNearbyAirports => onChange({ ...form, includeNearbyAirports })}
+    />
+  );
 
   return (
     <>
@@ -104,9 +119,30 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
           onPress={() => setOpenPicker('checkedBags')}
         />
       </Row>
-      <SearchSteps steps={steps} />
+      {form.tripType === 'multiCity' ? (
+        <>
+          <MultiCityLegs
+            legs={form.legs}
+            errors={errors}
+            locationFooter={nearbySwitch}
+            onChange={legs => onChange({ ...form, legs })}
+          />
+          <Row>
+            <StepField step={partyStep} />
+          </Row>
+        </>
+      ) : (
+        <SearchSteps steps={steps} />
+      )}
+      {form.includeNearbyAirports && nearbySwitch && (
+        <>
+          <Divider />
+          {nearbySwitch}
+        </>
+      )}
       <FlightPickers
         form={form}
+        locationFooter={nearbySwitch}
         openPicker={openPicker}
         onOpenPickerChange={setOpenPicker}
         onChange={onChange}

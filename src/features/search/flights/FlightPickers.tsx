@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionPopup } from '@/components/modals';
@@ -6,13 +7,17 @@ import { LocationPopup } from '../components/LocationPopup';
 import { BudgetPopup } from '../flexible/BudgetPopup';
 import { FlightDatesPopup } from '../flexible/FlightDatesPopup';
 import { bindPickers, type FormPickersProps } from '../formPickers';
-import { listMissingFields, type FlightField, type FlightForm } from './flightForm';
+import { changeTripType, listMissingFields, type FlightField, type FlightForm } from './flightForm';
 import { PartyPopup } from './PartyPopup';
 
 export type FlightPickerName = FlightField | 'tripType' | 'checkedBags' | 'budget';
 
-export function FlightPickers(props: FormPickersProps<FlightForm, FlightPickerName>) {
-  const { form } = props;
+interface FlightPickersProps extends FormPickersProps<FlightForm, FlightPickerName> {
+  locationFooter?: ReactNode;
+}
+
+export function FlightPickers(props: FlightPickersProps) {
+  const { form, locationFooter } = props;
   const { t } = useTranslation(['search', 'fares']);
   const { getPopupProps, applyAndClose, applyAndOpenNext } = bindPickers(props, listMissingFields);
 
@@ -27,9 +32,12 @@ export function FlightPickers(props: FormPickersProps<FlightForm, FlightPickerNa
     <>
       <OptionPopup
         {...getPopupProps('tripType', t('tripType.title'))}
-        options={(['roundTrip', 'oneWay'] as const).map(value => ({ value, label: t(`tripType.${value}`) }))}
+        options={(['roundTrip', 'oneWay', 'multiCity'] as const).map(value => ({
+          value,
+          label: t(`tripType.${value}`),
+        }))}
         value={form.tripType}
-        onSelect={tripType => applyAndClose({ tripType })}
+        onSelect={tripType => applyAndClose(changeTripType(form, tripType))}
       />
       <OptionPopup
         {...getPopupProps('checkedBags', t('bags.title'))}
@@ -43,10 +51,12 @@ export function FlightPickers(props: FormPickersProps<FlightForm, FlightPickerNa
       />
       <LocationPopup
         {...getPopupProps('origin', t('originPlaceholder'))}
+        footer={locationFooter}
         onSelect={origin => applyAndOpenNext({ origin })}
       />
       <LocationPopup
         {...getPopupProps('destination', t('destinationPlaceholder'))}
+        footer={locationFooter}
         onSelect={destination => applyAndOpenNext({ destination, isAnywhere: false })}
         onSelectAnywhere={() => applyAndOpenNext({ destination: null, isAnywhere: true })}
       />

@@ -2,6 +2,13 @@ import type { FlightQuery, FlightSearchRequest, Location } from '@/api/schema';
 import type { DateRange } from '@/components/modals';
 
 import type { FlexibleDates } from '../flexible/flexibleSearch';
+import {
+  appendLeg,
+  isCompleteLeg,
+  replaceLeg,
+  type LegDraft,
+  type LegFieldPath,
+} from '../multi-city/legDrafts';
 
 export const MAX_PASSENGER_COUNT = 9;
 
@@ -14,7 +21,7 @@ export interface FlightParty {
 
 /** The editable state of the flight card. */
 export interface FlightForm {
-  tripType: 'roundTrip' | 'oneWay';
+  tripType: 'roundTrip' | 'oneWay' | 'multiCity';
   origin: Location | null;
   destination: Location | null;
   /** In place of a destination. It needs `flexibleDates`, and is the only use of `maxBudget`. */
@@ -23,6 +30,9 @@ export interface FlightForm {
   dates: DateRange | null;
   /** Takes precedence over `dates`. */
   flexibleDates: FlexibleDates | null;
+  /** A multi-city trip uses these in place of the locations and dates above. */
+  legs: LegDraft[];
+  includeNearbyAirports: boolean;
   party: FlightParty;
   checkedBags: number;
 }
@@ -38,13 +48,14 @@ export interface FlightCriteria {
   kind: 'flight';
   tripType: FlightForm['tripType'];
   legs: FlightCriteriaLeg[];
+  includeNearbyAirports?: boolean;
   party: FlightParty;
   checkedBags: number;
 }
 
 export type RequiredFlightField = 'origin' | 'destination' | 'dates';
 export type FlightField = RequiredFlightField | 'party';
-export type FlightFieldErrors = Partial<Record<FlightField, string>>;
+export type FlightFieldErrors = Partial<Record<FlightField | LegFieldPath, string>>;
 
 export const EMPTY_FLIGHT_FORM: FlightForm = {
   tripType: 'roundTrip',
@@ -54,9 +65,40 @@ export const EMPTY_FLIGHT_FORM: FlightForm = {
   maxBudget: null,
   dates: null,
   flexibleDates: null,
+  legs: [],
+  includeNearbyAirports: false,
   party: { adults: 1, children: 0, infants: 0, cabin: 'economy' },
   checkedBags: 0,
 };
+
+/** Carries the first flight over between the two layouts of the form, and keeps the later multi-city ones. */
+export function changeTripType(form: FlightForm, tripType: FlightForm['tripType']): FlightForm {
+  if (tripType === 'multiCity' && form.tripType !== 'multiCity') {
+    const firstLeg = {
+      origin: form.origin,
+      destination: form.destination,
+      date: form.dates?.startDate ?? null,
+    };
+    const legs = form.legs.length > 0 ? replaceLeg(form.legs, 0, firstLeg) : appendLeg([firstLeg]);
+    return { ...form, tripType, legs, isAnywhere: false, flexibleDates: null };
+  }
+  if (tripType !== 'multiCity' && form.tripType === 'multiCity') {
+    const [{ origin, destination, date }] = form.legs;
+    const endDate = date === form.dates?.startDate ? form.dates.endDate : null;
+    return { ...form, tripType, origin, destination, dates: date ? { startDate: date, endDate } : null };
+  }
+  return { ...form, tripType };
+}
+
+/** Fare calendars and Budget Search price only the chosen airports. */
+export function canIncludeNearbyAirports(form: FlightForm): boolean {
+  return !form.isAnywhere && !form.flexibleDates;
+}
+
+/** Whether the results are those of one route, which is what forecasts, fare calendars and alerts price. */
+export function isSingleRouteSearch(criteria: FlightCriteria): boolean {
+  return criteria.tripType !== 'multiCity' && !criteria.includeNearbyAirports;
+}
 
 export function listMissingFields(form: FlightForm): RequiredFlightField[] {
   const exactDates = form.tripType === 'roundTrip' ? form.dates?.endDate : form.dates;
@@ -70,7 +112,11 @@ export function listMissingFields(form: FlightForm): RequiredFlightField[] {
 
 /** Returns null while a required field is missing, and for flexible dates. */
 export function buildFlightCriteria(form: FlightForm): FlightCriteria | null {
-  const { tripType, origin, destination, dates, party, checkedBags } = form;
+  const { tripType, origin, destination, dates, party, checkedBags, includeNearbyAirports } = form;
+  const options = { kind: 'flight', tripType, party, checkedBags, includeNearbyAirports } as const;
+  if (tripType === 'multiCity') {
+    return form.legs.every(isCompleteLeg) ? { ...options, legs: form.legs } : null;
+  }
   if (!origin || !destination || !dates || form.flexibleDates) {
     return null;
   }
@@ -81,26 +127,31 @@ export function buildFlightCriteria(form: FlightForm): FlightCriteria | null {
     }
     legs.push({ origin: destination, destination: origin, date: dates.endDate });
   }
-  return { kind: 'flight', tripType, legs, party, checkedBags };
+  return { ...options, legs };
 }
 
-export function buildFlightForm({ tripType, legs, party, checkedBags }: FlightCriteria): FlightForm {
+export function buildFlightForm(criteria: FlightCriteria): FlightForm {
+  const { tripType, legs, party, checkedBags, includeNearbyAirports = false } = criteria;
   const { origin, destination, date } = legs[0];
   return {
     ...EMPTY_FLIGHT_FORM,
     tripType,
     origin,
     destination,
-    dates: { startDate: date, endDate: legs[1]?.date ?? null },
+    dates: { startDate: date, endDate: tripType === 'roundTrip' ? legs[1].date : null },
+    legs: tripType === 'multiCity' ? legs : [],
+    includeNearbyAirports,
     party,
     checkedBags,
   };
 }
 
-export function buildFlightRequest({ legs, party, checkedBags }: FlightCriteria): FlightSearchRequest {
+export function buildFlightRequest(criteria: FlightCriteria): FlightSearchRequest {
+  const { legs, party, checkedBags, includeNearbyAirports = false } = criteria;
   return {
     kind: 'flight',
     legs: legs.map(leg => ({ origin: leg.origin.code, destination: leg.destination.code, date: leg.date })),
+    includeNearbyAirports,
     passengers: countPassengers(party),
     children: party.children,
     infants: party.infants,
@@ -118,11 +169,18 @@ export function countCheckedBags({ party, checkedBags }: FlightCriteria): number
 }
 
 /** Maps the server's errors, keyed by request field, to the rows of the card. */
-export function mapFlightFieldErrors(errors: Record<string, string>): FlightFieldErrors {
+export function mapFlightFieldErrors(form: FlightForm, errors: Record<string, string>): FlightFieldErrors {
+  const party = errors.passengers ?? errors.children ?? errors.infants;
+  if (form.tripType === 'multiCity') {
+    return {
+      ...Object.fromEntries(Object.entries(errors).filter(([path]) => path.startsWith('legs.'))),
+      party,
+    };
+  }
   return {
     origin: errors['legs.0.origin'],
     destination: errors['legs.0.destination'],
     dates: errors['legs.0.date'] ?? errors['legs.1.date'],
-    party: errors.passengers ?? errors.children ?? errors.infants,
+    party,
   };
 }

@@ -17,19 +17,19 @@ const FORM_ROW_HEIGHT = 60;
 
 interface IdeaCarouselProps {
   ideas: TripIdea[];
-  /** The search card has one row more than usual. */
-  hasExtraFormRow: boolean;
+  /** The rows of the search card beyond the usual four. */
+  extraFormRowCount: number;
   onSelect: (idea: TripIdea) => void;
 }
 
-export function IdeaCarousel({ ideas, hasExtraFormRow, onSelect }: IdeaCarouselProps) {
+export function IdeaCarousel({ ideas, extraFormRowCount, onSelect }: IdeaCarouselProps) {
   const { t } = useTranslation('fares');
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [carouselWidth, setCarouselWidth] = useState(window.width);
   const [pageIndex, setPageIndex] = useState(0);
 
-  const reservedHeight = RESERVED_SCREEN_HEIGHT + (hasExtraFormRow ? FORM_ROW_HEIGHT : 0);
+  const reservedHeight = RESERVED_SCREEN_HEIGHT + extraFormRowCount * FORM_ROW_HEIGHT;
   const availableHeight = window.height - insets.top - insets.bottom - reservedHeight;
   const cardSize = {
     width: carouselWidth - 2 * spacing.lg,

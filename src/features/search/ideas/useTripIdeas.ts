@@ -4,7 +4,7 @@ import { addToDate, getToday } from '@/i18n/dates';
 
 import { DEFAULT_NIGHTS } from '../flexible/flexibleSearch';
 import { useDestinationFares } from '../flexible/useDestinationFares';
-import type { FlightForm } from '../flights/flightForm';
+import { changeTripType, type FlightForm } from '../flights/flightForm';
 import { useSearchHistoryStore } from '../searchHistoryStore';
 import { FEATURED_DESTINATIONS } from './featuredDestinations';
 
@@ -45,7 +45,8 @@ export function useTripIdeas(): TripIdea[] {
 }
 
 export function applyTripIdea(form: FlightForm, { destination, fare }: TripIdea): FlightForm {
-  const formWithDestination = { ...form, destination, isAnywhere: false };
+  const singleRouteForm = form.tripType === 'multiCity' ? changeTripType(form, 'roundTrip') : form;
+  const formWithDestination = { ...singleRouteForm, destination, isAnywhere: false };
   if (!fare) {
     return formWithDestination;
   }

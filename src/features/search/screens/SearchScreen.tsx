@@ -21,11 +21,11 @@ export function SearchScreen() {
   const recentSearches = useSearchHistoryStore(state => state.recentSearches);
   const ideas = useTripIdeas();
   const submission = useSubmitSearch();
-  const [submittedKind, setSubmittedKind] = useState<SearchKind>();
+  const [incompleteKind, setIncompleteKind] = useState<SearchKind>();
 
   const fieldErrors = {
-    ...mapServerErrors(forms.kind, getFieldErrors(submission.error)),
-    ...(submittedKind === forms.kind && findMissingFieldErrors(forms)),
+    ...mapServerErrors(forms, getFieldErrors(submission.error)),
+    ...(incompleteKind === forms.kind && findMissingFieldErrors(forms)),
   };
   const isErrorShownElsewhere =
     Object.values(fieldErrors).some(Boolean) ||
@@ -37,8 +37,8 @@ export function SearchScreen() {
   }
 
   function submitForm() {
-    setSubmittedKind(forms.kind);
     const criteria = buildCriteria(forms);
+    setIncompleteKind(criteria ? undefined : forms.kind);
     if (criteria) {
       submission.mutate(criteria);
     } else if (forms.kind === 'flight') {

@@ -22,6 +22,7 @@ import { FlightFields } from '../flights/FlightFields';
 import { HotelFields } from '../hotels/HotelFields';
 import { IdeaCarousel } from '../ideas/IdeaCarousel';
 import type { TripIdea } from '../ideas/useTripIdeas';
+import { MIN_LEG_COUNT } from '../multi-city/legDrafts';
 import type { FormErrors, SearchForms } from '../searchForms';
 import { SEARCH_KIND_ICONS } from '../searchKindIcons';
 import { styles } from './SearchScreen.styles';
@@ -60,7 +61,7 @@ export function SearchScreenView(props: SearchScreenViewProps) {
       <ScreenBody>
         <IdeaCarousel
           ideas={props.ideas}
-          hasExtraFormRow={props.forms.flightForm.isAnywhere}
+          extraFormRowCount={countExtraFormRows(props.forms)}
           onSelect={props.onIdeaSelect}
         />
         <Card style={styles.formCard}>
@@ -97,6 +98,12 @@ export function SearchScreenView(props: SearchScreenViewProps) {
       </ScreenBody>
     </Screen>
   );
+}
+
+function countExtraFormRows({ flightForm }: SearchForms): number {
+  return flightForm.tripType === 'multiCity'
+    ? flightForm.legs.length - MIN_LEG_COUNT
+    : Number(flightForm.isAnywhere);
 }
 
 function getSubmitLabelKey({ kind, flightForm }: SearchForms) {
