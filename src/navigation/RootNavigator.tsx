@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AirportGuideScreen } from '@/features/airport-guide';
+import { AlertDetailScreen, AlertFormScreen } from '@/features/alerts';
 import { SignInScreen } from '@/features/auth';
 import { BudgetSearchScreen } from '@/features/budget-search';
 import { FareCalendarScreen } from '@/features/fare-calendar';
@@ -37,6 +38,8 @@ export function RootNavigator() {
       <Stack.Screen name="BookingForm" component={BookingFormScreen} />
       <Stack.Screen name="SharedTrip" component={SharedTripScreen} />
       <Stack.Screen name="AirportGuide" component={AirportGuideScreen} />
+      <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+      <Stack.Screen name="AlertForm" component={AlertFormScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Travellers" component={TravellersScreen} />
       <Stack.Screen name="TravellerForm" component={TravellerFormScreen} />

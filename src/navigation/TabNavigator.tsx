@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
+import { AlertsScreen } from '@/features/alerts';
 import { SignedOutTabScreen } from '@/features/auth';
 import { ProfileScreen } from '@/features/profile';
 import { SearchScreen } from '@/features/search';
@@ -24,7 +25,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Trips" component={TripsScreen} />
-      <Tab.Screen name="Alerts" component={SignedOutTabScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
       <Tab.Screen name="FlightStatus" component={SignedOutTabScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

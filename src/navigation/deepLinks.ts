@@ -11,6 +11,7 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   screens: {
     Tabs: { screens: { Trips: 'trips', Alerts: 'alerts', FlightStatus: 'flights', Profile: 'profile' } },
     TripDetail: 'trips/:tripId',
+    AlertDetail: 'alerts/:alertId',
     SharedTrip: 't/:token',
     AirportGuide: 'airports/:iata([A-Z]{3})',
   },

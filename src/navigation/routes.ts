@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Search } from '@/api/schema';
+import type { Alert, Search } from '@/api/schema';
 import type { AirportGuideParams } from '@/features/airport-guide';
 import type {
   BudgetSearchParams,
@@ -37,6 +37,8 @@ export type RootStackParamList = {
   CarSegment: { tripId: string; segmentId: string };
   BookingForm: { bookingId?: string; prefill?: BookingPrefill; suggestedDate?: string };
   SharedTrip: { token: string };
+  AlertDetail: { alertId: string };
+  AlertForm: { alert: Alert } | undefined;
   Inbox: undefined;
   NotificationSettings: undefined;
   AirportGuide: AirportGuideParams;

@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 
+import { MINUTE_MS } from '@/api/queryClient';
 import type { Alert, PriceChange } from '@/api/schema';
 import type { ChartPoint } from '@/components/charts';
 import { formatPartySize, type FlightCriteria } from '@/features/search';
-import { formatDate, formatDateRange } from '@/i18n/dates';
+import { formatDate, formatDateRange, formatInstant } from '@/i18n/dates';
 import { formatPrice } from '@/i18n/money';
 import { joinDetails } from '@/i18n/text';
 
@@ -67,4 +68,12 @@ export function isSoldOut(alert: Alert): boolean {
 
 export function listChartPoints({ history }: Alert): ChartPoint[] {
   return history.map(point => ({ date: point.observedAt, price: Number(point.price) }));
+}
+
+export function formatCheckTime(checkedAt: string, now: number): string {
+  const minutes = Math.floor((now - Date.parse(checkedAt)) / MINUTE_MS);
+  if (minutes >= 60) {
+    return t('alerts:checked.at', { time: formatInstant(checkedAt) });
+  }
+  return minutes < 1 ? t('alerts:checked.now') : t('alerts:checked.minutes', { count: minutes });
 }

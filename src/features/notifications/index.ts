@@ -1,6 +1,6 @@
 export { InboxButton } from './components/InboxButton';
 export { NotificationReceiver } from './components/NotificationReceiver';
-export { NotificationsDeniedBanner } from './components/PermissionNotice';
+export { NotificationsDeniedBanner, PermissionNotice } from './components/PermissionNotice';
 export {
   clearNotifications,
   replaceScheduledNotifications,

@@ -3,7 +3,7 @@ import { navigationRef } from '@/navigation/routes';
 
 const OPENERS_BY_TARGET_TYPE: Record<NotificationTarget['type'], (id: string) => void> = {
   flight: () => navigationRef.navigate('Tabs', { screen: 'FlightStatus' }, { pop: true }),
-  alert: () => navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true }),
+  alert: alertId => navigationRef.navigate('AlertDetail', { alertId }),
   trip: tripId => navigationRef.navigate('TripDetail', { tripId }),
   booking: () => navigationRef.navigate('Tabs', { screen: 'Trips' }, { pop: true }),
 };

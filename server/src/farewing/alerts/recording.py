@@ -27,7 +27,7 @@ CHECK_INTERVAL = timedelta(hours=6)
 
 
 def record_observation(context: Context, search_key: str, current: Observation, rates: Rates) -> None:
-    """Does nothing if a newer observation is stored or `current` is unreliable, so that the retry stays due."""
+    """Ignores an outdated or unreliable `current`, which leaves the search due for its retry."""
     with context.database.begin() as session:
         search = session.get(AlertSearch, search_key, with_for_update=True)
         if search is None:

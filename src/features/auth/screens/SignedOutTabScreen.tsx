@@ -6,7 +6,7 @@ import { TAB_ICONS } from '@/navigation/TabBar';
 
 import { SignedOutCard } from '../components/SignedOutCard';
 
-export function SignedOutTabScreen({ route, navigation }: TabScreenProps<'Alerts' | 'FlightStatus'>) {
+export function SignedOutTabScreen({ route, navigation }: TabScreenProps<'FlightStatus'>) {
   const { t } = useTranslation(['auth', 'common']);
   return (
     <Screen>

@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
+import { WatchPriceButton } from '@/features/alerts';
 import { FIXTURE_NOW } from '@dev/fixtures/clock';
 import { flightCriteria } from '@dev/fixtures/flightResults';
 import { buyForecast, shortHistoryForecast, waitForecast } from '@dev/fixtures/forecasts';
@@ -18,6 +19,7 @@ const meta = {
     cachedAt: FIXTURE_NOW,
     isOffline: false,
     isRefreshing: false,
+    watchButton: <WatchPriceButton criteria={flightCriteria} placement="footer" />,
     onRefresh: noop,
     onBack: noop,
   },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
+import { WatchPriceButton } from '@/features/alerts';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useForecast } from '../hooks/useForecast';
@@ -27,6 +28,7 @@ export function ForecastScreen({ route, navigation }: RootScreenProps<'Forecast'
       cachedAt={query.dataUpdatedAt}
       isOffline={isOffline}
       isRefreshing={isRefreshing}
+      watchButton={<WatchPriceButton criteria={criteria} placement="footer" />}
       onRefresh={refreshForecast}
       onBack={navigation.goBack}
     />

@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { PriceForecast } from '@/api/schema';
 import { ErrorCard, OfflineBanner, Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
-import { Button } from '@/components/ui';
+import { Button, Row } from '@/components/ui';
 import { describeSearch, type FlightCriteria } from '@/features/search';
 import { formatDateRange } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
@@ -19,6 +21,7 @@ interface ForecastScreenViewProps {
   cachedAt: number;
   isOffline: boolean;
   isRefreshing: boolean;
+  watchButton: ReactNode;
   onRefresh: () => void;
   onBack: () => void;
 }
@@ -48,8 +51,13 @@ export function ForecastScreenView(props: ForecastScreenViewProps) {
         </ScreenBody>
       )}
       <ScreenFooter>
-        <Button label={t('seeFlights')} onPress={onBack} />
+        <Row wrap gap="sm">
+          {props.watchButton}
+          <Button label={t('seeFlights')} onPress={onBack} style={styles.button} />
+        </Row>
       </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
+import { WatchPriceButton } from '@/features/alerts';
 import { ForecastBanner } from '@/features/forecast';
 import { buildFareCalendarParams, getSearchKey, isSingleRouteSearch } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -34,6 +35,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
           <ForecastBanner criteria={criteria} onPress={() => navigation.navigate('Forecast', { criteria })} />
         )
       }
+      headerActions={<WatchPriceButton criteria={criteria} placement="header" />}
       selection={selection}
       isOffline={isOffline}
       onSelectionChange={setSelection}

@@ -30,6 +30,7 @@ export interface ResultsScreenViewProps<Row extends ResultRow, Filters extends R
   error: Error | null;
   /** Scrolls with the list, above its first row. */
   banner?: ReactNode;
+  headerActions?: ReactNode;
   selection: ResultSelection<Filters>;
   isStale: boolean;
   isRefreshing: boolean;
@@ -49,7 +50,7 @@ export function ResultsScreenView<Row extends ResultRow, Filters extends ResultF
   const { title, subtitle } = describeSearch(props.criteria);
   return (
     <Screen>
-      <StackHeader title={title} subtitle={subtitle} onBack={props.onBack} />
+      <StackHeader title={title} subtitle={subtitle} actions={props.headerActions} onBack={props.onBack} />
       {props.isOffline && <OfflineBanner cachedAt={results && Date.parse(results.search.createdAt)} />}
       {results && (results.offers.length > 0 || !error) ? (
         <LoadedResults {...props} results={results} />

@@ -9,16 +9,19 @@ import { createStyles, radius, size, spacing } from '@/theme';
 import { DEFAULT_NIGHTS, listBookableMonths, type FlexibleDates } from './flexibleSearch';
 
 const MAX_NIGHTS = 60;
+const MAX_STAY_NIGHTS = 30;
 const MAX_MONTH_COUNT = 12;
 
 interface MonthPickerProps {
   initialMonth?: string;
   initialNights: number | null;
+  /** A hotel stay cannot be one way. */
+  isStay?: boolean;
   onConfirm: (dates: FlexibleDates) => void;
 }
 
 /** The content of a Popup that picks a month and a trip length. */
-export function MonthPicker({ initialMonth, initialNights, onConfirm }: MonthPickerProps) {
+export function MonthPicker({ initialMonth, initialNights, isStay, onConfirm }: MonthPickerProps) {
   const { t } = useTranslation(['fares', 'search', 'common']);
   const styles = useStyles();
   const [chosenMonth, setChosenMonth] = useState(initialMonth);
@@ -34,7 +37,7 @@ export function MonthPicker({ initialMonth, initialNights, onConfirm }: MonthPic
         onPress: () => selectedMonth && onConfirm({ month: selectedMonth, nights }),
       }}
     >
-      <Row wrap gap="sm" align="stretch" role="radiogroup">
+      <Row wrap gap="sm" align="stretch" role="radiogroup" style={styles.months}>
         {months.map(month => (
           <MonthTile
             key={month}
@@ -44,17 +47,30 @@ export function MonthPicker({ initialMonth, initialNights, onConfirm }: MonthPic
           />
         ))}
       </Row>
-      <Row wrap gap="sm" role="radiogroup" style={styles.tripTypes}>
-        <Chip
-          role="radio"
-          label={t('search:tripType.roundTrip')}
-          isSelected={nights !== null}
-          onPress={() => setNights(nights ?? DEFAULT_NIGHTS)}
-        />
-        <Chip role="radio" label={t('oneWay')} isSelected={nights === null} onPress={() => setNights(null)} />
-      </Row>
+      {!isStay && (
+        <Row wrap gap="sm" role="radiogroup" style={styles.tripTypes}>
+          <Chip
+            role="radio"
+            label={t('search:tripType.roundTrip')}
+            isSelected={nights !== null}
+            onPress={() => setNights(nights ?? DEFAULT_NIGHTS)}
+          />
+          <Chip
+            role="radio"
+            label={t('oneWay')}
+            isSelected={nights === null}
+            onPress={() => setNights(null)}
+          />
+        </Row>
+      )}
       {nights !== null && (
-        <Stepper label={t('dates.nights')} value={nights} min={1} max={MAX_NIGHTS} onChange={setNights} />
+        <Stepper
+          label={t('dates.nights')}
+          value={nights}
+          min={1}
+          max={isStay ? MAX_STAY_NIGHTS : MAX_NIGHTS}
+          onChange={setNights}
+        />
       )}
     </PopupBody>
   );
@@ -106,5 +122,6 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.inset,
   },
   selectedTile: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  tripTypes: { marginTop: spacing.lg, marginBottom: spacing.xs },
+  months: { marginBottom: spacing.lg },
+  tripTypes: { marginBottom: spacing.xs },
 }));

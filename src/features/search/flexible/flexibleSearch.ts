@@ -17,6 +17,8 @@ export interface FlexibleDates {
   nights: number | null;
 }
 
+export type TravelDates = Pick<FlightForm, 'tripType' | 'dates' | 'flexibleDates'>;
+
 export interface FlexibleSearch extends FlexibleDates {
   origin: Location;
   party: FlightParty;
@@ -53,7 +55,7 @@ export function formatFareBasis({ cabin }: FlightParty): string {
 }
 
 /** Returns the form's flexible dates, adjusted to a trip type that may have changed since they were chosen. */
-export function getFlexibleDates({ flexibleDates, tripType }: FlightForm): FlexibleDates | null {
+export function getFlexibleDates({ flexibleDates, tripType }: TravelDates): FlexibleDates | null {
   return (
     flexibleDates && {
       month: flexibleDates.month,
@@ -77,9 +79,9 @@ export function buildFareCalendarParams({ legs, party, checkedBags }: FlightCrit
 
 /** Returns the search for the flights behind `fare`. */
 export function buildFareCriteria(
-  { origin, party, checkedBags }: FlexibleSearch,
+  { origin, party, checkedBags }: Omit<FlexibleSearch, keyof FlexibleDates>,
   destination: Location,
-  { departureDate, returnDate }: DatedFare,
+  { departureDate, returnDate }: Omit<DatedFare, 'price'>,
 ): FlightCriteria {
   const legs = [{ origin, destination, date: departureDate }];
   if (returnDate) {

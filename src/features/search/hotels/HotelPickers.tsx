@@ -47,7 +47,13 @@ export function HotelPickers(props: FormPickersProps<HotelForm, HotelField>) {
   );
 }
 
-function OccupancyPicker({ value, onConfirm }: { value: Occupancy; onConfirm: (value: Occupancy) => void }) {
+export function OccupancyPicker({
+  value,
+  onConfirm,
+}: {
+  value: Occupancy;
+  onConfirm: (value: Occupancy) => void;
+}) {
   const { t } = useTranslation(['hotels', 'common']);
   const [{ guests, rooms }, setOccupancy] = useState(value);
   return (

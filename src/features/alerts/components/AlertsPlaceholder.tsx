@@ -1,0 +1,53 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+
+import { isNotFoundError } from '@/api/errors';
+import { ErrorCard, StateCard } from '@/components/common';
+import { Column, Skeleton, SkeletonBlock } from '@/components/ui';
+import { SignedOutCard } from '@/features/auth';
+import type { LoadState } from '@/hooks/useLoadState';
+import { radius } from '@/theme';
+
+interface AlertsPlaceholderProps extends LoadState {
+  skeletonHeights: number[];
+  onSignIn: () => void;
+}
+
+/** Takes the place of the list or of one alert while there is no data. */
+export function AlertsPlaceholder({
+  isSignedIn,
+  error,
+  skeletonHeights,
+  onRefresh,
+  onSignIn,
+}: AlertsPlaceholderProps) {
+  const { t } = useTranslation('alerts');
+  if (!isSignedIn) {
+    return (
+      <SignedOutCard
+        icon={Bell}
+        title={t('signedOut.title')}
+        message={t('signedOut.message')}
+        onSignIn={onSignIn}
+      />
+    );
+  }
+  if (isNotFoundError(error)) {
+    return (
+      <StateCard icon={BellOff} title={t('detail.deleted.title')} message={t('detail.deleted.message')} />
+    );
+  }
+  if (error) {
+    return <ErrorCard error={error} onRetry={onRefresh} />;
+  }
+  return (
+    <Skeleton>
+      <Column gap="md">
+        {skeletonHeights.map((height, index) => (
+          <SkeletonBlock key={index} height={height} borderRadius={radius.card} />
+        ))}
+      </Column>
+    </Skeleton>
+  );
+}

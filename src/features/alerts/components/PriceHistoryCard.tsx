@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Alert } from '@/api/schema';
+import { PriceChart } from '@/components/charts';
+import { Badge, Card, Column, Divider, Row, Text } from '@/components/ui';
+import { formatPrice } from '@/i18n/money';
+
+import { getAlertBadge } from '../alertBadge';
+import { formatCheckTime, listChartPoints } from '../describeAlert';
+
+export function PriceHistoryCard({ alert, now }: { alert: Alert; now: number }) {
+  const { t } = useTranslation('alerts');
+  const points = useMemo(() => listChartPoints(alert), [alert]);
+  const { accessibilityLabel, ...badge } = getAlertBadge(alert);
+  return (
+    <Card>
+      <View>
+        {alert.price !== null && (
+          <Text variant="caption" color="caption">
+            {t(alert.options.length > 0 ? 'detail.lowestNow' : 'detail.lastSeen')}
+          </Text>
+        )}
+        <Row wrap gap="xs" justify="space-between">
+          {alert.price !== null && (
+            <Text variant="hero" isTabular isCompact>
+              {formatPrice(alert.price, alert.currency)}
+            </Text>
+          )}
+          <View accessible aria-label={accessibilityLabel}>
+            <Badge {...badge} />
+          </View>
+        </Row>
+        {alert.checkedAt !== null && (
+          <Text variant="caption" color="caption">
+            {formatCheckTime(alert.checkedAt, now)}
+          </Text>
+        )}
+        {points.length > 0 && (
+          <PriceChart label={t('detail.chart')} points={points} currency={alert.currency} />
+        )}
+      </View>
+      {points.length > 1 && (
+        <PriceRange prices={points.map(point => point.price)} currency={alert.currency} />
+      )}
+      {points.length <= 1 && alert.active && <Text color="secondary">{t('detail.firstPoint')}</Text>}
+    </Card>
+  );
+}
+
+function PriceRange({ prices, currency }: { prices: number[]; currency: string }) {
+  const { t } = useTranslation('alerts');
+  const figures = [
+    { label: t('detail.first'), price: prices[0] },
+    { label: t('detail.lowest'), price: Math.min(...prices) },
+    { label: t('detail.highest'), price: Math.max(...prices) },
+  ];
+  return (
+    <>
+      <Divider />
+      <Row wrap gap="md" justify="space-between">
+        {figures.map(({ label, price }) => (
+          <Column key={label} accessible>
+            <Text variant="caption" color="caption">
+              {label}
+            </Text>
+            <Text variant="value" isTabular>
+              {formatPrice(price, currency)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </>
+  );
+}
