@@ -33,6 +33,11 @@ def test_map_has_the_version_that_the_guide_names(client, context):
     )
 
 
+@pytest.mark.parametrize(("iata", "expected"), [("BOS", "Boston Logan"), ("SIN", "Singapore Changi")])
+def test_guide_is_named_after_the_city_and_the_airport(context, iata, expected):
+    assert get_guide(context, iata).name == expected
+
+
 def test_airport_that_was_never_imported_has_an_empty_guide(client):
     guide = client.get("/airports/OSL").json()
 

@@ -2,6 +2,7 @@ import re
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from anyascii import anyascii
 from sqlalchemy import func, select
 
 from farewing.airports.gate_names import list_gate_name_candidates
@@ -23,6 +24,11 @@ def require_airport(iata: str) -> Location:
     if airport is None:
         raise NotFoundError("We don't know this airport.")
     return airport
+
+
+def format_airport_name(airport: Location) -> str:
+    name = GENERIC_NAME_SUFFIX_PATTERN.sub("", airport.name)
+    return name if anyascii(airport.city) in anyascii(name) else f"{airport.city} {name}"
 
 
 def serialize_venue(venue: Venue) -> AirportVenue:
@@ -55,7 +61,7 @@ def get_guide(context: Context, iata: str) -> AirportGuide:
         ).all()
     return AirportGuide(
         iata=iata,
-        name=GENERIC_NAME_SUFFIX_PATTERN.sub("", airport.name),
+        name=format_airport_name(airport),
         city=airport.city,
         tz=airport.tz,
         map_version=rows[0].map_version if rows else None,

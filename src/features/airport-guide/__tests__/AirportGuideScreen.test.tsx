@@ -5,6 +5,7 @@ import { createFlightStatusHandlers } from '@dev/api/flightStatusHandlers';
 import { failWithNetworkError, refuseWith, type Handlers } from '@dev/api/handlers';
 import { bostonGuide, buildPositionUpdate } from '@dev/fixtures/airportGuides';
 import { buildFlightStatus } from '@dev/fixtures/flightStatuses';
+import { outboundFlight, romeTrip } from '@dev/fixtures/trips';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
 
 import type { AirportGuideParams } from '../guideFlights';
@@ -76,6 +77,18 @@ it('starts from a chosen point, without a live dot, when permission is denied', 
 
   expect(screen.getByRole('button', { name: 'From: Train station' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Your location')).not.toBeOnTheScreen();
+});
+
+it("opens from a flight segment with the route to that flight's gate", async () => {
+  const handlers = createFlightStatusHandlers([
+    buildFlightStatus({ flightKey: outboundFlight.flightKey, depGate: 'C12' }),
+  ]);
+  await renderApp({ isSignedIn: true, handlers });
+  await openScreen('FlightSegment', { tripId: romeTrip.id, segmentId: outboundFlight.id });
+
+  await pressControl('button', 'Boston airport guide · Route to gate C12 · security 12 min');
+
+  expect(screen.getByText(/min to gate C12/)).toBeOnTheScreen();
 });
 
 it('follows a gate change', async () => {
