@@ -11,21 +11,33 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   /** A checkbox toggles, a radio is one of several and is filled when selected, a button opens something. */
   role?: 'checkbox' | 'radio' | 'button';
   isSelected?: boolean;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   hasChevron?: boolean;
 }
 
-export function Chip({ label, onPress, role = 'checkbox', isSelected = false, icon, hasChevron }: ChipProps) {
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  role = 'checkbox',
+  isSelected = false,
+  icon,
+  trailingIcon,
+  hasChevron,
+}: ChipProps) {
   const styles = useStyles();
   const selectedColor = role === 'radio' ? 'onFill' : 'accent';
   const color = isSelected ? selectedColor : 'secondary';
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
@@ -36,6 +48,7 @@ export function Chip({ label, onPress, role = 'checkbox', isSelected = false, ic
       <Text weight="semibold" color={color}>
         {label}
       </Text>
+      {trailingIcon && <Icon icon={trailingIcon} size={size.iconSmall} color={color} />}
       {hasChevron && <Icon icon={ChevronDown} size={size.iconSmall} color={color} />}
     </Touchable>
   );

@@ -19,6 +19,7 @@ export {
 export { MonthPicker } from './flexible/MonthPicker';
 export { TravelDatesPopup } from './flexible/TravelDatesPopup';
 export { useDestinationFares } from './flexible/useDestinationFares';
+export { useMeetUpFares, type MeetUpQuery } from './flexible/useMeetUpFares';
 export { useOpenFare } from './flexible/useOpenFare';
 export { formatPartySize, formatRoute } from './flights/describeFlightSearch';
 export {

@@ -8,7 +8,7 @@ import { formatPrice } from '@/i18n/money';
 import { radius } from '@/theme';
 
 interface DestinationMapProps {
-  origin: Location;
+  origins: Location[];
   /** Cheapest first, which is also the priority of their labels. */
   fares: DestinationFare[];
   currency: string;
@@ -18,7 +18,7 @@ interface DestinationMapProps {
 }
 
 export function DestinationMap({
-  origin,
+  origins,
   fares,
   currency,
   selectedCode,
@@ -28,7 +28,11 @@ export function DestinationMap({
   const { t } = useTranslation('fares');
   const markers = useMemo(
     (): MapMarker[] => [
-      { id: origin.code, position: origin, tone: 'neutral' },
+      ...origins.map((origin, index): MapMarker => ({
+        id: `origin-${index}`,
+        position: origin,
+        tone: 'neutral',
+      })),
       ...fares.map(({ destination, price }) => {
         const label = formatPrice(price, currency);
         return {
@@ -40,12 +44,19 @@ export function DestinationMap({
         };
       }),
     ],
-    [origin, fares, currency, selectedCode, t],
+    [origins, fares, currency, selectedCode, t],
   );
   const focus = useMemo(() => markers.map(marker => marker.position), [markers]);
   const lines = markers
     .filter(marker => marker.isSelected)
-    .map(marker => ({ id: marker.id, from: origin, to: marker.position, isDashed: true }));
+    .flatMap(marker =>
+      origins.map((origin, index) => ({
+        id: `${marker.id}-${index}`,
+        from: origin,
+        to: marker.position,
+        isDashed: true,
+      })),
+    );
 
   return (
     <WorldMap

@@ -1,13 +1,16 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { DestinationFare } from '@/api/schema';
 import { DestinationImage } from '@/components/map';
-import { Column, Row, Skeleton, SkeletonBlock, Text, Touchable } from '@/components/ui';
+import { Badge, Column, Row, Skeleton, SkeletonBlock, Text, Touchable } from '@/components/ui';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDateRange } from '@/i18n/dates';
 import { formatPrice } from '@/i18n/money';
 import { joinDetails } from '@/i18n/text';
 import { radius, spacing, useTheme } from '@/theme';
+
+import { isMeetUpFare } from '../meetUp';
 
 const IMAGE_SIZE = { width: 68, height: 60 };
 
@@ -19,36 +22,66 @@ interface DestinationRowProps {
 }
 
 export function DestinationRow({ fare, currency, isHighlighted, onPress }: DestinationRowProps) {
+  const { t } = useTranslation('fares');
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   const { destination } = fare;
   const area = [destination.region, destination.country].filter(Boolean).join(', ');
   const dates = formatDateRange(fare.departureDate, fare.returnDate);
   const price = formatPrice(fare.price, currency);
+  const originFares = (isMeetUpFare(fare) ? fare.originFares : []).map(originFare => ({
+    code: originFare.origin.code,
+    city: originFare.origin.city,
+    price: formatPrice(originFare.price, currency),
+  }));
+  const totalCaption = originFares.length > 0 && t('meetUp.totalCaption', { count: originFares.length });
   const priceText = (
-    <Text variant="heading" isTabular style={styles.price}>
-      {price}
-    </Text>
+    <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
+      <Text variant="heading" isTabular>
+        {price}
+      </Text>
+      {totalCaption && (
+        <Text variant="caption" color="caption">
+          {totalCaption}
+        </Text>
+      )}
+    </Column>
   );
   return (
     <Touchable
-      label={joinDetails(destination.city, area, dates, price)}
+      label={joinDetails(
+        destination.city,
+        area,
+        dates,
+        price,
+        totalCaption,
+        ...originFares.map(values => t('meetUp.originFare', values)),
+      )}
       testID="destination-row"
       onPress={onPress}
       style={[styles.row, isHighlighted && { backgroundColor: colors.accentTint }]}
     >
-      <DestinationImage location={destination} style={styles.image} />
-      <Column fill>
-        <Text variant="value">{destination.city}</Text>
-        <Text variant="caption" color="caption" numberOfLines={hasLargeText ? undefined : 1}>
-          {area}
-        </Text>
-        <Text variant="caption" weight="medium" color="secondary">
-          {dates}
-        </Text>
-        {hasLargeText && priceText}
-      </Column>
-      {!hasLargeText && priceText}
+      <Row gap="md">
+        <DestinationImage location={destination} style={styles.image} />
+        <Column fill>
+          <Text variant="value">{destination.city}</Text>
+          <Text variant="caption" color="caption" numberOfLines={hasLargeText ? undefined : 1}>
+            {area}
+          </Text>
+          <Text variant="caption" weight="medium" color="secondary">
+            {dates}
+          </Text>
+          {hasLargeText && priceText}
+        </Column>
+        {!hasLargeText && priceText}
+      </Row>
+      {originFares.length > 0 && (
+        <Row wrap gap="xs">
+          {originFares.map((values, index) => (
+            <Badge key={index} label={t('meetUp.originBadge', values)} />
+          ))}
+        </Row>
+      )}
     </Touchable>
   );
 }
@@ -57,7 +90,7 @@ export function DestinationSkeleton() {
   return (
     <Skeleton>
       {(['55%', '40%', '60%', '45%'] as const).map(width => (
-        <Row key={width} style={[styles.row, styles.skeletonRow]}>
+        <Row key={width} gap="md" style={styles.skeletonRow}>
           <SkeletonBlock {...IMAGE_SIZE} borderRadius={radius.inset} />
           <Column fill gap="sm">
             <SkeletonBlock width={width} height={spacing.lg} />
@@ -71,14 +104,7 @@ export function DestinationSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-  skeletonRow: { paddingHorizontal: 0 },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  skeletonRow: { paddingVertical: 10 },
   image: { ...IMAGE_SIZE, borderRadius: radius.inset },
-  price: { flexShrink: 0 },
 });

@@ -1,8 +1,10 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { budgetSearchParams, destinationFares, faresUnavailableError } from '@dev/fixtures/fares';
+import { meetUpParams, meetUpResult } from '@dev/fixtures/meetUp';
 import { noop } from '@dev/stories/noop';
 
+import { MeetUpFarePopup } from '../components/MeetUpFarePopup';
 import { BudgetSearchScreenView } from './BudgetSearchScreen.view';
 
 const meta = {
@@ -46,3 +48,27 @@ export const NoFlights: Story = { args: { result: { ...destinationFares, fares: 
 export const Failed: Story = { args: { result: undefined, error: faresUnavailableError } };
 
 export const Offline: Story = { args: { isOffline: true } };
+
+export const MeetUp: Story = { args: { search: meetUpParams, result: meetUpResult } };
+
+export const MeetUpFares: Story = {
+  args: { ...MeetUp.args, selectedCode: 'LIS' },
+  render: args => (
+    <>
+      <BudgetSearchScreenView {...args} />
+      <MeetUpFarePopup
+        isOpen
+        fare={meetUpResult.fares[1]}
+        currency="USD"
+        onOriginPress={noop}
+        onClose={noop}
+      />
+    </>
+  ),
+};
+
+export const MeetUpLoading: Story = { args: { search: meetUpParams, result: undefined } };
+
+export const MeetUpEmpty: Story = { args: { search: meetUpParams, result: { ...meetUpResult, fares: [] } } };
+
+export const MeetUpFailed: Story = { args: { ...MeetUpLoading.args, error: faresUnavailableError } };

@@ -2,18 +2,25 @@ import { useState } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
 import { useCurrency } from '@/api/currency';
-import { useDestinationFares, useOpenFare } from '@/features/search';
+import { useDestinationFares, useMeetUpFares, useOpenFare } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
 
+import { applyMeetUpParty, buildMeetUpQuery } from '../meetUp';
 import { BudgetSearchScreenView } from './BudgetSearchScreen.view';
 
 export function BudgetSearchScreen({ route, navigation }: RootScreenProps<'BudgetSearch'>) {
-  const [search, setSearch] = useState(route.params);
+  const [params, setParams] = useState(route.params);
   const [selectedCode, setSelectedCode] = useState<string>();
-  const { origin, month, nights, party } = search;
-  const destinationFares = useDestinationFares({ origin: origin.code, month, nights, cabin: party.cabin });
-  const openFare = useOpenFare(search);
   const currency = useCurrency();
+  const search = applyMeetUpParty(params);
+  const { origin, month, nights, party } = search;
+  const meetUpQuery = buildMeetUpQuery(search, currency);
+  const meetUpFares = useMeetUpFares(meetUpQuery);
+  const singleOriginFares = useDestinationFares(
+    meetUpQuery ? null : { origin: origin.code, month, nights, cabin: party.cabin },
+  );
+  const destinationFares = meetUpQuery ? meetUpFares : singleOriginFares;
+  const openFare = useOpenFare(search);
   const isOffline = useIsOffline();
 
   return (
@@ -25,9 +32,9 @@ export function BudgetSearchScreen({ route, navigation }: RootScreenProps<'Budge
       selectedCode={selectedCode}
       isRefreshing={destinationFares.isRefetching}
       isOffline={isOffline}
-      onSearchChange={changes => setSearch(current => ({ ...current, ...changes }))}
+      onSearchChange={changes => setParams(current => ({ ...current, ...changes }))}
       onSelect={setSelectedCode}
-      onFarePress={fare => openFare(fare.destination, fare)}
+      onFarePress={(fare, fareOrigin) => openFare(fare.destination, fare, fareOrigin)}
       onRetry={() => destinationFares.refetch()}
       onBack={navigation.goBack}
     />

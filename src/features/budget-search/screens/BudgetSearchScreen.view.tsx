@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { BudgetSearchResult, DestinationFare } from '@/api/schema';
+import type { BudgetSearchResult, DestinationFare, Location } from '@/api/schema';
 import { ErrorCard, OfflineBanner, Screen, StackHeader } from '@/components/common';
 import { Popup } from '@/components/modals';
 import { Column, IconButton, Row, Text, TextButton } from '@/components/ui';
@@ -25,13 +25,17 @@ import { DestinationList } from '../components/DestinationList';
 import { DestinationMap } from '../components/DestinationMap';
 import { DestinationSkeleton } from '../components/DestinationRow';
 import { MapSheetLayout } from '../components/MapSheetLayout';
+import { MeetUpFarePopup } from '../components/MeetUpFarePopup';
 import { NoDestinationsCard } from '../components/NoDestinationsCard';
+import { NoMeetUpCard } from '../components/NoMeetUpCard';
+import { OriginChips } from '../components/OriginChips';
+import { isMeetUpFare, isMeetUpSearch, listOrigins } from '../meetUp';
 import { styles } from './BudgetSearchScreen.styles';
 
 export interface BudgetSearchScreenViewProps {
   search: BudgetSearchParams;
   currency: string;
-  /** Holds every destination, so that the budget can change without a request. */
+  /** From one origin it holds every destination, so that the budget can change without a request. */
   result?: BudgetSearchResult;
   error: Error | null;
   selectedCode?: string;
@@ -39,7 +43,7 @@ export interface BudgetSearchScreenViewProps {
   isOffline: boolean;
   onSearchChange: (changes: Partial<BudgetSearchParams>) => void;
   onSelect: (code: string) => void;
-  onFarePress: (fare: DestinationFare) => void;
+  onFarePress: (fare: DestinationFare, origin: Location) => void;
   onRetry: () => void;
   onBack: () => void;
 }
@@ -47,13 +51,28 @@ export interface BudgetSearchScreenViewProps {
 export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
   const { t } = useTranslation(['fares', 'search']);
   const { search, currency, result, error, selectedCode, onSearchChange, onRetry } = props;
-  const [openPicker, setOpenPicker] = useState<'dates' | 'budget' | null>(null);
+  const [openPicker, setOpenPicker] = useState<'dates' | 'budget' | 'traveller' | null>(null);
+  const { origin, otherOrigins } = search;
+  const origins = useMemo(() => listOrigins({ origin, otherOrigins }), [origin, otherOrigins]);
+  const isMeetUp = isMeetUpSearch(search);
   // The list and the map may lag behind the slider.
   const maxBudget = useDeferredValue(search.maxBudget ?? Infinity);
+  // The server applies the budget of a meet-up, because the budget can change the best dates.
   const fares = useMemo(
-    () => result?.fares.filter(fare => Number(fare.price) <= maxBudget) ?? [],
+    () => result?.fares.filter(fare => isMeetUpFare(fare) || Number(fare.price) <= maxBudget) ?? [],
     [result, maxBudget],
   );
+  const selectedFare = fares.find(fare => fare.destination.code === selectedCode);
+  const budget = formatBudget(search.maxBudget, currency);
+
+  function openFare(fare: DestinationFare) {
+    if (isMeetUpFare(fare)) {
+      props.onSelect(fare.destination.code);
+      setOpenPicker('traveller');
+    } else {
+      props.onFarePress(fare, origin);
+    }
+  }
 
   function applyAndClose(changes: Partial<BudgetSearchParams>) {
     onSearchChange(changes);
@@ -65,15 +84,22 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
       return error ? <ErrorCard error={error} onRetry={onRetry} /> : <DestinationSkeleton />;
     }
     // A site that did not answer may have a fare within the budget; the notice above offers a retry.
-    return (
-      result.unansweredProviders.length === 0 && (
-        <NoDestinationsCard
-          origin={search.origin}
-          result={result}
-          onBudgetChange={amount => onSearchChange({ maxBudget: amount })}
-          onChangeDates={() => setOpenPicker('dates')}
-        />
-      )
+    if (result.unansweredProviders.length > 0) {
+      return null;
+    }
+    return isMeetUp ? (
+      <NoMeetUpCard
+        hasBudget={search.maxBudget !== null}
+        onClearBudget={() => onSearchChange({ maxBudget: null })}
+        onChangeDates={() => setOpenPicker('dates')}
+      />
+    ) : (
+      <NoDestinationsCard
+        origin={origin}
+        result={result}
+        onBudgetChange={amount => onSearchChange({ maxBudget: amount })}
+        onChangeDates={() => setOpenPicker('dates')}
+      />
     );
   }
 
@@ -88,12 +114,12 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
                 : t('destinations.heading')}
             </Text>
             <TextButton
-              label={formatBudget(search.maxBudget, currency)}
+              label={isMeetUp && search.maxBudget !== null ? t('meetUp.budget', { budget }) : budget}
               trailingIcon={ChevronDown}
               onPress={() => setOpenPicker('budget')}
             />
           </Row>
-          {result && result.fares.length > 0 && (
+          {!isMeetUp && result && result.fares.length > 0 && (
             <BudgetSlider
               fares={result.fares}
               maxBudget={search.maxBudget}
@@ -107,6 +133,10 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
           selectedCode={selectedCode}
           header={
             <Column gap="sm" style={styles.notices}>
+              <OriginChips
+                origins={origins}
+                onChange={([first, ...others]) => onSearchChange({ origin: first, otherOrigins: others })}
+              />
               {result && (
                 <FareNotices
                   search={search}
@@ -120,7 +150,7 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
           bottomPadding={bottomInset}
           isRefreshing={props.isRefreshing}
           onRefresh={onRetry}
-          onFarePress={props.onFarePress}
+          onFarePress={openFare}
         />
       </>
     );
@@ -129,11 +159,11 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
   return (
     <Screen background="card">
       <StackHeader
-        title={t('destinations.title', { city: search.origin.city })}
+        title={isMeetUp ? t('meetUp.title') : t('destinations.title', { city: origin.city })}
         subtitle={joinDetails(
           formatDate(`${search.month}-01`, 'month'),
           formatTripLength(search.nights),
-          formatFareBasis(search.party),
+          formatFareBasis(search.party, origins.length),
         )}
         actions={
           <IconButton
@@ -148,7 +178,7 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
       <MapSheetLayout
         map={
           <DestinationMap
-            origin={search.origin}
+            origins={origins}
             fares={fares}
             currency={currency}
             selectedCode={selectedCode}
@@ -172,6 +202,15 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
         onConfirm={amount => applyAndClose({ maxBudget: amount })}
         onClose={() => setOpenPicker(null)}
       />
+      {selectedFare && isMeetUpFare(selectedFare) && (
+        <MeetUpFarePopup
+          isOpen={openPicker === 'traveller'}
+          fare={selectedFare}
+          currency={currency}
+          onOriginPress={pressedOrigin => props.onFarePress(selectedFare, pressedOrigin)}
+          onClose={() => setOpenPicker(null)}
+        />
+      )}
     </Screen>
   );
 }

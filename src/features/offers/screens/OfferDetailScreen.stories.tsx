@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
 import { flightCriteria, memberFlightResults } from '@dev/fixtures/flightResults';
+import { multiCityCriteria, multiCityResults } from '@dev/fixtures/multiCity';
 import { noop } from '@dev/stories/noop';
 
 import type { FlightFilters } from '../flights/flightFilters';
@@ -37,3 +38,6 @@ export const Offline: Story = { args: { isOffline: true } };
 export const Loading: Story = { args: { results: undefined } };
 export const SoldOut: Story = { args: { itemId: 'withdrawn' } };
 export const Failed: Story = { args: { results: undefined, error: new ApiError('response', 500) } };
+export const MultiCity: Story = {
+  args: { criteria: multiCityCriteria, results: multiCityResults, itemId: '684' },
+};

@@ -8,6 +8,7 @@ import {
   guestFlightResults,
   memberFlightResults,
 } from '@dev/fixtures/flightResults';
+import { multiCityCriteria, multiCityResults, nearbyCriteria, nearbyResults } from '@dev/fixtures/multiCity';
 import { noop } from '@dev/stories/noop';
 
 import { FilterSheet } from '../components/FilterSheet';
@@ -109,3 +110,11 @@ export const NoSiteAnswered: Story = {
 export const TimedOut: Story = { args: { results: undefined, error: new ApiError('timeout') } };
 
 export const Offline: Story = { args: { isOffline: true } };
+
+export const MultiCity: Story = {
+  args: { criteria: multiCityCriteria, results: multiCityResults, banner: null },
+};
+
+export const NearbyAirports: Story = {
+  args: { criteria: nearbyCriteria, results: nearbyResults, banner: null },
+};

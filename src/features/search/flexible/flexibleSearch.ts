@@ -34,6 +34,8 @@ export interface FareCalendarParams extends FlexibleSearch {
 export interface BudgetSearchParams extends FlexibleSearch {
   /** For one adult, in the user's currency. */
   maxBudget: number | null;
+  /** The origins of the other travellers of a meet-up. */
+  otherOrigins?: Location[];
 }
 
 /** Returns the months in which a trip of `nights` can start. */
@@ -49,9 +51,12 @@ export function formatTripLength(nights: number | null): string {
   return nights === null ? t('fares:oneWay') : t('fares:nights', { count: nights });
 }
 
-/** Names what a fare covers, which is one adult whatever the party. */
-export function formatFareBasis({ cabin }: FlightParty): string {
-  return joinDetails(t('fares:oneAdult'), cabin !== 'economy' && t(`search:cabins.${cabin}`));
+/** Names what a fare covers, which is one adult per origin whatever the party. */
+export function formatFareBasis({ cabin }: FlightParty, originCount = 1): string {
+  return joinDetails(
+    t('search:party.adultCount', { count: originCount }),
+    cabin !== 'economy' && t(`search:cabins.${cabin}`),
+  );
 }
 
 /** Returns the form's flexible dates, adjusted to a trip type that may have changed since they were chosen. */

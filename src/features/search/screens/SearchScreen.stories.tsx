@@ -5,12 +5,14 @@ import { destinationFares } from '@dev/fixtures/fares';
 import { flightCriteria } from '@dev/fixtures/flightResults';
 import { hotelCriteria } from '@dev/fixtures/hotelResults';
 import { LOCATIONS } from '@dev/fixtures/locations';
+import { multiCityCriteria, nearbyCriteria } from '@dev/fixtures/multiCity';
 import { noop } from '@dev/stories/noop';
 
 import { buildCarForm } from '../cars/carForm';
 import { buildFlightForm } from '../flights/flightForm';
 import { buildHotelForm } from '../hotels/hotelForm';
 import { FEATURED_DESTINATIONS } from '../ideas/featuredDestinations';
+import { appendLeg } from '../multi-city/legDrafts';
 import { EMPTY_SEARCH_FORMS, type SearchForms } from '../searchForms';
 import { SearchScreenView } from './SearchScreen.view';
 
@@ -101,6 +103,23 @@ export const Anywhere: Story = {
       },
     },
   },
+};
+
+const multiCityForm = buildFlightForm(multiCityCriteria);
+
+export const MultiCity: Story = {
+  args: { forms: { ...forms, flightForm: multiCityForm }, recentSearches: [multiCityCriteria] },
+};
+
+export const MultiCityIncomplete: Story = {
+  args: {
+    forms: { ...forms, flightForm: { ...multiCityForm, legs: appendLeg(multiCityForm.legs.slice(0, 1)) } },
+    fieldErrors: { 'legs.1.destination': "Choose where you're flying to.", 'legs.1.date': 'Choose a date.' },
+  },
+};
+
+export const NearbyAirports: Story = {
+  args: { forms: { ...forms, flightForm: buildFlightForm(nearbyCriteria) } },
 };
 
 export const Submitting: Story = { args: { isSubmitting: true } };
