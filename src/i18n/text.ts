@@ -4,3 +4,7 @@ export const DETAIL_SEPARATOR = ' · ';
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
+
+export function formatFlightNumber({ carrier, number }: { carrier: string; number: number }): string {
+  return `${carrier} ${number}`;
+}

@@ -11,7 +11,13 @@ import { InboxScreen, NotificationSettingsScreen } from '@/features/notification
 import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
 import { CreditsScreen } from '@/features/profile';
 import { TravellerFormScreen, TravellersScreen } from '@/features/travellers';
-import { BookingFormScreen, SegmentScreen, SharedTripScreen, TripDetailScreen } from '@/features/trips';
+import {
+  BookingFormScreen,
+  FlightScreen,
+  SegmentScreen,
+  SharedTripScreen,
+  TripDetailScreen,
+} from '@/features/trips';
 import { motion } from '@/theme';
 
 import type { RootStackParamList } from './routes';
@@ -32,6 +38,7 @@ export function RootNavigator() {
       <Stack.Screen name="BudgetSearch" component={BudgetSearchScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+      <Stack.Screen name="Flight" component={FlightScreen} />
       <Stack.Screen name="FlightSegment" component={SegmentScreen} />
       <Stack.Screen name="HotelSegment" component={SegmentScreen} />
       <Stack.Screen name="CarSegment" component={SegmentScreen} />

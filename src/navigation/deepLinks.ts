@@ -10,6 +10,7 @@ const URL_PREFIX_PATTERN = /^(farewing:\/\/|https?:\/\/[^/]+\/)/;
 const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   screens: {
     Tabs: { screens: { Trips: 'trips', Alerts: 'alerts', FlightStatus: 'flights', Profile: 'profile' } },
+    Flight: 'flights/:flightKey([A-Z0-9]{3,6}-\\d{4}-\\d{2}-\\d{2}-[A-Z]{3})',
     TripDetail: 'trips/:tripId',
     AlertDetail: 'alerts/:alertId',
     SharedTrip: 't/:token',

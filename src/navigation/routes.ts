@@ -32,6 +32,7 @@ export type RootStackParamList = {
   BudgetSearch: BudgetSearchParams;
   OfferDetail: { criteria: SearchCriteria; itemId: string; offerId?: string };
   TripDetail: { tripId: string };
+  Flight: { flightKey: string };
   FlightSegment: { tripId: string; segmentId: string };
   HotelSegment: { tripId: string; segmentId: string };
   CarSegment: { tripId: string; segmentId: string };

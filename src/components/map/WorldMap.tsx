@@ -22,6 +22,8 @@ interface MapContentProps {
   markers: MapMarker[];
   lines?: MapLine[];
   plane?: MapPlane;
+  /** The height of whatever covers the top of the map. */
+  topInset?: number;
   /** The height of whatever covers the bottom of the map. */
   bottomInset?: number;
   /** False leaves all touches to the parent, such as a scroll view. */
@@ -51,12 +53,16 @@ function MapContent({
   markers,
   lines = [],
   plane,
+  topInset = 0,
   bottomInset = 0,
   isInteractive = true,
   onMarkerPress,
 }: MapContentProps & { viewport: Viewport }) {
   const styles = useStyles();
-  const fittedCamera = useMemo(() => fitCamera(focus, viewport, bottomInset), [focus, viewport, bottomInset]);
+  const fittedCamera = useMemo(
+    () => fitCamera(focus, viewport, bottomInset, topInset),
+    [focus, viewport, bottomInset, topInset],
+  );
   const { camera, layoutCamera, gesture, zoomBy } = useMapCamera(fittedCamera, viewport, isInteractive);
   const layerProps = { camera, viewport };
   return (

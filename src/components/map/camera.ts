@@ -66,8 +66,8 @@ function findHorizontalRange(xValues: number[]): { start: number; width: number 
   return { start: sortedValues[gaps.indexOf(widestGap)], width: 1 - widestGap };
 }
 
-/** Frames `focus` above `bottomInset`. A focus that circles the world is centred on its first position. */
-export function fitCamera(focus: Coordinates[], viewport: Viewport, bottomInset = 0): Camera {
+/** Frames `focus` between `topInset` and `bottomInset`. A focus that circles the world is centred on its first position. */
+export function fitCamera(focus: Coordinates[], viewport: Viewport, bottomInset = 0, topInset = 0): Camera {
   if (focus.length === 0) {
     return clampCamera({ x: 0.5, y: 0.5, worldSize: 0 }, viewport);
   }
@@ -76,16 +76,17 @@ export function fitCamera(focus: Coordinates[], viewport: Viewport, bottomInset 
   const minY = Math.min(...points.map(point => point.y));
   const maxY = Math.max(...points.map(point => point.y));
 
+  const topPadding = FIT_PADDING.top + topInset;
   const bottomPadding = FIT_PADDING.bottom + bottomInset;
   const availableWidth = Math.max(viewport.width - 2 * FIT_PADDING.horizontal, 1);
-  const availableHeight = Math.max(viewport.height - FIT_PADDING.top - bottomPadding, 1);
+  const availableHeight = Math.max(viewport.height - topPadding - bottomPadding, 1);
   const unitsPerDp = Math.max(
     width / availableWidth,
     (maxY - minY) / availableHeight,
     1 / MAX_FITTED_WORLD_SIZE,
   );
   const worldSize = clampWorldSize(1 / unitsPerDp, viewport);
-  const y = (minY + maxY) / 2 + (bottomPadding - FIT_PADDING.top) / 2 / worldSize;
+  const y = (minY + maxY) / 2 + (bottomPadding - topPadding) / 2 / worldSize;
   const x = width > MAX_FITTED_WORLD_SHARE ? points[0].x : start + width / 2;
   return clampCamera({ x, y, worldSize }, viewport);
 }

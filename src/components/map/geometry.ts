@@ -33,25 +33,35 @@ function toUnitVector({ lat, lon }: Coordinates): number[] {
   ];
 }
 
-/** Returns evenly spaced positions on the shortest route, including both ends. */
-export function listGreatCirclePoints(from: Coordinates, to: Coordinates): Coordinates[] {
+/** Returns the position at `fraction` (0 to 1) of the shortest route. */
+export function interpolateGreatCircle(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
   const [start, end] = [toUnitVector(from), toUnitVector(to)];
   const chordLength = Math.hypot(...start.map((component, axis) => component - end[axis]));
   const angle = 2 * Math.asin(Math.min(chordLength / 2, 1));
   if (angle === 0) {
-    return [from, to];
+    return from;
   }
-  return Array.from({ length: GREAT_CIRCLE_STEP_COUNT + 1 }, (_, index) => {
-    const fraction = index / GREAT_CIRCLE_STEP_COUNT;
-    const [x, y, z] = start.map(
-      (component, axis) =>
-        component * Math.sin((1 - fraction) * angle) + end[axis] * Math.sin(fraction * angle),
-    );
-    return {
-      lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
-      lon: Math.atan2(y, x) / RADIANS_PER_DEGREE,
-    };
-  });
+  const [x, y, z] = start.map(
+    (component, axis) =>
+      component * Math.sin((1 - fraction) * angle) + end[axis] * Math.sin(fraction * angle),
+  );
+  return {
+    lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
+    lon: Math.atan2(y, x) / RADIANS_PER_DEGREE,
+  };
+}
+
+/** Returns evenly spaced positions on the shortest route, including both ends. */
+export function listGreatCirclePoints(from: Coordinates, to: Coordinates): Coordinates[] {
+  return Array.from({ length: GREAT_CIRCLE_STEP_COUNT + 1 }, (_, index) =>
+    interpolateGreatCircle(from, to, index / GREAT_CIRCLE_STEP_COUNT),
+  );
+}
+
+/** Returns the direction in which the shortest route leaves `from`, in degrees clockwise from north. */
+export function computeBearing(from: Coordinates, to: Coordinates): number {
+  const [start, next] = projectLine([from, interpolateGreatCircle(from, to, 0.001)]);
+  return (Math.atan2(next.x - start.x, start.y - next.y) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
 /** Projects a line without a jump at the antimeridian: `x` continues below 0 or above 1. */

@@ -1,7 +1,13 @@
 export { getScreenPoint, type Camera, type CameraClamp, type Viewport } from './camera';
 export * from './DestinationImage';
 export { findDestinationPhoto } from './destinationPhotos';
-export { listGreatCirclePoints, type Coordinates, type Point } from './geometry';
+export {
+  computeBearing,
+  interpolateGreatCircle,
+  listGreatCirclePoints,
+  type Coordinates,
+  type Point,
+} from './geometry';
 export type { MapMarker } from './labels';
 export type { MapPlane } from './PlaneMarker';
 export type { MapLine } from './ShapeLayer';

@@ -1,6 +1,10 @@
 export { InboxButton } from './components/InboxButton';
 export { NotificationReceiver } from './components/NotificationReceiver';
-export { NotificationsDeniedBanner, PermissionNotice } from './components/PermissionNotice';
+export {
+  NotificationPermissionBanner,
+  NotificationsDeniedBanner,
+  PermissionNotice,
+} from './components/PermissionNotice';
 export {
   clearNotifications,
   replaceScheduledNotifications,

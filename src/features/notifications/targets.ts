@@ -2,7 +2,7 @@ import type { NotificationTarget } from '@/api/schema';
 import { navigationRef } from '@/navigation/routes';
 
 const OPENERS_BY_TARGET_TYPE: Record<NotificationTarget['type'], (id: string) => void> = {
-  flight: () => navigationRef.navigate('Tabs', { screen: 'FlightStatus' }, { pop: true }),
+  flight: flightKey => navigationRef.navigate('Flight', { flightKey }),
   alert: alertId => navigationRef.navigate('AlertDetail', { alertId }),
   trip: tripId => navigationRef.navigate('TripDetail', { tripId }),
   booking: () => navigationRef.navigate('Tabs', { screen: 'Trips' }, { pop: true }),

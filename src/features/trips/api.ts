@@ -1,4 +1,11 @@
-import { skipToken, useMutation, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import { useApi } from '@/api/ApiContext';
 import type { ApiClient } from '@/api/client';
@@ -53,6 +60,22 @@ export function useTrip(tripId: string | undefined) {
     queryKey: tripId ? buildTripsKey(accountId, 'detail', tripId) : ['noTrip'],
     enabled: useIsSignedIn() && accountId !== null,
     queryFn: tripId ? ({ signal }) => api.get('/trips/{tripId}', { path: { tripId }, signal }) : skipToken,
+  });
+}
+
+/** Returns those of `tripIds` that `useTripList` or `useTrip` has stored. Sends no request. */
+export function useStoredTrips(tripIds: string[]): TripDetail[] {
+  const api = useApi();
+  const accountId = useAccountId();
+  return useQueries({
+    queries: tripIds.map(tripId => ({
+      queryKey: buildTripsKey(accountId, 'detail', tripId),
+      // A query refetches with the options of its latest observer, even a disabled one.
+      queryFn: ({ signal }: { signal: AbortSignal }) =>
+        api.get('/trips/{tripId}', { path: { tripId }, signal }),
+      enabled: false,
+    })),
+    combine: results => results.flatMap(({ data }) => data ?? []),
   });
 }
 

@@ -3,9 +3,9 @@ import moment from 'moment';
 
 import type { TripDetail } from '@/api/schema';
 import type { CalendarEvent, DeviceCalendar } from '@/device/calendar';
-import { joinDetails } from '@/i18n/text';
+import { formatFlightNumber, joinDetails } from '@/i18n/text';
 
-import { formatFlightNumber, formatReference, getSegmentTitle } from './segments';
+import { formatReference, getSegmentTitle } from './segments';
 import { listSegmentEntries, type SegmentEntry } from './timeline/buildTimeline';
 
 const STAY_EVENT_MINUTES = 30;

@@ -1,7 +1,10 @@
 export { useInvalidateTrips, useTrip, useTripList } from './api';
 export { TripSync } from './components/TripSync';
 export { buildLocationValue, type BookingPrefill } from './form/bookingForm';
+export { useUpcomingSegments } from './hooks/useLiveSegments';
+export { applyStatuses, listLiveFlightKeys } from './liveSegments';
 export { BookingFormScreen } from './screens/BookingFormScreen';
+export { FlightScreen } from './screens/FlightScreen';
 export { SegmentScreen } from './screens/SegmentScreen';
 export { SharedTripScreen } from './screens/SharedTripScreen';
 export { TripDetailScreen } from './screens/TripDetailScreen';

@@ -1,11 +1,14 @@
 import { t } from 'i18next';
 
 import type { SharedFlightSegment, SharedTrip, TripDetail } from '@/api/schema';
+import type { StatusFields } from '@/features/flight-status';
 
 export type OwnedSegment = TripDetail['segments'][number];
 
 /** A segment as its owner or a share link's viewer sees it. */
-export type Segment = SharedTrip['segments'][number] & Partial<Pick<OwnedSegment, 'confirmationCode'>>;
+export type Segment = SharedTrip['segments'][number] &
+  StatusFields &
+  Partial<Pick<OwnedSegment, 'confirmationCode'>>;
 export type Flight = Extract<Segment, { kind: 'flight' }>;
 /** A hotel stay or a car rental. */
 export type Stay = Exclude<Segment, Flight>;
@@ -15,8 +18,9 @@ export const SEGMENT_KINDS: SegmentKind[] = ['flight', 'hotel', 'car'];
 
 export const SEGMENT_ROUTES = { flight: 'FlightSegment', hotel: 'HotelSegment', car: 'CarSegment' } as const;
 
-export function formatFlightNumber({ carrier, number }: SharedFlightSegment): string {
-  return `${carrier} ${number}`;
+/** A cancelled booking gets no status, so a cancelled flight that has one was cancelled by its airline. */
+export function isBookedFlight(segment: Segment): segment is Flight {
+  return segment.kind === 'flight' && (!segment.isCancelled || segment.status !== undefined);
 }
 
 export function formatOperatingFlight({

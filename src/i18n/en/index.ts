@@ -6,6 +6,7 @@ export { default as charts } from './charts.json';
 export { default as common } from './common.json';
 export { default as fares } from './fares.json';
 export { default as flights } from './flights.json';
+export { default as flightStatus } from './flightStatus.json';
 export { default as forecast } from './forecast.json';
 export { default as hotels } from './hotels.json';
 export { default as notifications } from './notifications.json';

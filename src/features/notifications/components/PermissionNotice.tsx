@@ -46,3 +46,11 @@ export function NotificationsDeniedBanner({ message }: { message?: string }) {
   const notice = usePermissionNotice();
   return notice?.permission === 'denied' ? <PermissionNotice {...notice} message={message} /> : null;
 }
+
+/** Also offers to turn notifications on, with the text `prompt`, if the user was never asked. */
+export function NotificationPermissionBanner({ prompt }: { prompt?: string }) {
+  const notice = usePermissionNotice();
+  return (
+    notice && <PermissionNotice {...notice} message={notice.permission === 'denied' ? undefined : prompt} />
+  );
+}

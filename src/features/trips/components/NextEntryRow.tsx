@@ -2,17 +2,16 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AirlineTile } from '@/components/common';
 import { IconTile, LinkRow } from '@/components/ui';
 import { useClockValue } from '@/hooks/useClockValue';
 import { formatDate, formatTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
-import { formatFlightNumber, formatTerminal, type Segment } from '../segments';
+import type { Segment } from '../segments';
 import { buildTimeline, findNextEntry, listSegmentEntries } from '../timeline/buildTimeline';
-import { FlightProgress } from '../timeline/FlightProgress';
 import { KIND_STYLES } from './kindStyles';
+import { NextFlightRow } from './NextFlightRow';
 
 /** The flight in progress, or else what the traveller does next. */
 export function NextEntryRow({
@@ -43,23 +42,9 @@ export function NextEntryRow({
       </View>
     );
   }
-  const flight = entry.segment;
   return (
     <View style={styles.row}>
-      <LinkRow
-        leading={<AirlineTile airline={flight.airline} />}
-        title={joinDetails(
-          t('list.flightTo', { flightNumber: formatFlightNumber(flight), city: flight.endLocation.city }),
-          time,
-        )}
-        subtitle={joinDetails(
-          date,
-          formatTerminal(flight.departureTerminal),
-          t('timeline.lands', { time: formatTime(flight.endAt) }),
-        )}
-        onPress={() => onPress(flight)}
-      />
-      <FlightProgress startAt={flight.startAt} endAt={flight.endAt} />
+      <NextFlightRow flight={entry.segment} onPress={() => onPress(entry.segment)} />
     </View>
   );
 }

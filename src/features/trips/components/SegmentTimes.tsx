@@ -1,8 +1,8 @@
-import { DayOffset, TimeText } from '@/components/common';
+import { TimeText } from '@/components/common';
 import { Column, Row, Text } from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
 
-import type { Segment } from '../segments';
+import type { Stay } from '../segments';
 
 interface EndpointLabels {
   title: string;
@@ -15,7 +15,7 @@ export function SegmentTimes({
   start,
   end,
 }: {
-  segment: Segment;
+  segment: Stay;
   start: EndpointLabels;
   end: EndpointLabels;
 }) {
@@ -30,10 +30,7 @@ export function SegmentTimes({
           <Text variant="caption" color="caption" align={side}>
             {title}
           </Text>
-          <Row gap="xxs">
-            <TimeText isoDateTime={at} variant="hero" isCompact />
-            {segment.kind === 'flight' && <DayOffset departureAt={segment.startAt} arrivalAt={at} />}
-          </Row>
+          <TimeText isoDateTime={at} variant="hero" isCompact />
           <Text weight="semibold" align={side} isCompact>
             {formatDate(at, 'withWeekday')}
           </Text>

@@ -1,7 +1,8 @@
 /** The values of the booking form, and their conversion from a stored booking. */
 import type { SegmentLocation, TripBooking } from '@/api/schema';
+import { formatFlightNumber } from '@/i18n/text';
 
-import { formatFlightNumber, type OwnedSegment, type SegmentKind } from '../segments';
+import type { OwnedSegment, SegmentKind } from '../segments';
 
 export interface LocationValue {
   code: string;

@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
-import { carSegment, hotelSegment, outboundFlight, romeTrip } from '@dev/fixtures/trips';
+import { carSegment, hotelSegment, romeTrip } from '@dev/fixtures/trips';
 import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
 
@@ -25,7 +25,6 @@ export default meta;
 
 type Story = StoryObj<typeof meta>;
 
-export const Flight: Story = { args: { segment: outboundFlight } };
 export const Hotel: Story = { args: { segment: hotelSegment } };
 export const Car: Story = { args: { segment: carSegment } };
 export const Offline: Story = { args: { segment: { ...hotelSegment, photoUrl: null }, isOffline: true } };

@@ -3,7 +3,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 
 import { useTrip } from '../api';
 import { BookingActions } from '../components/BookingActions';
-import { DepartureGuideCard } from '../components/DepartureGuideCard';
+import { FlightSegmentScreen } from './FlightSegmentScreen';
 import { SegmentScreenView } from './SegmentScreen.view';
 
 export function SegmentScreen({
@@ -13,13 +13,23 @@ export function SegmentScreen({
   const [trip, loadState] = useLoadState(useTrip(route.params.tripId));
   const segment = trip?.segments.find(({ id }) => id === route.params.segmentId);
   const booking = trip?.bookings.find(({ id }) => id === segment?.bookingId);
+  if (trip && booking && segment?.kind === 'flight') {
+    return (
+      <FlightSegmentScreen
+        key={segment.id}
+        trip={trip}
+        booking={booking}
+        segment={segment}
+        tripCachedAt={loadState.cachedAt}
+      />
+    );
+  }
   return (
     <SegmentScreenView
       {...loadState}
-      segment={segment}
+      segment={segment?.kind === 'flight' ? undefined : segment}
       booking={booking}
       isMissing={trip !== undefined && segment === undefined}
-      airportGuide={segment?.kind === 'flight' && <DepartureGuideCard flight={segment} />}
       footer={trip && booking && <BookingActions trip={trip} booking={booking} />}
       onBack={navigation.goBack}
     />

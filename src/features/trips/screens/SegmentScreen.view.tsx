@@ -2,7 +2,7 @@ import TicketX from 'lucide-react-native/icons/ticket-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TripBooking } from '@/api/schema';
+import type { CarSegment, HotelSegment, TripBooking } from '@/api/schema';
 import { OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
 import { Column, Skeleton, SkeletonBlock } from '@/components/ui';
 import type { LoadState } from '@/hooks/useLoadState';
@@ -10,17 +10,14 @@ import { formatDateRange } from '@/i18n/dates';
 import { radius } from '@/theme';
 
 import { BookingDetails } from '../components/BookingDetails';
-import { FlightSummary } from '../components/FlightSummary';
 import { StaySummary } from '../components/StaySummary';
 import { TripError, TripsSignedOut } from '../components/TripUnavailable';
-import { getSegmentTitle, type OwnedSegment } from '../segments';
 
 interface SegmentScreenViewProps extends LoadState {
-  segment?: OwnedSegment;
+  segment?: HotelSegment | CarSegment;
   booking?: TripBooking;
   /** The trip has loaded, and no longer has the segment. */
   isMissing: boolean;
-  airportGuide?: ReactNode;
   footer?: ReactNode;
   onBack: () => void;
 }
@@ -28,15 +25,11 @@ interface SegmentScreenViewProps extends LoadState {
 export function SegmentScreenView(props: SegmentScreenViewProps) {
   const { t } = useTranslation('trips');
   const { segment, isOffline, cachedAt, onBack } = props;
-  const title =
-    segment && (segment.kind === 'flight' ? getSegmentTitle(segment) : t(`kinds.${segment.kind}`));
   return (
     <Screen>
       <StackHeader
-        title={title ?? t('segment.title')}
-        subtitle={
-          segment && formatDateRange(segment.startAt, segment.kind === 'flight' ? null : segment.endAt)
-        }
+        title={t(segment ? `kinds.${segment.kind}` : 'segment.title')}
+        subtitle={segment && formatDateRange(segment.startAt, segment.endAt)}
         onBack={onBack}
       />
       {isOffline && <OfflineBanner cachedAt={cachedAt} />}
@@ -49,7 +42,6 @@ function Body({
   segment,
   booking,
   isMissing,
-  airportGuide,
   footer,
   error,
   isSignedIn,
@@ -61,8 +53,7 @@ function Body({
   if (segment && booking) {
     return (
       <ScreenBody isRefreshing={isRefreshing} onRefresh={onRefresh}>
-        {segment.kind === 'flight' ? <FlightSummary flight={segment} /> : <StaySummary stay={segment} />}
-        {airportGuide}
+        <StaySummary stay={segment} />
         <BookingDetails booking={booking} segment={segment} />
         {footer}
       </ScreenBody>

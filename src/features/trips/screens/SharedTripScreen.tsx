@@ -2,9 +2,11 @@ import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useSharedTrip } from '../api';
+import { useLiveTrip } from '../hooks/useLiveSegments';
 import { SharedTripScreenView } from './SharedTripScreen.view';
 
 export function SharedTripScreen({ route, navigation }: RootScreenProps<'SharedTrip'>) {
   const [trip, loadState] = useLoadState(useSharedTrip(route.params.token));
-  return <SharedTripScreenView {...loadState} trip={trip} onBack={navigation.goBack} />;
+  const liveTrip = useLiveTrip(trip);
+  return <SharedTripScreenView {...loadState} trip={liveTrip} onBack={navigation.goBack} />;
 }

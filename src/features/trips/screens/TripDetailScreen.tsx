@@ -11,6 +11,7 @@ import { useTrip } from '../api';
 import { ShareTripSheet } from '../components/ShareTripSheet';
 import { TripActions } from '../components/TripActions';
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
+import { useLiveTrip } from '../hooks/useLiveSegments';
 import { SEGMENT_ROUTES, type Segment } from '../segments';
 import type { Layover } from '../timeline/layovers';
 import { TripDetailScreenView } from './TripDetailScreen.view';
@@ -19,6 +20,7 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
   const { t } = useTranslation('trips');
   const { tripId } = route.params;
   const [trip, loadState] = useLoadState(useTrip(tripId));
+  const liveTrip = useLiveTrip(trip);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const calendar = useAddToCalendar();
   const openSegment = useCallback(
@@ -44,11 +46,11 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
     <>
       <TripDetailScreenView
         {...loadState}
-        trip={trip}
+        trip={liveTrip}
         footer={trip && <TripActions trip={trip} />}
         onOpenSegment={openSegment}
         onOpenLayoverGuide={openLayoverGuide}
-        onAddToCalendar={calendar.addTrip}
+        onAddToCalendar={() => trip && calendar.addTrip(trip)}
         onShare={() => setIsShareSheetOpen(true)}
         onBack={navigation.goBack}
       />

@@ -20,7 +20,7 @@ interface TripDetailScreenViewProps extends LoadState {
   footer?: ReactNode;
   onOpenSegment: (segment: Segment) => void;
   onOpenLayoverGuide?: (layover: Layover) => void;
-  onAddToCalendar: (trip: TripDetail) => void;
+  onAddToCalendar: () => void;
   onShare: () => void;
   onBack: () => void;
 }
@@ -43,11 +43,7 @@ export function TripDetailScreenView(props: TripDetailScreenViewProps) {
         actions={
           trip && (
             <>
-              <IconButton
-                icon={CalendarPlus}
-                label={t('calendar.add')}
-                onPress={() => onAddToCalendar(trip)}
-              />
+              <IconButton icon={CalendarPlus} label={t('calendar.add')} onPress={onAddToCalendar} />
               <IconButton icon={Share} label={t('share.title')} onPress={onShare} />
             </>
           )

@@ -8,6 +8,7 @@ import type { TabScreenProps } from '@/navigation/routes';
 import { useTrip, useTripList } from '../api';
 import { AddBookingSheet } from '../components/AddBookingSheet';
 import { MergeSuggestionCard } from '../components/MergeSuggestionCard';
+import { useLiveTrip } from '../hooks/useLiveSegments';
 import { SEGMENT_ROUTES, type SegmentKind } from '../segments';
 import { isCancelledTrip, splitTrips } from '../tripSummary';
 import { TripsScreenView, type TripPeriod } from './TripsScreen.view';
@@ -20,7 +21,7 @@ export function TripsScreen({ navigation }: TabScreenProps<'Trips'>) {
   const now = useClockValue(time => time - (time % HOUR_MS));
   const trips = list && splitTrips(list.trips, now);
   const nextTripId = trips?.upcoming.find(trip => !isCancelledTrip(trip))?.id;
-  const nextTripSegments = useTrip(nextTripId).data?.segments;
+  const nextTripSegments = useLiveTrip(useTrip(nextTripId).data)?.segments;
 
   function openForm(kind: SegmentKind) {
     setIsAddMenuOpen(false);

@@ -3,13 +3,20 @@ import { StyleSheet } from 'react-native';
 
 import { DayOffset } from '@/components/common';
 import { Badge, Row, Text } from '@/components/ui';
+import {
+  describeNextLocation,
+  describeStatus,
+  FlightProgress,
+  getFlightPhase,
+  ScheduledTime,
+  useFlightClock,
+} from '@/features/flight-status';
 import { countMinutesBetween } from '@/i18n/countdown';
 import { formatDuration, formatTime } from '@/i18n/dates';
-import { DETAIL_SEPARATOR, joinDetails } from '@/i18n/text';
+import { formatFlightNumber, joinDetails } from '@/i18n/text';
 
 import { KIND_STYLES } from '../components/kindStyles';
 import {
-  formatFlightNumber,
   formatOperatingFlight,
   formatReference,
   formatTerminal,
@@ -17,9 +24,8 @@ import {
   type Flight,
   type Segment,
 } from '../segments';
-import { RemainingTime } from './Countdown';
+import { RemainingTime, StartCountdown } from './Countdown';
 import { EntryCard, EntryStatus, EntryTitle } from './EntryCard';
-import { FlightProgress } from './FlightProgress';
 
 export function FlightEntryCard({
   flight,
@@ -29,10 +35,14 @@ export function FlightEntryCard({
   onPress?: (segment: Segment) => void;
 }) {
   const { t } = useTranslation('trips');
-  const { startAt, endAt } = flight;
+  const { startAt, endAt, status } = flight;
+  const now = useFlightClock();
+  const phase = getFlightPhase(flight, now);
+  const statusLabel = status && !flight.isCancelled ? describeStatus(flight, now) : undefined;
   const arrival = t('timeline.lands', { time: formatTime(endAt) });
   const details = joinDetails(
-    formatTerminal(flight.departureTerminal),
+    describeNextLocation(flight, now),
+    phase === 'upcoming' && formatTerminal(flight.departureTerminal),
     formatOperatingFlight(flight),
     formatReference(flight),
   );
@@ -44,27 +54,34 @@ export function FlightEntryCard({
         getSegmentTitle(flight),
         formatTime(startAt),
         arrival,
+        statusLabel?.label,
         details,
       )}
       onPress={onPress}
     >
       <Row wrap gap="xs" justify="space-between">
         <Badge {...KIND_STYLES.flight} label={formatFlightNumber(flight)} />
-        <EntryStatus segment={flight} at={startAt} />
+        {statusLabel ? <Badge {...statusLabel} /> : <EntryStatus segment={flight} at={startAt} />}
       </Row>
       <EntryTitle segment={flight} />
-      {!flight.isCancelled && <FlightProgress startAt={startAt} endAt={endAt} />}
+      {phase === 'enRoute' && <FlightProgress flight={flight} now={now} />}
       <Row wrap gap="xs" justify="space-between">
-        <Row wrap style={styles.arrival}>
-          <Text variant="caption" color="caption">
-            {arrival}
-          </Text>
-          <DayOffset departureAt={startAt} arrivalAt={endAt} />
-          <Text variant="caption" color="caption">
-            {DETAIL_SEPARATOR + formatDuration(countMinutesBetween(startAt, endAt))}
-          </Text>
+        <Row wrap gap="xs" style={styles.arrival}>
+          <Row>
+            <Text variant="caption" color="caption">
+              {arrival}
+            </Text>
+            <DayOffset departureAt={startAt} arrivalAt={endAt} />
+          </Row>
+          <ScheduledTime times={status?.arrival} />
+          {phase !== 'enRoute' && (
+            <Text variant="caption" color="caption">
+              {`· ${formatDuration(countMinutesBetween(startAt, endAt))}`}
+            </Text>
+          )}
         </Row>
-        {!flight.isCancelled && <RemainingTime startAt={startAt} endAt={endAt} />}
+        {phase === 'enRoute' && <RemainingTime startAt={startAt} endAt={endAt} />}
+        {phase === 'upcoming' && statusLabel && <StartCountdown at={startAt} />}
       </Row>
       {details !== '' && (
         <Text variant="caption" color="caption">

@@ -1,6 +1,6 @@
 import type { SegmentLocation } from '@/api/schema';
 
-import type { Flight, Segment, Stay } from '../segments';
+import { isBookedFlight, type Flight, type Segment, type Stay } from '../segments';
 import { findLayovers, type Layover } from './layovers';
 
 interface EntryFields {
@@ -112,13 +112,14 @@ export function buildTimeline(segments: Segment[]): TimelineDay[] {
   return days;
 }
 
-/** Returns the flight in progress, or else the next entry. */
+/** Returns the flight in progress, or else the next entry. A flight that its airline cancelled counts. */
 export function findNextEntry(days: TimelineDay[], now: number): SegmentEntry | undefined {
   return days
     .flatMap(day => day.entries)
     .filter(entry => entry.type !== 'layover')
     .find(
       ({ type, at, segment }) =>
-        !segment.isCancelled && Date.parse(type === 'flight' ? segment.endAt : at) > now,
+        (isBookedFlight(segment) || !segment.isCancelled) &&
+        Date.parse(type === 'flight' ? segment.endAt : at) > now,
     );
 }

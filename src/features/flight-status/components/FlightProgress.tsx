@@ -3,37 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row } from '@/components/ui';
-import { useClockValue } from '@/hooks/useClockValue';
 import { createStyles, radius, size, spacing, useTheme } from '@/theme';
 
-/** A plane that moves along a line between `startAt` and `endAt`, and nothing at other times. */
-export function FlightProgress({ startAt, endAt }: { startAt: string; endAt: string }) {
-  const { t } = useTranslation('trips');
+import { computeProgressPercent, type LiveFlight } from '../liveFlight';
+
+/** A plane on a line from departure to arrival. */
+export function FlightProgress({ flight, now }: { flight: LiveFlight; now: number }) {
+  const { t } = useTranslation('flightStatus');
   const { colors } = useTheme();
   const styles = useStyles();
-  const percent = useClockValue(now => {
-    const fraction = (now - Date.parse(startAt)) / (Date.parse(endAt) - Date.parse(startAt));
-    return fraction >= 0 && fraction < 1 ? Math.round(fraction * 100) : undefined;
-  });
-  if (percent === undefined) {
-    return null;
-  }
+  const percent = computeProgressPercent(flight, now);
+  const planeColor = flight.isCancelled ? colors.caption : colors.accent;
   return (
     <Row
       gap="xs"
       accessible
       role="progressbar"
-      aria-label={t('timeline.progress')}
+      aria-label={t('progress')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
       style={styles.bar}
     >
-      <View style={[styles.line, styles.flownLine, { flex: percent }]} />
+      {percent > 0 && <View style={[styles.line, styles.flownLine, { flex: percent }]} />}
       <View style={styles.plane}>
-        <Plane size={size.icon} color={colors.accent} fill={colors.accent} strokeWidth={1} />
+        <Plane size={size.icon} color={planeColor} fill={planeColor} strokeWidth={1} />
       </View>
-      <View style={[styles.line, { flex: 100 - percent }]} />
+      {percent < 100 && <View style={[styles.line, { flex: 100 - percent }]} />}
     </Row>
   );
 }

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { GateTimes } from '@/api/schema';
+import { Text } from '@/components/ui';
+import { formatTime } from '@/i18n/dates';
+
+import { getExpectedTime, isSameMinute } from '../liveFlight';
+
+/** The scheduled time, struck through. Renders nothing while that is still the expected time. */
+export function ScheduledTime({ times }: { times?: GateTimes }) {
+  const { t } = useTranslation('flightStatus');
+  if (!times || isSameMinute(times.scheduledAt, getExpectedTime(times))) {
+    return null;
+  }
+  const time = formatTime(times.scheduledAt);
+  return (
+    <Text
+      variant="caption"
+      color="caption"
+      aria-label={t('times.scheduledFor', { time })}
+      isTabular
+      style={styles.time}
+    >
+      {time}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ time: { textDecorationLine: 'line-through' } });

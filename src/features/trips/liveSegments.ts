@@ -1,0 +1,30 @@
+import type { StatusesByKey } from '@/api/useFlightStatus';
+import { applyStatus, type StatusFields } from '@/features/flight-status';
+
+import type { Flight, Segment } from './segments';
+
+/** Keeps several open trips within the subscription limit of one socket. */
+const MAX_LIVE_FLIGHT_COUNT = 30;
+
+export function listActiveFlights(segments: Segment[]): Flight[] {
+  return segments.filter((segment): segment is Flight => segment.kind === 'flight' && !segment.isCancelled);
+}
+
+/** Returns the keys of the flights that depart nearest to `now`. */
+export function listLiveFlightKeys(segments: Segment[], now: number): string[] {
+  const getDistance = (flight: Flight) => Math.abs(Date.parse(flight.startAt) - now);
+  return listActiveFlights(segments)
+    .sort((first, second) => getDistance(first) - getDistance(second))
+    .slice(0, MAX_LIVE_FLIGHT_COUNT)
+    .map(flight => flight.flightKey);
+}
+
+/** Keeps the scheduled order of `segments`, on which layovers depend. */
+export function applyStatuses<Item extends Segment>(
+  segments: Item[],
+  statuses: StatusesByKey,
+): (Item & StatusFields)[] {
+  return segments.map(segment =>
+    segment.kind === 'flight' ? applyStatus(segment as Item & Flight, statuses[segment.flightKey]) : segment,
+  );
+}
