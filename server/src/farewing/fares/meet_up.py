@@ -37,7 +37,8 @@ async def search_meet_up(context: Context, request: MeetUpRequest, user: User | 
         calendars = await read_fares([add_destination(query, destination) for query in origin_queries])
         return find_cheapest_common_dates(destination, origins, calendars, request.max_budget)
 
-    candidates = list_candidates(await read_fares(origin_queries), request.max_budget)[:MAX_CANDIDATE_COUNT]
+    lowest_fares_by_origin = await read_fares(origin_queries)
+    candidates = list_candidates(origins, lowest_fares_by_origin, request.max_budget)[:MAX_CANDIDATE_COUNT]
     fares: list[MeetUpFare] = []
     while candidates:
         batch, candidates = candidates[:RESULT_COUNT], candidates[RESULT_COUNT:]

@@ -27,9 +27,12 @@ def is_within_budget(fare: DatedFare, max_budget: Decimal | None) -> bool:
 
 
 def list_candidates(
-    lowest_fares_by_origin: Sequence[list[DestinationFare]], max_budget: Decimal | None
+    origins: Sequence[Location],
+    lowest_fares_by_origin: Sequence[list[DestinationFare]],
+    max_budget: Decimal | None,
 ) -> list[Candidate]:
-    """Return the cities that every origin reaches within `max_budget`, by ascending lower bound."""
+    """Return the other cities that every origin reaches within `max_budget`, by ascending lower bound."""
+    origin_city_codes = {get_city_code(origin.code) for origin in origins}
     prices_by_origin = [
         {
             get_city_code(fare.destination.code): round_up_price(fare.price)
@@ -41,7 +44,7 @@ def list_candidates(
     candidates = [
         Candidate(get_location(code), Decimal(sum(prices[code] for prices in prices_by_origin)))
         for code in prices_by_origin[0]
-        if all(code in prices for prices in prices_by_origin)
+        if code not in origin_city_codes and all(code in prices for prices in prices_by_origin)
     ]
     return sorted(candidates, key=lambda candidate: (candidate.lower_bound, candidate.destination.code))
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setCurrency } from '@/api/currency';
 import { failWithTimeout, type Handlers } from '@dev/api/handlers';
 import { budgetSearchParams, destinationFares } from '@dev/fixtures/fares';
+import { meetUpParams, meetUpResult } from '@dev/fixtures/meetUp';
 import { openScreen, renderApp } from '@dev/testing/renderApp';
 
 async function renderBudgetSearch(maxBudget: number, handlers?: Handlers) {
@@ -79,4 +80,55 @@ it('selects a destination from its map marker', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Show Rome, $455' }));
 
   expect(screen.getByRole('button', { name: 'Show Rome, $455' })).toBeSelected();
+});
+
+describe('meet-up search', () => {
+  it('lists a destination whose total is above the budget per person', async () => {
+    await renderApp();
+    await openScreen('BudgetSearch', meetUpParams);
+
+    expect(
+      await screen.findByRole('button', { name: /^Dublin.*\$945 · total for 3 · \$412 from Boston/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it("searches a friend's flights for one adult on the common dates", async () => {
+    const { api } = await renderApp();
+    await openScreen('BudgetSearch', { ...meetUpParams, party: { ...meetUpParams.party, adults: 2 } });
+
+    await userEvent.press(await screen.findByRole('button', { name: /^Lisbon/ }));
+    await userEvent.press(await screen.findByRole('button', { name: /^\$164 from Frankfurt/ }));
+
+    expect(api.requests.find(({ route }) => route === 'post /searches')?.body).toMatchObject({
+      passengers: 1,
+      legs: [
+        { origin: 'FRA', destination: 'LIS', date: '2027-03-10' },
+        { origin: 'LIS', destination: 'FRA', date: '2027-03-17' },
+      ],
+    });
+  });
+
+  it('becomes a Budget Search from the one origin that remains', async () => {
+    await renderApp();
+    await openScreen('BudgetSearch', meetUpParams);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Remove Boston' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Remove New York' }));
+
+    expect(await screen.findByText('Anywhere from Frankfurt')).toBeOnTheScreen();
+  });
+
+  it('offers to drop a budget that nothing fits', async () => {
+    await renderApp({
+      handlers: {
+        'get /fares/meet-up': ({ query }) =>
+          query.maxBudget ? { ...meetUpResult, fares: [] } : meetUpResult,
+      },
+    });
+    await openScreen('BudgetSearch', meetUpParams);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Show any price' }));
+
+    expect(await screen.findByText('3 destinations')).toBeOnTheScreen();
+  });
 });
