@@ -4,7 +4,7 @@ import { AppProviders, type AppProps } from './AppProviders';
 import { AlertSync } from './features/alerts';
 import { AccountSync } from './features/auth';
 import { NotificationReceiver } from './features/notifications';
-import { TripSync } from './features/trips';
+import { FlightSync, TripSync } from './features/trips';
 import { RootNavigator } from './navigation/RootNavigator';
 
 export function App(props: AppProps) {
@@ -14,6 +14,7 @@ export function App(props: AppProps) {
         <RootNavigator />
         <NotificationReceiver />
         <TripSync />
+        <FlightSync />
         <AlertSync />
         <AccountSync />
       </AppProviders>

@@ -4,6 +4,7 @@ import { createApiClient, type ApiClient, type ApiConnection } from './api/clien
 import { getSessionToken, restoreSession } from './api/session';
 import type { DeviceServices } from './device/services';
 import { showMissedNotifications } from './features/notifications';
+import { refreshFlightReminders } from './features/trips';
 import { setRegionalSettings } from './i18n/regionalSettings';
 
 type BackgroundStep = (context: { api: ApiClient; services: DeviceServices }) => Promise<unknown>;
@@ -12,7 +13,7 @@ type BackgroundStep = (context: { api: ApiClient; services: DeviceServices }) =>
  * Run periodically for a signed-in user, possibly with no screen mounted. The steps run concurrently, and one
  * that fails does not stop the others.
  */
-const BACKGROUND_STEPS: BackgroundStep[] = [showMissedNotifications];
+const BACKGROUND_STEPS: BackgroundStep[] = [showMissedNotifications, refreshFlightReminders];
 
 async function runBackgroundSteps(services: DeviceServices, connection: ApiConnection): Promise<void> {
   if (!getSessionToken()) {

@@ -1,14 +1,44 @@
-import type { FlightStatus } from '@/api/schema';
+import type { FlightStatus, TrackedFlight } from '@/api/schema';
 
-import type { Handlers } from './handlers';
+import { AIRLINES } from '../fixtures/locations';
+import { Refusal, type Handlers } from './handlers';
 
-export function createFlightStatusHandlers(statuses: FlightStatus[] = []): Handlers {
+export function createFlightStatusHandlers(
+  statuses: FlightStatus[] = [],
+  initialTrackedFlights: TrackedFlight[] = [],
+): Handlers {
+  const matches = statuses.flatMap(status => status.flightKeys.map(flightKey => ({ flightKey, status })));
+  let trackedFlights = initialTrackedFlights;
+
   return {
+    'get /airlines': () => Object.values(AIRLINES),
     'get /flight-statuses': ({ query }) => {
-      const requestedStatuses = statuses.filter(status =>
-        query.flightKeys.split(',').includes(status.flightKey),
+      const requestedMatches = matches.filter(({ flightKey }) =>
+        query.flightKeys.split(',').includes(flightKey),
       );
-      return { statuses: Object.fromEntries(requestedStatuses.map(status => [status.flightKey, status])) };
+      return {
+        statuses: Object.fromEntries(requestedMatches.map(({ flightKey, status }) => [flightKey, status])),
+      };
+    },
+    'get /flight-statuses/search': ({ query: { date, flightNumber, airline, origin, destination } }) =>
+      matches.filter(({ flightKey, status }) =>
+        flightNumber
+          ? flightKey.startsWith(`${flightNumber.replace(/\W/g, '').toUpperCase()}-${date}`)
+          : new RegExp(`^${airline}\\d+-${date}-${origin}`).test(flightKey) &&
+            status.destination.code === destination,
+      ),
+    'get /tracked-flights': () => trackedFlights,
+    'post /tracked-flights': ({ body }) => {
+      const match = matches.find(({ flightKey }) => flightKey === body.flightKey);
+      if (!match) {
+        throw new Refusal(404, { code: 'not_found', message: "We can't find that flight." });
+      }
+      const trackedFlight = { ...match, id: match.flightKey, label: body.label ?? '' };
+      trackedFlights = [...trackedFlights.filter(({ id }) => id !== trackedFlight.id), trackedFlight];
+      return trackedFlight;
+    },
+    'delete /tracked-flights/{trackedFlightId}': ({ path }) => {
+      trackedFlights = trackedFlights.filter(({ id }) => id !== path.trackedFlightId);
     },
   };
 }

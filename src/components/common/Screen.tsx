@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,7 @@ export function Screen({
 }
 
 interface ScreenBodyProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   onRefresh?: () => void;
   isRefreshing?: boolean;
 }

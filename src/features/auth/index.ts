@@ -3,6 +3,5 @@ export { AccountSync } from './components/AccountSync';
 export { SignedOutCard } from './components/SignedOutCard';
 export { useUpdateAccount } from './hooks/accountQueries';
 export { useSignOut } from './hooks/useSignOut';
-export { SignedOutTabScreen } from './screens/SignedOutTabScreen';
 export { SignInScreen } from './screens/SignInScreen';
 export { SignInAccessoryContext, type SignInAccessoryProps } from './SignInAccessoryContext';

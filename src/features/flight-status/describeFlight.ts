@@ -20,6 +20,12 @@ export function formatFlightRoute({ startLocation, endLocation }: LiveFlight): s
   return t('route', { origin: startLocation.city, destination: endLocation.city });
 }
 
+export function formatOperatingFlight({ operatingCarrier, operatingNumber }: LiveFlight): string | null {
+  return operatingNumber
+    ? t('flightStatus:operatedAs', { flightNumber: `${operatingCarrier} ${operatingNumber}` })
+    : null;
+}
+
 export function formatGate(gate?: string | null): string | undefined {
   return gate ? t('flightStatus:gateNamed', { gate }) : undefined;
 }

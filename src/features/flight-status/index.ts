@@ -1,14 +1,24 @@
 export { FlightProgress } from './components/FlightProgress';
 export { ScheduledTime } from './components/ScheduledTime';
-export { describeCountdown, describeNextLocation, describeStatus, formatGate } from './describeFlight';
+export {
+  describeCountdown,
+  describeNextLocation,
+  describeStatus,
+  formatGate,
+  formatOperatingFlight,
+} from './describeFlight';
 export { useFlightClock } from './hooks/useFlightClock';
+export { useFlightSearch } from './hooks/useFlightSearch';
 export {
   applyStatus,
   getFlightPhase,
   hasFlightKey,
+  isFlightOver,
   LIVE_WINDOW_MS,
+  sortByRelevance,
   type LiveFlight,
   type StatusFields,
 } from './liveFlight';
 export { FlightDetailScreen } from './screens/FlightDetailScreen';
 export { FlightDetailScreenView } from './screens/FlightDetailScreen.view';
+export { FlightStatusScreen } from './screens/FlightStatusScreen';

@@ -133,3 +133,19 @@ export function computeProgressPercent(flight: LiveFlight, now: number): number 
   const fraction = (now - startTime) / Math.max(Date.parse(flight.endAt) - startTime, 1);
   return Math.min(Math.max(Math.round(fraction * 100), 0), 99);
 }
+
+/** Lists the flights that are not over, earliest first, and then the others, latest first. */
+export function sortByRelevance<Flight extends LiveFlight>(flights: Flight[], now: number): Flight[] {
+  const sortedFlights = [...flights].sort(
+    (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),
+  );
+  return [
+    ...sortedFlights.filter(flight => !isFlightOver(flight, now)),
+    ...sortedFlights.filter(flight => isFlightOver(flight, now)).reverse(),
+  ];
+}
+
+/** The baggage belt keeps a flight relevant for an hour after it lands. */
+export function isFlightOver(flight: LiveFlight, now: number): boolean {
+  return Date.parse(flight.endAt) + HOUR_MS < now;
+}

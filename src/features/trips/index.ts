@@ -1,8 +1,11 @@
 export { useInvalidateTrips, useTrip, useTripList } from './api';
+export { FlightSync } from './components/FlightSync';
 export { TripSync } from './components/TripSync';
 export { buildLocationValue, type BookingPrefill } from './form/bookingForm';
 export { useUpcomingSegments } from './hooks/useLiveSegments';
+export { useNextFlights } from './hooks/useNextFlights';
 export { applyStatuses, listLiveFlightKeys } from './liveSegments';
+export { refreshFlightReminders } from './reminders';
 export { BookingFormScreen } from './screens/BookingFormScreen';
 export { FlightScreen } from './screens/FlightScreen';
 export { SegmentScreen } from './screens/SegmentScreen';

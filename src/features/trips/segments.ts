@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import type { SharedFlightSegment, SharedTrip, TripDetail } from '@/api/schema';
+import type { SharedTrip, TripDetail } from '@/api/schema';
 import type { StatusFields } from '@/features/flight-status';
 
 export type OwnedSegment = TripDetail['segments'][number];
@@ -21,15 +21,6 @@ export const SEGMENT_ROUTES = { flight: 'FlightSegment', hotel: 'HotelSegment', 
 /** A cancelled booking gets no status, so a cancelled flight that has one was cancelled by its airline. */
 export function isBookedFlight(segment: Segment): segment is Flight {
   return segment.kind === 'flight' && (!segment.isCancelled || segment.status !== undefined);
-}
-
-export function formatOperatingFlight({
-  operatingCarrier,
-  operatingNumber,
-}: SharedFlightSegment): string | null {
-  return operatingNumber
-    ? t('trips:timeline.operatedAs', { flightNumber: `${operatingCarrier} ${operatingNumber}` })
-    : null;
 }
 
 export function formatTerminal(terminal: string | null): string | null {

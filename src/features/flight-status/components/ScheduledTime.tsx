@@ -20,6 +20,7 @@ export function ScheduledTime({ times }: { times?: GateTimes }) {
       color="caption"
       aria-label={t('times.scheduledFor', { time })}
       isTabular
+      isCompact
       style={styles.time}
     >
       {time}

@@ -5,6 +5,7 @@ import { FormTextField } from '@/components/form';
 
 import type { BookingFormValues } from './bookingForm';
 import { FieldPair, LocationField, ScheduleFields, type SegmentFieldsProps } from './fields';
+import { FlightLookup } from './FlightLookup';
 
 export const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false, maxLength: 40 } as const;
 
@@ -32,9 +33,11 @@ export function FlightFields({ index, suggestedDate }: SegmentFieldsProps) {
         rules={{ required: t('form.flightNumber.required') }}
         {...CODE_INPUT_PROPS}
       />
+      <ScheduleFields kind="flight" index={index} suggestedDate={suggestedDate} endpoints={['start']} />
+      <FlightLookup index={index} />
       <LocationField kind="flight" name={`${path}.startLocation`} label={t('form.flight.startLocation')} />
       <LocationField kind="flight" name={`${path}.endLocation`} label={t('form.flight.endLocation')} />
-      <ScheduleFields kind="flight" index={index} suggestedDate={suggestedDate} />
+      <ScheduleFields kind="flight" index={index} suggestedDate={suggestedDate} endpoints={['end']} />
       {hasOwnReference ? (
         <FieldPair>
           <FormTextField

@@ -81,10 +81,20 @@ export interface SegmentFieldsProps {
   suggestedDate?: string;
 }
 
-export function ScheduleFields({ kind, index, suggestedDate }: SegmentFieldsProps & { kind: SegmentKind }) {
+interface ScheduleFieldsProps extends SegmentFieldsProps {
+  kind: SegmentKind;
+  endpoints?: ('start' | 'end')[];
+}
+
+export function ScheduleFields({
+  kind,
+  index,
+  suggestedDate,
+  endpoints = ['start', 'end'],
+}: ScheduleFieldsProps) {
   const { t } = useTranslation('trips');
   const startDate: string = useWatch({ name: `${kind}.${index}.startDate` });
-  return (['start', 'end'] as const).map(endpoint => (
+  return endpoints.map(endpoint => (
     <FieldPair key={endpoint}>
       <FormDateField
         name={`${kind}.${index}.${endpoint}Date`}

@@ -7,6 +7,7 @@ import {
   describeNextLocation,
   describeStatus,
   FlightProgress,
+  formatOperatingFlight,
   getFlightPhase,
   ScheduledTime,
   useFlightClock,
@@ -16,14 +17,7 @@ import { formatDuration, formatTime } from '@/i18n/dates';
 import { formatFlightNumber, joinDetails } from '@/i18n/text';
 
 import { KIND_STYLES } from '../components/kindStyles';
-import {
-  formatOperatingFlight,
-  formatReference,
-  formatTerminal,
-  getSegmentTitle,
-  type Flight,
-  type Segment,
-} from '../segments';
+import { formatReference, formatTerminal, getSegmentTitle, type Flight, type Segment } from '../segments';
 import { RemainingTime, StartCountdown } from './Countdown';
 import { EntryCard, EntryStatus, EntryTitle } from './EntryCard';
 
