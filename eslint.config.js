@@ -3,6 +3,7 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const NATIVE_LIBRARIES = [
   '@notifee/react-native',
   '@react-native-community/push-notification-ios',
+  'react-native-android-widget',
   'react-native-background-fetch',
   '@invertase/react-native-apple-authentication',
   '@react-native-community/datetimepicker',

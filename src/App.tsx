@@ -5,6 +5,7 @@ import { AlertSync } from './features/alerts';
 import { AccountSync } from './features/auth';
 import { NotificationReceiver } from './features/notifications';
 import { FlightSync, TripSync } from './features/trips';
+import { WidgetSync } from './features/widgets';
 import { RootNavigator } from './navigation/RootNavigator';
 
 export function App(props: AppProps) {
@@ -16,6 +17,7 @@ export function App(props: AppProps) {
         <TripSync />
         <FlightSync />
         <AlertSync />
+        <WidgetSync />
         <AccountSync />
       </AppProviders>
     </SafeAreaProvider>

@@ -1,19 +1,27 @@
 import './i18n';
 
+import type { QueryClient } from '@tanstack/react-query';
+
 import { createApiClient, type ApiClient, type ApiConnection } from './api/client';
+import { getBackgroundQueryClient } from './api/queryClient';
 import { getSessionToken, restoreSession } from './api/session';
 import type { DeviceServices } from './device/services';
 import { showMissedNotifications } from './features/notifications';
 import { refreshFlightReminders } from './features/trips';
+import { refreshWidgets } from './features/widgets';
 import { setRegionalSettings } from './i18n/regionalSettings';
 
-type BackgroundStep = (context: { api: ApiClient; services: DeviceServices }) => Promise<unknown>;
+type BackgroundStep = (context: {
+  api: ApiClient;
+  queryClient: QueryClient;
+  services: DeviceServices;
+}) => Promise<unknown>;
 
 /**
  * Run periodically for a signed-in user, possibly with no screen mounted. The steps run concurrently, and one
  * that fails does not stop the others.
  */
-const BACKGROUND_STEPS: BackgroundStep[] = [showMissedNotifications, refreshFlightReminders];
+const BACKGROUND_STEPS: BackgroundStep[] = [showMissedNotifications, refreshFlightReminders, refreshWidgets];
 
 async function runBackgroundSteps(services: DeviceServices, connection: ApiConnection): Promise<void> {
   if (!getSessionToken()) {
@@ -23,7 +31,8 @@ async function runBackgroundSteps(services: DeviceServices, connection: ApiConne
     setRegionalSettings(services.regionalSettings);
     // A 401 is left for the next start of the app, which can ask the user to sign in.
     const api = createApiClient(connection, () => {});
-    await Promise.allSettled(BACKGROUND_STEPS.map(runStep => runStep({ api, services })));
+    const queryClient = getBackgroundQueryClient();
+    await Promise.allSettled(BACKGROUND_STEPS.map(runStep => runStep({ api, queryClient, services })));
   }
 }
 

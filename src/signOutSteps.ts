@@ -2,6 +2,7 @@ import { removeAccountQueries } from './api/persistedQueries';
 import type { SignOutStep } from './api/SignOutStepsContext';
 import { clearNotifications } from './features/notifications';
 import { clearSearchHistory } from './features/search';
+import { publishWidgetSnapshot } from './features/widgets';
 
 /**
  * Removes an account's data from the phone at sign-out, at deletion, and before another account signs in. The
@@ -12,4 +13,5 @@ export const SIGN_OUT_STEPS: SignOutStep[] = [
   removeAccountQueries,
   ({ services }) => services.fileShare.deleteSharedFiles(),
   clearSearchHistory,
+  publishWidgetSnapshot,
 ];

@@ -13,6 +13,7 @@ import { createFakeLinks } from './fakeLinks';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeShare } from './fakeShare';
+import { createFakeWidgets } from './fakeWidgets';
 
 export function createFakeSecureStorage(initialItems: Record<string, string> = {}): SecureStorage {
   const items = new Map(Object.entries(initialItems));
@@ -47,6 +48,7 @@ export function createFakeServices() {
     notifications: createFakeNotifications(),
     pushGateway: createFakePushGateway(),
     share: createFakeShare(),
+    widgets: createFakeWidgets(),
     Gradient: FakeGradient,
   } satisfies DeviceServices;
 }

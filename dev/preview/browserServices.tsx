@@ -9,6 +9,7 @@ import { browserFileShare } from './browserFileShare';
 import { browserGeolocation } from './browserGeolocation';
 import { createBrowserNotifications } from './browserNotifications';
 import { browserClipboard, browserShare } from './browserSharing';
+import { browserWidgets } from './browserWidgets';
 
 function BrowserGradient({ colors, direction, style, children }: GradientProps) {
   const backgroundImage = `linear-gradient(to ${direction === 'horizontal' ? 'right' : 'bottom'}, ${colors.join(', ')})`;
@@ -32,6 +33,7 @@ export function createBrowserServices(): DeviceServices {
     links: createFakeLinks(new URLSearchParams(location.search).get('link')),
     fileShare: browserFileShare,
     share: browserShare,
+    widgets: browserWidgets,
     Gradient: BrowserGradient,
   };
 }

@@ -6,7 +6,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { ApiContext } from './ApiContext';
 import { createApiClient, type ApiConnection } from './client';
 import { useConnectivityMonitor } from './connectivity';
-import { createQueryClient } from './queryClient';
+import { createQueryClient, setMountedQueryClient } from './queryClient';
 import { RealtimeProvider } from './RealtimeProvider';
 import { clearSessionToken, restoreSession, useIsSessionRestored } from './session';
 
@@ -31,6 +31,11 @@ export function ApiProvider({ connection, onSignInRequired, children }: ApiProvi
   useEffect(() => {
     restoreSession(secureStorage);
   }, [secureStorage]);
+
+  useEffect(() => {
+    setMountedQueryClient(queryClient);
+    return () => setMountedQueryClient(null);
+  }, [queryClient]);
 
   return (
     <ApiContext value={api}>

@@ -3,7 +3,7 @@
  * Each query has a row of its own, because Android cannot read a row larger than 2 MB.
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { partialMatchKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, partialMatchKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 const PERSISTED_KEY_MARKER = 'persisted';
 const STORAGE_KEY_PREFIX = 'farewing.query:';
@@ -21,15 +21,13 @@ export function buildPersistedKey(accountId: string | null, ...parts: (string | 
   return [PERSISTED_KEY_MARKER, accountId, ...parts];
 }
 
-async function readRow(query: Query): Promise<Row | null> {
-  const row: Row | null = JSON.parse(
-    (await AsyncStorage.getItem(STORAGE_KEY_PREFIX + query.queryHash)) ?? 'null',
-  );
+async function readRow(queryHash: string): Promise<Row | null> {
+  const row: Row | null = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY_PREFIX + queryHash)) ?? 'null');
   return row?.version === ROW_VERSION ? row : null;
 }
 
 async function restoreQuery(query: Query): Promise<void> {
-  const row = await readRow(query);
+  const row = await readRow(query.queryHash);
   if (row && query.state.data === undefined) {
     query.setState({
       data: row.data,
@@ -61,6 +59,19 @@ export function enableQueryPersistence(queryClient: QueryClient): void {
       restoreQuery(event.query).catch(reportStorageError);
     }
   });
+}
+
+/** Reads a query outside React: from memory, or else from storage. Returns null if it has never had data. */
+export async function loadPersistedQuery<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+): Promise<{ data: Data; updatedAt: number } | null> {
+  const state = queryClient.getQueryState<Data>(queryKey);
+  if (state?.data !== undefined) {
+    return { data: state.data, updatedAt: state.dataUpdatedAt };
+  }
+  const row = await readRow(hashKey(queryKey));
+  return row && { data: row.data as Data, updatedAt: row.updatedAt };
 }
 
 /** Removes the queries under `keyPrefix` that satisfy `shouldRemove`, from memory and from storage. */

@@ -31,3 +31,14 @@ export function createQueryClient(): QueryClient {
   enableQueryPersistence(queryClient);
   return queryClient;
 }
+
+let mountedQueryClient: QueryClient | null = null;
+
+export function setMountedQueryClient(queryClient: QueryClient | null): void {
+  mountedQueryClient = queryClient;
+}
+
+/** Returns the mounted app's client, so that its screens show what a background task fetched, or else a new one. */
+export function getBackgroundQueryClient(): QueryClient {
+  return mountedQueryClient ?? createQueryClient();
+}

@@ -14,6 +14,7 @@ import type { IncomingLinks } from './links';
 import type { SystemNotifications } from './notifications';
 import type { PushGateway } from './pushGateway';
 import type { ShareSheet } from './share';
+import type { HomeScreenWidgets } from './widgets';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -41,6 +42,7 @@ export interface DeviceServices {
   notifications: SystemNotifications;
   pushGateway: PushGateway;
   share: ShareSheet;
+  widgets: HomeScreenWidgets;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;
 }

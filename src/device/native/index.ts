@@ -13,6 +13,7 @@ import { pushGateway } from './pushGateway';
 import { readRegionalSettings } from './regionalSettings';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
+import { createHomeScreenWidgets } from './widgets';
 
 export function createNativeServices(): DeviceServices {
   return {
@@ -29,6 +30,7 @@ export function createNativeServices(): DeviceServices {
     notifications: createSystemNotifications(),
     pushGateway,
     share,
+    widgets: createHomeScreenWidgets(),
     Gradient,
   };
 }

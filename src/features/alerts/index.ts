@@ -1,7 +1,7 @@
 export { buildAlertListKey, fetchAlerts, useAlerts } from './api';
 export { AlertSync } from './components/AlertSync';
 export { WatchPriceButton } from './components/WatchPriceButton';
-export { formatAlertTitle } from './describeAlert';
+export { formatAlertTitle, isSoldOut } from './describeAlert';
 export { AlertDetailScreen } from './screens/AlertDetailScreen';
 export { AlertFormScreen } from './screens/AlertFormScreen';
 export { AlertsScreen } from './screens/AlertsScreen';

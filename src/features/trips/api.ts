@@ -4,13 +4,14 @@ import {
   useQueries,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
 
 import { useApi } from '@/api/ApiContext';
 import type { ApiClient } from '@/api/client';
 import { buildPersistedKey, removePersistedQueries } from '@/api/persistedQueries';
-import type { MergeSuggestion, TripDetail } from '@/api/schema';
+import type { MergeSuggestion, TripDetail, TripSummary } from '@/api/schema';
 import { getAccountId, useAccountId, useIsSignedIn } from '@/api/session';
 import { useTopic } from '@/api/useTopic';
 import { showErrorToast } from '@/components/common';
@@ -30,7 +31,22 @@ function listUpcomingAirportCodes(trips: TripDetail[]): string[] {
     .filter(code => code !== null);
 }
 
-/** Also stores each upcoming trip for offline use, and removes the trips that no longer exist. */
+/** Stores each of `upcomingTrips` for offline use, and removes the stored trips that are not in `allTrips`. */
+export async function storeTripDetails(
+  queryClient: QueryClient,
+  accountId: string | null,
+  allTrips: TripSummary[],
+  upcomingTrips: TripDetail[],
+): Promise<void> {
+  upcomingTrips.forEach(trip => queryClient.setQueryData(buildTripsKey(accountId, 'detail', trip.id), trip));
+  const tripIds = new Set<unknown>(allTrips.map(trip => trip.id));
+  await removePersistedQueries(
+    queryClient,
+    buildTripsKey(accountId, 'detail'),
+    key => !tripIds.has(key[key.length - 1]),
+  );
+}
+
 export function useTripList() {
   const api = useApi();
   const accountId = useAccountId();
@@ -39,13 +55,7 @@ export function useTripList() {
     enabled: useIsSignedIn() && accountId !== null,
     async queryFn({ client, signal }) {
       const { upcomingTrips, ...list } = await api.get('/trips', { signal });
-      upcomingTrips.forEach(trip => client.setQueryData(buildTripsKey(accountId, 'detail', trip.id), trip));
-      const tripIds = new Set<unknown>(list.trips.map(trip => trip.id));
-      await removePersistedQueries(
-        client,
-        buildTripsKey(accountId, 'detail'),
-        key => !tripIds.has(key[key.length - 1]),
-      );
+      await storeTripDetails(client, accountId, list.trips, upcomingTrips);
       // Not awaited, so that the list does not wait for the maps.
       prefetchGuides(client, api, listUpcomingAirportCodes(upcomingTrips));
       return list;

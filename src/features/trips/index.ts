@@ -12,3 +12,6 @@ export { SegmentScreen } from './screens/SegmentScreen';
 export { SharedTripScreen } from './screens/SharedTripScreen';
 export { TripDetailScreen } from './screens/TripDetailScreen';
 export { TripsScreen } from './screens/TripsScreen';
+export { isBookedFlight, type Flight } from './segments';
+export { loadStoredSegments, refreshStoredTrips, type StoredSegments } from './storedTrips';
+export { buildTimeline, type StayEntry } from './timeline/buildTimeline';

@@ -16,3 +16,4 @@ export { default as profile } from './profile.json';
 export { default as search } from './search.json';
 export { default as travellers } from './travellers.json';
 export { default as trips } from './trips.json';
+export { default as widgets } from './widgets.json';

@@ -1,0 +1,2 @@
+export { WidgetSync } from './components/WidgetSync';
+export { publishWidgetSnapshot, refreshWidgets } from './publishSnapshot';
