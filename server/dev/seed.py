@@ -3,6 +3,7 @@
 from datetime import UTC, datetime
 
 from dev.bookings.seed import seed_price_checks, seed_sample_card
+from dev.alerts.seed import seed_sample_alerts
 from dev.exchange_rates import build_daily_rates
 from dev.fare_history import seed_training_fares
 from dev.flight_status.seed import seed_flight_statuses
@@ -24,5 +25,6 @@ def seed_sample_data(context: Context) -> None:
     seed_price_checks(context)
     seed_sample_trips(context, datetime.now(UTC))
     seed_hotel_photos(context)
+    seed_sample_alerts(context)
     seed_sample_airports(context)
     seed_flight_statuses(context)

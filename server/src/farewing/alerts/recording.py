@@ -101,7 +101,8 @@ def apply_quote(
     now, currency = observation.observed_at, alert.criteria["currency"]
     previous_quote, current_quote = alert.latest_quote, quote.model_dump(mode="json")
     alert.latest_quote = current_quote
-    if previous_quote is None or alert.baseline_quote is None or not observation.is_comparable:
+    alert.baseline_quote = alert.baseline_quote or current_quote
+    if previous_quote is None or not observation.is_comparable:
         alert.baseline_quote = current_quote
         alert.latest_change = None
         return None

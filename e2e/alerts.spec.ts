@@ -1,0 +1,82 @@
+import { expect, test } from '@playwright/test';
+import moment from 'moment';
+
+import { API_URL } from './support/addresses';
+import { changeFlightPrices, createAlert } from './support/alerts';
+import { getVisibleText } from './support/locators';
+import { allowNotifications, getSystemNotification, listPushTitles } from './support/notifications';
+import { chooseLocation, parsePrice, searchFlights } from './support/search';
+import { createEmail, signIn } from './support/session';
+
+test('acceptance 11: an 8% drop is pushed once, and a further drop that day is only listed', async ({
+  page,
+}) => {
+  const route = { origin: 'HEL', destination: 'SIN' };
+  const pushToken = await allowNotifications(page);
+  const sessionToken = await signIn(page, createEmail('drop'));
+  await createAlert(page, sessionToken, route);
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  const card = page.getByRole('button', { name: /^Helsinki to Singapore ·/ });
+  await expect(card).toHaveAccessibleName(/No change yet$/);
+
+  await changeFlightPrices(page, route, -8);
+  await expect(card).toHaveAccessibleName(/Down \$\d+ · 8%$/);
+  await expect
+    .poll(() => listPushTitles(page, pushToken))
+    .toEqual([expect.stringMatching(/^Helsinki to Singapore: now \$/)]);
+
+  await changeFlightPrices(page, route, -20);
+  await expect(card).toHaveAccessibleName(/Down \$\d+ · 20%$/);
+  // A notification is stored with the price, so the inbox proves that no push is still on its way.
+  const inbox = await page.request.get(`${API_URL}/notifications`, {
+    headers: { Authorization: `Bearer ${sessionToken}` },
+  });
+  expect((await inbox.json()).notifications).toHaveLength(1);
+  expect(await listPushTitles(page, pushToken)).toHaveLength(1);
+});
+
+test('acceptance 12: a 21st active alert is blocked with the limit message', async ({ page }) => {
+  const sessionToken = await signIn(page, createEmail('limit'));
+  for (let count = 0; count < 20; count++) {
+    await createAlert(page, sessionToken, { origin: 'RIX', destination: 'TLL' });
+  }
+  await searchFlights(page, { origin: 'Riga', destination: 'Oslo' });
+
+  await page.getByRole('button', { name: 'Watch price' }).click();
+
+  await expect(getVisibleText(page, "You've reached the limit of 20 active alerts.")).toBeVisible();
+  await page.getByRole('button', { name: 'See alerts' }).click();
+  await expect(getVisibleText(page, '20 of 20 alerts active')).toBeVisible();
+});
+
+test("a region alert's notification opens its destinations, and each leads to its search", async ({
+  page,
+}) => {
+  await allowNotifications(page);
+  await signIn(page, createEmail('region'));
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await page.getByRole('button', { name: 'New alert' }).click();
+  await page.getByRole('tab', { name: 'Region' }).click();
+  await page.getByRole('button', { name: /^From,/ }).click();
+  await chooseLocation(page, 'Where from?', 'Vilnius');
+  await page.getByRole('radio', { name: 'Europe' }).click();
+  await page.getByRole('tab', { name: 'Flexible month' }).click();
+  await page.getByRole('radio', { name: moment.utc().add(2, 'months').format('MMMM YYYY') }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Create alert' }).click();
+  await expect(
+    page.getByRole('button', { name: /^Vilnius to Europe · Any 7 nights .*No change yet$/ }),
+  ).toBeVisible();
+
+  await changeFlightPrices(page, { origin: 'VNO', destination: 'VIE' }, -80);
+  await getSystemNotification(page, 'Vilnius to Europe').click();
+  const options = page.getByTestId('alert-option');
+  await expect(options).toHaveCount(5);
+  await expect(options.first()).toContainText('Vienna');
+  const price = parsePrice((await options.first().getAttribute('aria-label')) ?? '');
+  await options.first().click();
+
+  await expect(page.getByRole('heading', { name: 'Vilnius to Vienna' })).toBeVisible();
+  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
+  await expect(page.getByRole('tab', { name: /^Cheapest/ })).toContainText(`$${price}`);
+});
