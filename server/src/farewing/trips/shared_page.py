@@ -1,32 +1,64 @@
 """The values that the shared trip's web page displays."""
 
-from datetime import date, datetime, timedelta
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date, datetime
 from itertools import groupby
 
 from babel.dates import format_interval
 
+from farewing.flight_status.schemas import FlightStatus
+from farewing.trips.live_flights import (
+    StatusSummary,
+    apply_status,
+    format_duration,
+    is_status_applicable,
+    summarize_status,
+)
 from farewing.trips.schemas import SharedSegment, SharedTrip
 
+# Within the subscription limit of one socket.
+MAX_LIVE_FLIGHT_COUNT = 100
 
-def get_sort_time(segment: SharedSegment) -> datetime:
+
+@dataclass(frozen=True)
+class PageEntry:
+    segment: SharedSegment
+    status: StatusSummary | None = None
+
+
+def list_flight_keys(trip: SharedTrip) -> list[str]:
+    keys = [segment.flight_key for segment in trip.segments if segment.kind == "flight"]
+    return list(dict.fromkeys(keys))[-MAX_LIVE_FLIGHT_COUNT:]
+
+
+def build_entry(segment: SharedSegment, statuses: Mapping[str, FlightStatus], now: datetime) -> PageEntry:
+    if segment.kind != "flight":
+        return PageEntry(segment)
+    status = statuses.get(segment.flight_key)
+    if status is None or not is_status_applicable(segment, status):
+        return PageEntry(segment)
+    flight = apply_status(segment, status)
+    return PageEntry(flight, None if flight.is_cancelled else summarize_status(status, now))
+
+
+def get_sort_time(entry: PageEntry) -> datetime:
     # A hotel's check-in time is only the earliest one, so the hotel comes last on its day.
-    return segment.start_at.replace(hour=23, minute=59) if segment.kind == "hotel" else segment.start_at
+    start_at = entry.segment.start_at
+    return start_at.replace(hour=23, minute=59) if entry.segment.kind == "hotel" else start_at
 
 
-def group_by_day(trip: SharedTrip) -> list[tuple[date, list[SharedSegment]]]:
-    segments = sorted(trip.segments, key=get_sort_time)
-    return [(day, list(group)) for day, group in groupby(segments, lambda segment: segment.start_at.date())]
+def group_by_day(entries: list[PageEntry]) -> list[tuple[date, list[PageEntry]]]:
+    groups = groupby(sorted(entries, key=get_sort_time), lambda entry: entry.segment.start_at.date())
+    return [(day, list(group)) for day, group in groups]
 
 
-def format_duration(duration: timedelta) -> str:
-    hours, minutes = divmod(duration // timedelta(minutes=1), 60)
-    return f"{hours}h {minutes:02}m" if hours else f"{minutes} min"
-
-
-def build_page_values(trip: SharedTrip) -> dict[str, object]:
+def build_page_values(
+    trip: SharedTrip, statuses: Mapping[str, FlightStatus], now: datetime
+) -> dict[str, object]:
     return {
         "title": trip.title,
         "dates": format_interval(trip.start_date, trip.end_date, "yMMMd", locale="en"),
-        "days": group_by_day(trip),
+        "days": group_by_day([build_entry(segment, statuses, now) for segment in trip.segments]),
         "format_duration": format_duration,
     }

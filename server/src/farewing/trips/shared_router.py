@@ -7,11 +7,12 @@ from fastapi import APIRouter, Response
 
 from farewing.context import AppContext
 from farewing.errors import NotFoundError
+from farewing.flight_status.service import load_statuses
 from farewing.trips import sharing
 from farewing.trips.calendar_feed import build_calendar_feed
 from farewing.trips.responses import build_share_url
 from farewing.trips.schemas import SharedTrip
-from farewing.trips.shared_page import build_page_values
+from farewing.trips.shared_page import build_page_values, list_flight_keys
 from farewing.web.pages import PRIVATE_LINK_HEADERS, render_message_page, render_page
 
 router = APIRouter(tags=["trips"])
@@ -30,13 +31,15 @@ def get_shared_trip_page(context: AppContext, token: str) -> Response:
     except NotFoundError as error:
         return render_message_page("This trip is no longer shared", error.message, status_code=404)
     feed_url = f"{build_share_url(context.settings, token)}/calendar.ics"
+    flight_keys = list_flight_keys(trip)
     return render_page(
         "trip.html",
         status_code=200,
         app_path=f"t/{token}",
         feed_url=feed_url,
         subscription_url=re.sub(r"^https?", "webcal", feed_url),
-        **build_page_values(trip),
+        subscriptions=[("trip", token), *(("flight", key) for key in flight_keys)],
+        **build_page_values(trip, load_statuses(context, flight_keys), datetime.now(UTC)),
     )
 
 

@@ -10,3 +10,8 @@
 .timeline h3 { margin: 8px 0 2px; }
 .cancelled h3 { color: var(--caption); text-decoration: line-through; }
 .cancelled .rail::before { background: var(--strong-border); }
+.timeline progress { display: block; width: 100%; height: 4px; margin: 10px 0; overflow: hidden; border: 0; border-radius: 2px; background: var(--strong-border); appearance: none; }
+.timeline progress::-webkit-progress-bar { background: var(--strong-border); }
+.timeline progress::-webkit-progress-value { background: var(--accent-fill); }
+.timeline progress::-moz-progress-bar { background: var(--accent-fill); }
+.timeline .status-details { margin-top: 6px; color: var(--secondary); font-weight: 700; }

@@ -2,11 +2,16 @@
 
 {% macro day_label(value) %}{{ value.strftime("%a, %b") }} {{ value.day }}{% endmacro %}
 
-{% macro flight_card(flight) %}
+{% macro flight_card(flight, status) %}
 {% set day_offset = (flight.end_at.date() - flight.start_at.date()).days %}
 <h3>{{ flight.start_location.city }} to {{ flight.end_location.city }}</h3>
+{% if status and status.progress_percent is not none %}
+<progress max="100" value="{{ status.progress_percent }}" aria-label="Flight progress"></progress>
+{% endif %}
 <p class="caption tabular">
-  Lands {{ flight.end_at.strftime("%H:%M") }}{% if day_offset %} on {{ day_label(flight.end_at) }}{% endif %} ·
+  Lands {{ flight.end_at.strftime("%H:%M") }}
+  {%- if status and status.scheduled_arrival_at %} <s>{{ status.scheduled_arrival_at.strftime("%H:%M") }}</s>{% endif %}
+  {% if day_offset %} on {{ day_label(flight.end_at) }}{% endif %} ·
   {{ format_duration(flight.end_at - flight.start_at) }}
 </p>
 <p class="caption">
@@ -14,6 +19,7 @@
   {% if flight.operating_number %} · operated as {{ flight.operating_carrier }} {{ flight.operating_number }}{% endif %}
   {% if flight.departure_terminal %} · Terminal {{ flight.departure_terminal }}{% endif %}
 </p>
+{% if status %}<p class="caption status-details">{{ status.details | join(" · ") }}</p>{% endif %}
 {% endmacro %}
 
 {% macro stay_card(segment, end_label) %}
@@ -27,6 +33,7 @@
 
 {% block head %}
 <link rel="stylesheet" href="/static/trip.css">
+<script type="module" src="/static/live-page.js"></script>
 {% endblock %}
 
 {% block content %}
@@ -40,11 +47,14 @@
   </div>
 </section>
 
-<section class="card stack">
-  {% for day, segments in days %}
+<p id="offline-notice" class="inset warning" role="alert" hidden>Offline — showing last known data</p>
+
+<section id="live-content" class="card stack" data-subscriptions='{{ subscriptions | tojson }}'>
+  {% for day, entries in days %}
   <h2>{{ day.strftime("%A, %B") }} {{ day.day }}</h2>
   <ol class="timeline">
-    {% for segment in segments %}
+    {% for entry in entries %}
+    {% set segment, status = entry.segment, entry.status %}
     <li class="{{ 'cancelled' if segment.is_cancelled else '' }}">
       <div class="time">
         <strong class="tabular">{{ segment.start_at.strftime("%H:%M") }}</strong>
@@ -61,9 +71,10 @@
           <span class="badge success">Car pick-up</span>
           {% endif %}
           {% if segment.is_cancelled %}<span class="badge danger">Cancelled</span>{% endif %}
+          {% if status %}<span class="badge {{ status.tone }}">{{ status.label }}</span>{% endif %}
         </div>
         {% if segment.kind == "flight" %}
-        {{ flight_card(segment) }}
+        {{ flight_card(segment, status) }}
         {% else %}
         {{ stay_card(segment, "Check-out" if segment.kind == "hotel" else "Drop-off") }}
         {% endif %}
