@@ -1,0 +1,212 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { FlightStatus } from '@/api/schema';
+import { scheduleBackgroundSteps } from '@/backgroundSteps';
+import { createFlightStatusHandlers } from '@dev/api/flightStatusHandlers';
+import type { Handlers } from '@dev/api/handlers';
+import { createTripHandlers } from '@dev/api/tripHandlers';
+import { createFakeServices } from '@dev/device/fakeServices';
+import { buildFlightStatus } from '@dev/fixtures/flightStatuses';
+import { LOCATIONS } from '@dev/fixtures/locations';
+import { buildTrip, connectingFlight, outboundFlight, romeTrip } from '@dev/fixtures/trips';
+import { pickDateTime } from '@dev/testing/pickDateTime';
+import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
+
+import type { SegmentValues } from '../form/bookingForm';
+
+const { flightKey } = outboundFlight;
+const trip = buildTrip('rome', romeTrip.destination, [outboundFlight, connectingFlight]);
+const status = buildFlightStatus({
+  flightKey,
+  boardingAt: null,
+  departure: { scheduledAt: outboundFlight.startAt, estimatedAt: null, actualAt: null },
+  arrival: { scheduledAt: outboundFlight.endAt, estimatedAt: null, actualAt: null },
+});
+const delayedStatus = {
+  ...status,
+  revision: 2,
+  delayMin: 77,
+  departure: { ...status.departure, estimatedAt: '2027-03-09T19:22:00-05:00' },
+  arrival: { ...status.arrival, estimatedAt: '2027-03-10T06:52:00Z' },
+};
+const cancelledStatus: FlightStatus = { ...status, revision: 2, state: 'cancelled' };
+
+async function renderTrip(handlers: Handlers = {}) {
+  const services = createFakeServices();
+  services.notifications.permission = 'granted';
+  const app = await renderApp({
+    services,
+    isSignedIn: true,
+    handlers: { ...createTripHandlers([trip]), ...createFlightStatusHandlers([status]), ...handlers },
+  });
+  await advanceTime(500);
+  await advanceTime(2_000);
+  return {
+    ...app,
+    async publishStatus(newStatus: FlightStatus) {
+      await act(async () =>
+        app.sockets.publishEvent('flight', flightKey, { type: 'flightStatus', status: newStatus }),
+      );
+      await advanceTime(100);
+      await advanceTime(2_000);
+    },
+    listReminders: () =>
+      services.notifications.scheduled.map(({ title, fireAt }) => [
+        title,
+        new Date(fireAt).toISOString().slice(5, 16),
+      ]),
+  };
+}
+
+describe('trip screens', () => {
+  it('marks a layover as tight when a delay shrinks it', async () => {
+    const { publishStatus } = await renderTrip();
+    await openScreen('TripDetail', { tripId: trip.id });
+    await screen.findByText('Layover in Lisbon');
+
+    await publishStatus(delayedStatus);
+
+    expect(screen.getByText(/^Tight connection/)).toBeOnTheScreen();
+  });
+
+  it("shows the airline's cancellation of the next flight in the trips list", async () => {
+    const { publishStatus } = await renderTrip();
+    await openScreen('Tabs', { screen: 'Trips' });
+
+    await publishStatus(cancelledStatus);
+
+    expect(screen.getByRole('button', { name: /^TP 218 to Lisbon .* Cancelled/ })).toBeOnTheScreen();
+  });
+
+  it('opens a booked flight with its booking when its notification is tapped', async () => {
+    const { services } = await renderTrip();
+
+    await act(async () =>
+      services.notifications.tapNotification({ targetType: 'flight', targetId: flightKey }),
+    );
+
+    expect(await screen.findByText('K7QX2M')).toBeOnTheScreen();
+  });
+
+  it('says that a flight has no status', async () => {
+    await renderTrip();
+
+    await openScreen('FlightSegment', { tripId: trip.id, segmentId: connectingFlight.id });
+
+    expect(await screen.findByText(/^We have no live status/)).toBeOnTheScreen();
+  });
+
+  it('asks for the statuses of all flights in one request', async () => {
+    const getStatuses = jest.fn(_request => ({ statuses: {} }));
+
+    await renderTrip({ 'get /flight-statuses': getStatuses });
+
+    expect(getStatuses.mock.calls[0][0].query.flightKeys).toBe('TP218-2027-03-09-BOS,TP832-2027-03-10-LIS');
+  });
+});
+
+describe('reminders', () => {
+  it('schedules one check-in per journey and one boarding per flight', async () => {
+    const { listReminders } = await renderTrip();
+
+    expect(listReminders()).toEqual([
+      ['Time to check in for TP 218', '03-08T23:05'],
+      ['TP 218 boards soon', '03-09T22:10'],
+      ['TP 832 boards soon', '03-10T06:35'],
+    ]);
+  });
+
+  it('moves the boarding reminder with a delay', async () => {
+    const { publishStatus, listReminders } = await renderTrip();
+
+    await publishStatus(delayedStatus);
+
+    expect(listReminders()).toContainEqual(['TP 218 boards soon', '03-09T23:27']);
+  });
+
+  it('moves the boarding reminder while the app is closed', async () => {
+    const statuses = { [flightKey]: status };
+    const { api, services, listReminders } = await renderTrip({
+      'get /flight-statuses': () => ({ statuses }),
+    });
+    scheduleBackgroundSteps(services, api.connection);
+    screen.unmount();
+    statuses[flightKey] = delayedStatus;
+
+    await Promise.all([services.backgroundScheduler.runTask(), advanceTime(1_000)]);
+
+    expect(listReminders()).toContainEqual(['TP 218 boards soon', '03-09T23:27']);
+  });
+
+  it('removes the reminders of a cancelled flight', async () => {
+    const { publishStatus, listReminders } = await renderTrip();
+
+    await publishStatus(cancelledStatus);
+
+    expect(listReminders().map(([title]) => title)).toEqual([
+      'Time to check in for TP 832',
+      'TP 832 boards soon',
+    ]);
+  });
+
+  it('schedules nothing while the category is switched off', async () => {
+    const { listReminders } = await renderTrip({
+      'get /notification-settings': () => ({ mutedCategories: ['flightReminders'] }),
+    });
+
+    expect(listReminders()).toEqual([]);
+  });
+});
+
+describe('manual entry', () => {
+  async function enterFlight(values: Partial<SegmentValues> = {}, statuses = [status]) {
+    await renderApp({ isSignedIn: true, handlers: createFlightStatusHandlers(statuses) });
+    await openScreen('BookingForm', { prefill: { segments: [{ flightNumber: 'tp 218', ...values }] } });
+    await pickDateTime('Departure date', '2027-03-09');
+  }
+
+  it('fills in the airports and times from the flight number and date', async () => {
+    await enterFlight();
+
+    for (const name of [
+      'From, Boston (BOS)',
+      'To, Lisbon (LIS)',
+      'Departure time, 18:05',
+      'Arrival date, Mar 10, 2027',
+      'Arrival time, 05:35',
+    ]) {
+      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    }
+  });
+
+  it('keeps a time that the user entered', async () => {
+    await enterFlight({ startTime: '17:00' });
+
+    await screen.findByText("Tap to use the airline's schedule.");
+
+    expect(screen.getByRole('button', { name: 'Departure time, 17:00' })).toBeOnTheScreen();
+  });
+
+  it('clears what it filled in when the number changes to an unknown flight', async () => {
+    await enterFlight();
+    await screen.findByRole('button', { name: 'From, Boston (BOS)' });
+
+    fireEvent.changeText(screen.getByDisplayValue('tp 218'), 'tp 2189');
+    await advanceTime(1_000);
+
+    expect(await screen.findByRole('button', { name: 'From, Choose' })).toBeOnTheScreen();
+  });
+
+  it('lets the user choose among several legs', async () => {
+    const secondLeg = buildFlightStatus({
+      flightKey: 'TP218-2027-03-09-LIS',
+      origin: LOCATIONS.LIS,
+      destination: LOCATIONS.FCO,
+    });
+    await enterFlight({}, [status, secondLeg]);
+
+    fireEvent.press(await screen.findByRole('radio', { name: /^Lisbon to Rome/ }));
+
+    expect(await screen.findByRole('button', { name: 'To, Rome (FCO)' })).toBeOnTheScreen();
+  });
+});
