@@ -15,6 +15,7 @@ const NATIVE_LIBRARIES = [
   'react-native-keychain',
   'react-native-linear-gradient',
   'react-native-localize',
+  'react-native-webview',
 ];
 
 const importRules = {

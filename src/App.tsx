@@ -3,6 +3,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppProviders, type AppProps } from './AppProviders';
 import { AlertSync } from './features/alerts';
 import { AccountSync } from './features/auth';
+import { PendingBookingOpener } from './features/checkout';
 import { NotificationReceiver } from './features/notifications';
 import { FlightSync, TripSync } from './features/trips';
 import { WidgetSync } from './features/widgets';
@@ -14,6 +15,7 @@ export function App(props: AppProps) {
       <AppProviders {...props}>
         <RootNavigator />
         <NotificationReceiver />
+        <PendingBookingOpener />
         <TripSync />
         <FlightSync />
         <AlertSync />

@@ -7,6 +7,7 @@ import { createAccountHandlers } from './accountHandlers';
 import { createForecastHandlers } from './forecastHandlers';
 import { createAirportHandlers } from './airportHandlers';
 import { createAlertHandlers } from './alertHandlers';
+import { createCheckoutHandlers } from './checkoutHandlers';
 import { createFareHandlers } from './fareHandlers';
 import { createFlightStatusHandlers } from './flightStatusHandlers';
 import { Refusal, type Handlers } from './handlers';
@@ -41,6 +42,7 @@ function createDefaultHandlers(): Handlers {
     ...createSearchHandlers(),
     ...createTripHandlers(),
     ...createAlertHandlers(),
+    ...createCheckoutHandlers(),
     ...createFareHandlers(),
     ...createAirportHandlers(),
     ...createFlightStatusHandlers(),

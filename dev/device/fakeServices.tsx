@@ -13,6 +13,7 @@ import { createFakeLinks } from './fakeLinks';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeShare } from './fakeShare';
+import { FakeWebPage } from './FakeWebPage';
 import { createFakeWidgets } from './fakeWidgets';
 
 export function createFakeSecureStorage(initialItems: Record<string, string> = {}): SecureStorage {
@@ -50,5 +51,6 @@ export function createFakeServices() {
     share: createFakeShare(),
     widgets: createFakeWidgets(),
     Gradient: FakeGradient,
+    WebPage: FakeWebPage,
   } satisfies DeviceServices;
 }

@@ -2,8 +2,8 @@
 
 from datetime import UTC, datetime
 
-from dev.bookings.seed import seed_price_checks, seed_sample_card
 from dev.alerts.seed import seed_sample_alerts
+from dev.bookings.seed import seed_price_checks, seed_sample_card
 from dev.exchange_rates import build_daily_rates
 from dev.fare_history import seed_training_fares
 from dev.flight_status.seed import seed_flight_statuses

@@ -25,6 +25,8 @@ export type ApiClient = { [Method in HttpMethod]: RouteFunction<Method> } & {
   baseURL: string;
   /** Returns a client that sends `token` instead of the current one, and whose 401 ends no session. */
   bindToken: (token: string | null) => ApiClient;
+  /** Posts to another service, without the session token. It rejects with an AxiosError. */
+  postExternal: (url: string, body: unknown) => Promise<unknown>;
 };
 
 interface UntypedInput {
@@ -89,6 +91,7 @@ export function createApiClient(
         () => {},
         () => token,
       ),
+    postExternal: (url, body) => http.post(url, body),
     get: bindMethod('get'),
     post: bindMethod('post'),
     put: bindMethod('put'),

@@ -14,6 +14,7 @@ import type { IncomingLinks } from './links';
 import type { SystemNotifications } from './notifications';
 import type { PushGateway } from './pushGateway';
 import type { ShareSheet } from './share';
+import type { WebPageProps } from './webPage';
 import type { HomeScreenWidgets } from './widgets';
 
 export interface SecureStorage {
@@ -45,4 +46,5 @@ export interface DeviceServices {
   widgets: HomeScreenWidgets;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;
+  WebPage: ComponentType<WebPageProps>;
 }

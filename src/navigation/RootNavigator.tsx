@@ -5,6 +5,13 @@ import { AirportGuideScreen } from '@/features/airport-guide';
 import { AlertDetailScreen, AlertFormScreen } from '@/features/alerts';
 import { SignInScreen } from '@/features/auth';
 import { BudgetSearchScreen } from '@/features/budget-search';
+import {
+  BookingScreen,
+  CardFormScreen,
+  CardsScreen,
+  CheckoutScreen,
+  ProviderSiteScreen,
+} from '@/features/checkout';
 import { FareCalendarScreen } from '@/features/fare-calendar';
 import { ForecastScreen } from '@/features/forecast';
 import { InboxScreen, NotificationSettingsScreen } from '@/features/notifications';
@@ -37,6 +44,11 @@ export function RootNavigator() {
       <Stack.Screen name="FareCalendar" component={FareCalendarScreen} />
       <Stack.Screen name="BudgetSearch" component={BudgetSearchScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="Booking" component={BookingScreen} />
+      <Stack.Screen name="ProviderSite" component={ProviderSiteScreen} />
+      <Stack.Screen name="Cards" component={CardsScreen} />
+      <Stack.Screen name="CardForm" component={CardFormScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
       <Stack.Screen name="Flight" component={FlightScreen} />
       <Stack.Screen name="FlightSegment" component={SegmentScreen} />

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Alert, Search } from '@/api/schema';
+import type { Alert, OfferSnapshot, QuoteRequest, Search } from '@/api/schema';
 import type { AirportGuideParams } from '@/features/airport-guide';
 import type {
   BudgetSearchParams,
@@ -31,6 +31,18 @@ export type RootStackParamList = {
   FareCalendar: FareCalendarParams;
   BudgetSearch: BudgetSearchParams;
   OfferDetail: { criteria: SearchCriteria; itemId: string; offerId?: string };
+  Checkout: {
+    source: QuoteRequest;
+    /** Its search is run again if `source` can no longer be quoted. */
+    fallbackSnapshot?: OfferSnapshot;
+    travellerIds?: string[];
+    isChoosingCard?: boolean;
+  };
+  /** `travellerIds` are selected again if the booking fails and the user returns to the checkout. */
+  Booking: { bookingId: string; travellerIds?: string[] };
+  ProviderSite: { url: string; providerName: string };
+  Cards: undefined;
+  CardForm: undefined;
   TripDetail: { tripId: string };
   Flight: { flightKey: string };
   FlightSegment: { tripId: string; segmentId: string };

@@ -65,6 +65,15 @@ def test_sold_out_offer_is_refused(customer):
     assert customer.post_quote(offer).json()["code"] == "offer_sold_out"
 
 
+def test_results_with_a_sold_out_offer_are_not_reused(customer):
+    offer = customer.find_offer(build_local_search("car"), "drivano")
+    customer.override_offer(offer, isSoldOut=True)
+
+    customer.post_quote(offer)
+
+    assert customer.find_offer(build_local_search("car"), "drivano")["queryId"] != offer["queryId"]
+
+
 def test_offer_of_an_expired_search_is_refused(customer):
     offer = {"id": "6f1d2c3b-0000-4000-8000-000000000000.aerobook.0"}
 
@@ -103,12 +112,12 @@ def test_quote_names_an_earlier_booking_of_the_same_item(customer, worker):
     assert customer.post_quote(customer.find_offer()).json()["existingBookingId"] == booking["id"]
 
 
-def list_aerobook_offers(customer, offer_count):
-    return [offer for offer in customer.list_offers() if offer["providerCode"] == "aerobook"][:offer_count]
+def list_staywell_offers(customer, offer_count):
+    return customer.list_offers(build_local_search("hotel"))[:offer_count]
 
 
 def test_accuracy_counts_higher_and_sold_out_but_not_lower_prices(customer, client):
-    offers = list_aerobook_offers(customer, 20)
+    offers = list_staywell_offers(customer, 20)
     customer.override_offer(offers[0], priceFactor=1.1)
     customer.override_offer(offers[1], isSoldOut=True)
     customer.override_offer(offers[2], priceFactor=0.9)
@@ -116,12 +125,12 @@ def test_accuracy_counts_higher_and_sold_out_but_not_lower_prices(customer, clie
         customer.post_quote(offer)
 
     assert client.get("/providers/price-accuracy").json() == [
-        {"providerCode": "aerobook", "heldPercent": 90, "offerCount": 20}
+        {"providerCode": "staywell", "heldPercent": 90, "offerCount": 20}
     ]
 
 
 def test_accuracy_needs_20_different_offers(customer, context):
-    offers = list_aerobook_offers(customer, 19)
+    offers = list_staywell_offers(customer, 19)
     for offer in [*offers, offers[0]]:
         customer.post_quote(offer)
 

@@ -13,6 +13,7 @@ import { pushGateway } from './pushGateway';
 import { readRegionalSettings } from './regionalSettings';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
+import { WebPage } from './WebPage';
 import { createHomeScreenWidgets } from './widgets';
 
 export function createNativeServices(): DeviceServices {
@@ -32,5 +33,6 @@ export function createNativeServices(): DeviceServices {
     share,
     widgets: createHomeScreenWidgets(),
     Gradient,
+    WebPage,
   };
 }

@@ -5,7 +5,7 @@ const OPENERS_BY_TARGET_TYPE: Record<NotificationTarget['type'], (id: string) =>
   flight: flightKey => navigationRef.navigate('Flight', { flightKey }),
   alert: alertId => navigationRef.navigate('AlertDetail', { alertId }),
   trip: tripId => navigationRef.navigate('TripDetail', { tripId }),
-  booking: () => navigationRef.navigate('Tabs', { screen: 'Trips' }, { pop: true }),
+  booking: bookingId => navigationRef.navigate('Booking', { bookingId }),
 };
 
 /** Opens the inbox for a `type` that only a newer version of the app knows. */

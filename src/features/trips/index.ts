@@ -1,5 +1,6 @@
 export { useInvalidateTrips, useTrip, useTripList } from './api';
 export { FlightSync } from './components/FlightSync';
+export { BookingReference } from './components/BookingDetails';
 export { TripSync } from './components/TripSync';
 export { buildLocationValue, type BookingPrefill } from './form/bookingForm';
 export { useUpcomingSegments } from './hooks/useLiveSegments';

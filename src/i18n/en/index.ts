@@ -3,6 +3,7 @@ export { default as alerts } from './alerts.json';
 export { default as auth } from './auth.json';
 export { default as cars } from './cars.json';
 export { default as charts } from './charts.json';
+export { default as checkout } from './checkout.json';
 export { default as common } from './common.json';
 export { default as fares } from './fares.json';
 export { default as flights } from './flights.json';

@@ -37,6 +37,7 @@ def describe_checkout(session: Session, checkout: Checkout) -> InAppBooking:
     is_paid = checkout.status in ("confirmed", "cancelled")
     return InAppBooking(
         id=checkout.id,
+        quote_id=checkout.quote_id,
         status=checkout.status,
         failure_reason=checkout.failure_reason,
         confirmation_code=checkout.confirmation_code if is_paid else None,

@@ -27,6 +27,7 @@ from farewing.providers.http import ProviderError
 from farewing.rate_limit import RateLimit, enforce_rate_limit
 from farewing.search.schemas import OfferSnapshot
 from farewing.search.snapshots import OfferExpiredError, ReferencedOffer, capture_offer
+from farewing.search.store import set_lease_duration
 
 QUOTE_LIFETIME = timedelta(minutes=5)
 # An expired quote is kept, so that a checkout that was left open can quote its offer again.
@@ -83,6 +84,9 @@ async def create_quote(context: Context, user: User, offer: ReferencedOffer) -> 
     provider_quote = await fetch_provider_quote(context, offer)
     quoted_total = build_breakdown(provider_quote).total if provider_quote else None
     await asyncio.to_thread(record_price_check, context, snapshot.offer, quoted_total)
+    if quoted_total != snapshot.offer.charge_price:
+        # The user's next search must not reuse the results that listed this price.
+        await set_lease_duration(context, snapshot.query, timedelta(0))
     if provider_quote is None:
         raise ConflictError(f"{snapshot.provider_name} no longer sells this offer.", code="offer_sold_out")
     if provider_quote.hand_off_url is None:

@@ -109,6 +109,7 @@ class PriceWatchState(ApiModel):
 
 class InAppBooking(ApiModel):
     id: uuid.UUID
+    quote_id: uuid.UUID
     status: BookingStatus
     failure_reason: FailureReason | None
     confirmation_code: str | None

@@ -64,7 +64,8 @@ def reject_concurrent_duplicate(session: Session, checkout: Checkout) -> None:
         select(Checkout.id).filter_by(user_id=checkout.user_id, item_key=checkout.item_key, status="pending")
     ):
         raise ConflictError(
-            "We're already booking this for you. You'll find it under Trips.", code="booking_in_progress"
+            "We're already booking this for you, and will tell you when it's done.",
+            code="booking_in_progress",
         )
 
 

@@ -6,6 +6,7 @@ import { createStyles, radius, spacing } from '@/theme';
 interface PricedOptionProps {
   title: string;
   details: string;
+  footnote?: string;
   price: string;
   dealLabel?: string;
   isSelected: boolean;
@@ -13,7 +14,15 @@ interface PricedOptionProps {
 }
 
 /** A radio button with a price. */
-export function PricedOption({ title, details, price, dealLabel, isSelected, onPress }: PricedOptionProps) {
+export function PricedOption({
+  title,
+  details,
+  footnote,
+  price,
+  dealLabel,
+  isSelected,
+  onPress,
+}: PricedOptionProps) {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const priceText = (
@@ -23,7 +32,7 @@ export function PricedOption({ title, details, price, dealLabel, isSelected, onP
   );
   return (
     <Touchable
-      label={joinDetails(title, price, dealLabel, details)}
+      label={joinDetails(title, price, dealLabel, details, footnote)}
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
@@ -38,6 +47,11 @@ export function PricedOption({ title, details, price, dealLabel, isSelected, onP
         <Text variant="caption" color="caption">
           {details}
         </Text>
+        {footnote !== undefined && (
+          <Text variant="caption" weight="medium" color="secondary">
+            {footnote}
+          </Text>
+        )}
         {hasLargeText && priceText}
       </Column>
       {!hasLargeText && priceText}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Offer } from '@/api/schema';
+import type { Offer, PriceAccuracy } from '@/api/schema';
 import { formatExactPrice, formatPrice } from '@/i18n/money';
 import { joinDetails } from '@/i18n/text';
 
@@ -10,11 +10,19 @@ interface ProviderOptionProps {
   offer: Offer;
   providerName: string;
   terms: string;
+  accuracy?: PriceAccuracy;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function ProviderOption({ offer, providerName, terms, isSelected, onPress }: ProviderOptionProps) {
+export function ProviderOption({
+  offer,
+  providerName,
+  terms,
+  accuracy,
+  isSelected,
+  onPress,
+}: ProviderOptionProps) {
   const { t } = useTranslation('offers');
   return (
     <PricedOption
@@ -25,6 +33,7 @@ export function ProviderOption({ offer, providerName, terms, isSelected, onPress
         offer.chargeCurrency !== offer.currency &&
           t('detail.chargedAs', { price: formatExactPrice(offer.chargePrice, offer.chargeCurrency) }),
       )}
+      footnote={accuracy && t('detail.priceHeld', { percent: accuracy.heldPercent })}
       price={formatPrice(offer.price, offer.currency)}
       dealLabel={offer.dealType === 'none' ? undefined : t(`deals.${offer.dealType}`)}
       isSelected={isSelected}

@@ -11,6 +11,8 @@ import { useNow } from '@/hooks/useNow';
 
 import { appendPage, areResultsStale, type SearchResults } from '../searchResults';
 
+export const SEARCH_RESULTS_KEY = 'searchResults';
+
 const RESULTS_CACHE_TIME_MS = HOUR_MS;
 const STALE_CHECK_INTERVAL_MS = 15_000;
 
@@ -27,7 +29,7 @@ export function useSearchResults(criteria: SearchCriteria, startedSearch?: Searc
   const request = { ...buildSearchRequest(criteria), currency };
 
   const query = useQuery<SearchResults>({
-    queryKey: ['searchResults', { request, isSignedIn }],
+    queryKey: [SEARCH_RESULTS_KEY, { request, isSignedIn }],
     queryFn: async ({ client, queryKey, signal }) => {
       const search = unreadSearchRef.current ?? (await api.post('/searches', { body: request, signal }));
       unreadSearchRef.current = undefined;

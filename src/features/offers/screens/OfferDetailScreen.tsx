@@ -1,6 +1,9 @@
 import { useIsOffline } from '@/api/connectivity';
+import type { Offer } from '@/api/schema';
+import { useIsSignedIn } from '@/api/session';
 import type { RootScreenProps } from '@/navigation/routes';
 
+import { usePriceAccuracy } from '../hooks/usePriceAccuracy';
 import { useSearchResults } from '../hooks/useSearchResults';
 import { getResultKind } from '../resultKinds';
 import { OfferDetailScreenView } from './OfferDetailScreen.view';
@@ -9,6 +12,16 @@ export function OfferDetailScreen({ route, navigation }: RootScreenProps<'OfferD
   const { criteria, itemId, offerId } = route.params;
   const { refresh, ...searchState } = useSearchResults(criteria);
   const isOffline = useIsOffline();
+  const isSignedIn = useIsSignedIn();
+  const priceAccuracy = usePriceAccuracy().data;
+
+  function openCheckout(offer: Offer) {
+    navigation.navigate('Checkout', { source: { offerId: offer.id } });
+    if (!isSignedIn) {
+      navigation.navigate('SignIn');
+    }
+  }
+
   return (
     <OfferDetailScreenView
       {...searchState}
@@ -17,7 +30,8 @@ export function OfferDetailScreen({ route, navigation }: RootScreenProps<'OfferD
       itemId={itemId}
       initialOfferId={offerId}
       isOffline={isOffline}
-      onBook={() => navigation.navigate('SignIn')}
+      priceAccuracy={priceAccuracy}
+      onBook={openCheckout}
       onRefresh={refresh}
       onBack={navigation.goBack}
     />

@@ -2,7 +2,7 @@ import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Offer } from '@/api/schema';
+import type { Offer, PriceAccuracy } from '@/api/schema';
 import {
   ErrorCard,
   OfflineBanner,
@@ -32,6 +32,7 @@ export interface OfferDetailScreenViewProps<Row extends ResultRow, Filters exten
   /** Defaults to the item's cheapest offer. */
   initialOfferId?: string;
   results?: SearchResults;
+  priceAccuracy?: PriceAccuracy[];
   error: Error | null;
   isStale: boolean;
   isRefreshing: boolean;
@@ -120,6 +121,9 @@ function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
                 offer={offer}
                 providerName={getProviderName(results, offer)}
                 terms={kind.formatOfferTerms(offer)}
+                accuracy={props.priceAccuracy?.find(
+                  ({ providerCode }) => providerCode === offer.providerCode,
+                )}
                 isSelected={offer === selectedOffer}
                 onPress={() => setChosenOffer(offer)}
               />

@@ -7,12 +7,13 @@ import type { SessionAccount } from '@/api/session';
 import { Notice, OfflineBanner, Screen, ScreenBody, TabHeader } from '@/components/common';
 import { LinkRow, ListRow, RowGroup } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
+import { CardsRow } from '@/features/checkout';
 import { useTheme } from '@/theme';
 
 import { AccountSummary } from '../components/AccountSummary';
 import { styles } from './ProfileScreen.styles';
 
-type LinkedScreenName = 'SignIn' | 'Travellers' | 'NotificationSettings' | 'Credits';
+type LinkedScreenName = 'SignIn' | 'Travellers' | 'Cards' | 'NotificationSettings' | 'Credits';
 
 interface ProfileScreenViewProps {
   account: SessionAccount | null;
@@ -65,6 +66,7 @@ export function ProfileScreenView(props: ProfileScreenViewProps) {
               onPress={() => onOpenScreen('Travellers')}
             />
           )}
+          {isSignedIn && <CardsRow onPress={() => onOpenScreen('Cards')} />}
           <LinkRow title={t('currency')} value={props.currency} onPress={props.onChooseCurrency} />
         </RowGroup>
         <AccountRows {...props} />

@@ -20,11 +20,12 @@ interface RowProps {
   onPress: () => void;
 }
 
-function classifyExpiry(expiry: string): keyof typeof VALIDITY_TONES {
+function classifyExpiry(expiry: string, requiredUntil = expiry): keyof typeof VALIDITY_TONES {
   if (expiry < getToday()) {
     return 'expired';
   }
-  return expiry < addToDate(getToday(), EXPIRY_WARNING_MONTHS, 'months') ? 'expiring' : 'valid';
+  const warningDate = addToDate(getToday(), EXPIRY_WARNING_MONTHS, 'months');
+  return expiry < warningDate || expiry < requiredUntil ? 'expiring' : 'valid';
 }
 
 export function TravellerRow({ traveller, onPress }: RowProps) {
@@ -41,8 +42,9 @@ export function TravellerRow({ traveller, onPress }: RowProps) {
 
 export function PassportRow({
   traveller: { passportLast4, passportExpiry, nationalityName },
+  requiredUntil,
   onPress,
-}: RowProps) {
+}: RowProps & { requiredUntil?: string }) {
   const { t } = useTranslation('travellers');
   if (!passportLast4 || !passportExpiry) {
     return (
@@ -55,7 +57,7 @@ export function PassportRow({
       />
     );
   }
-  const validity = classifyExpiry(passportExpiry);
+  const validity = classifyExpiry(passportExpiry, requiredUntil);
   return (
     <ListRow
       leading={<IconTile icon={BookUser} />}

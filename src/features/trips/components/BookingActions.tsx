@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,6 +61,13 @@ export function BookingActions({ trip, booking }: { trip: TripDetail; booking: T
 
   return (
     <Card style={styles.card}>
+      {booking.source === 'inApp' && (
+        <LinkRow
+          leading={<Icon icon={Receipt} />}
+          title={t('segment.receipt')}
+          onPress={() => navigation.navigate('Booking', path)}
+        />
+      )}
       <LinkRow leading={<Icon icon={Pencil} />} title={t('segment.edit')} onPress={openEditor} />
       {(hasOtherBookings || hasOtherTrips) && (
         <LinkRow

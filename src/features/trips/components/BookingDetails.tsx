@@ -11,7 +11,7 @@ import { createStyles, radius, spacing } from '@/theme';
 
 import type { OwnedSegment } from '../segments';
 
-function Reference({ code }: { code: string }) {
+export function BookingReference({ code }: { code: string }) {
   const { t } = useTranslation('trips');
   const { clipboard } = useDevice();
   const styles = useStyles();
@@ -55,7 +55,7 @@ export function BookingDetails({ booking, segment }: { booking: TripBooking; seg
   ].filter(([, value]) => value);
   return (
     <Card style={styles.card}>
-      {segment.confirmationCode ? <Reference code={segment.confirmationCode} /> : null}
+      {segment.confirmationCode ? <BookingReference code={segment.confirmationCode} /> : null}
       {facts.map(([label, value]) => (
         <Row key={label} accessible wrap justify="space-between" style={styles.fact}>
           <Text color="caption">{label}</Text>

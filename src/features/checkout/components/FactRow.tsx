@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+
+import { Row, Text } from '@/components/ui';
+import { spacing } from '@/theme';
+
+interface FactRowProps {
+  label: string;
+  value: string;
+  isFavorable?: boolean;
+  isTotal?: boolean;
+}
+
+export function FactRow({ label, value, isFavorable, isTotal }: FactRowProps) {
+  return (
+    <Row accessible wrap justify="space-between" style={styles.row}>
+      <Text variant={isTotal ? 'title' : 'body'} color={isTotal ? 'text' : 'secondary'}>
+        {label}
+      </Text>
+      <Text
+        variant={isTotal ? 'headline' : 'body'}
+        weight={isTotal ? 'bold' : 'semibold'}
+        color={isFavorable ? 'success' : 'text'}
+        isTabular
+      >
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { columnGap: spacing.lg } });

@@ -1,0 +1,44 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
+import { FormError } from '@/components/form';
+import { Button, Card, Icon, Row, Text } from '@/components/ui';
+import { size } from '@/theme';
+
+import type { CardFormValues } from '../cards/cardEntry';
+import { CardFields } from '../cards/CardFields';
+
+interface CardFormScreenViewProps {
+  form: UseFormReturn<CardFormValues>;
+  onSave: () => void;
+  onBack: () => void;
+}
+
+export function CardFormScreenView({ form, onSave, onBack }: CardFormScreenViewProps) {
+  const { t } = useTranslation('checkout');
+  return (
+    <Screen>
+      <StackHeader title={t('cards.add')} onBack={onBack} />
+      <ScreenBody>
+        <Card>
+          <Text variant="title" role="heading">
+            {t('cards.form.heading')}
+          </Text>
+          <CardFields form={form} onSubmit={onSave} />
+          <Row gap="sm">
+            <Icon icon={Lock} size={size.iconSmall} color="caption" />
+            <Text variant="caption" color="caption">
+              {t('cards.form.privacy')}
+            </Text>
+          </Row>
+        </Card>
+      </ScreenBody>
+      <ScreenFooter>
+        <FormError control={form.control} />
+        <Button label={t('cards.form.save')} isLoading={form.formState.isSubmitting} onPress={onSave} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
