@@ -22,6 +22,8 @@ from farewing.locations.router import router as locations_router
 from farewing.logs import RequestLogMiddleware
 from farewing.notifications.router import router as notifications_router
 from farewing.payments.router import router as cards_router
+from farewing.polls.router import router as polls_router
+from farewing.polls.web.router import router as poll_pages_router
 from farewing.realtime.hub import Hub
 from farewing.realtime.router import router as realtime_router
 from farewing.search.fan_out import wait_for_fan_outs
@@ -49,6 +51,8 @@ ROUTERS = [
     shared_trips_router,
     cards_router,
     bookings_router,
+    polls_router,
+    poll_pages_router,
     app_links_router,
     photos_router,
     realtime_router,

@@ -53,7 +53,7 @@ def reject_empty_text(text: str) -> str:
     return text
 
 
-# One line typed by a user. `Field(max_length=...)` lowers the limit.
+# One line typed by a user. `Annotated[UserText, Field(max_length=...)]` lowers the limit; `= Field()` cannot.
 UserText = Annotated[str, StringConstraints(max_length=200), AfterValidator(normalize_user_text)]
 RequiredUserText = Annotated[UserText, AfterValidator(reject_empty_text)]
 

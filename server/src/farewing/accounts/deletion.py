@@ -15,6 +15,7 @@ from farewing.bookings.reversal import CHECKOUT_CLEANUP
 from farewing.context import Context
 from farewing.encryption import decrypt_text
 from farewing.payments.cards import CARD_TOKEN_CLEANUP
+from farewing.polls.changes import announce_member_change
 from farewing.realtime.publishing import close_topic
 from farewing.realtime.topics import build_topic
 from farewing.trips.changes import load_share_tokens
@@ -38,6 +39,7 @@ def delete_account(context: Context, user_id: uuid.UUID) -> None:
             for reference in cleanup.list_references(session, user_id):
                 schedule_cleanup(context, session, cleanup, reference)
         shared_trip_ids = list(load_share_tokens(session, user_id))
+        announce_member_change(context, session, user_id)
         session.delete(user)
     for trip_id in shared_trip_ids:
         close_topic(context, build_topic("trip", trip_id))

@@ -18,6 +18,8 @@ NotificationKind = Literal[
     "bookingFailed",
     "bookingCancelled",
     "bookingPriceDrop",
+    "pollVote",
+    "pollClosed",
 ]
 
 # The screen that a tap opens.
@@ -26,6 +28,7 @@ NotificationTargetType = Literal[
     "trip",
     "alert",
     "booking",
+    "poll",
 ]
 
 CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
@@ -41,4 +44,6 @@ CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
     "bookingFailed": "bookings",
     "bookingCancelled": "bookings",
     "bookingPriceDrop": "bookings",
+    "pollVote": "polls",
+    "pollClosed": "polls",
 }

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from farewing.auth.sessions import find_user_by_token
 from farewing.context import Context
 from farewing.locations.flight_numbers import parse_flight_key
+from farewing.polls.models import StoredPoll
 from farewing.realtime.topics import TopicKind, build_topic
 from farewing.trips.models import Trip
 
@@ -22,10 +23,16 @@ def find_shared_trip_id(context: Context, share_token: str) -> object:
         return session.scalar(select(Trip.id).where(Trip.share_token == share_token))
 
 
+def find_poll_id(context: Context, token: str) -> object:
+    with context.database() as session:
+        return session.scalar(select(StoredPoll.id).where(StoredPoll.token == token))
+
+
 # Each function maps a subscription's key to the topic's subject id, or to None if the key grants no access.
 SUBJECT_RESOLVERS: dict[TopicKind, Callable[[Context, str], object]] = {
     "flight": lambda _, flight_key: parse_flight_key(flight_key),
     "trip": find_shared_trip_id,
+    "poll": find_poll_id,
     "user": find_user_id,
 }
 

@@ -41,11 +41,18 @@ class AlertsChangedEvent(ApiModel):
     type: Literal["alertsChanged"] = "alertsChanged"
 
 
+class PollChangedEvent(ApiModel):
+    """Topic `poll`. It carries no data, so it cannot reveal a deal to a guest."""
+
+    type: Literal["pollChanged"] = "pollChanged"
+
+
 RealtimeEvent = Annotated[
     NotificationCreatedEvent
     | NotificationsReadEvent
     | FlightStatusEvent
     | TripsChangedEvent
+    | PollChangedEvent
     | AlertsChangedEvent,
     Field(discriminator="type"),
 ]

@@ -1,6 +1,6 @@
 from typing import Literal
 
-TopicKind = Literal["flight", "trip", "user"]
+TopicKind = Literal["flight", "trip", "poll", "user"]
 
 
 def build_topic(kind: TopicKind, subject_id: object) -> str:

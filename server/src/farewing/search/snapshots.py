@@ -66,14 +66,36 @@ def build_snapshot(results: SearchResults, offer: Offer) -> OfferSnapshot:
 
 async def capture_offer(context: Context, offer_id: str, *, include_deals: bool) -> CapturedOffer:
     """Raise OfferExpiredError for an unknown or expired `offer_id`, and for a deal unless `include_deals`."""
+    [offer] = await capture_offers(context, [offer_id], include_deals=include_deals)
+    return offer
+
+
+async def capture_offers(
+    context: Context, offer_ids: list[str], *, include_deals: bool
+) -> list[CapturedOffer]:
+    """Like `capture_offer` for each of `offer_ids`, but parses each search once."""
+    results_by_search_id: dict[str, SearchResults] = {}
+    offers = []
+    for offer_id in offer_ids:
+        search_id = offer_id.partition(".")[0]
+        if search_id not in results_by_search_id:
+            results_by_search_id[search_id] = await load_results(context, search_id, include_deals)
+        offers.append(await capture_listed_offer(context, results_by_search_id[search_id], offer_id))
+    return offers
+
+
+async def load_results(context: Context, search_id: str, include_deals: bool) -> SearchResults:
     try:
-        search_id = uuid.UUID(offer_id.partition(".")[0])
+        search_uuid = uuid.UUID(search_id)
     except ValueError:
         raise OfferExpiredError from None
-    search = await store.find_search(context, search_id)
+    search = await store.find_search(context, search_uuid)
     if search is None:
         raise OfferExpiredError
-    results = parse_results(context, search, await store.read_batches(context, search_id, 0), include_deals)
+    return parse_results(context, search, await store.read_batches(context, search.id, 0), include_deals)
+
+
+async def capture_listed_offer(context: Context, results: SearchResults, offer_id: str) -> CapturedOffer:
     offer = next((offer for offer in results.page.offers if offer.id == offer_id), None)
     if offer is None:
         raise OfferExpiredError
