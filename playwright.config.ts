@@ -1,15 +1,16 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL, SMTP_PORT } from './e2e/support/addresses';
 import { buildPreviewCommand, buildServerCommand, findChromium } from './scripts/commands';
 
 const START_TIMEOUT_MS = 900_000;
-const SERVER_PROCESSES = ['api', 'worker'].map(name => `"${buildServerCommand(name)}"`).join(' ');
+const SERVER_PROCESSES = ['api', 'worker', 'smtp'].map(name => `"${buildServerCommand(name)}"`).join(' ');
 
 const env = {
   DEV_INSTANCE: `e2e_${API_PORT}`,
   API_PORT: String(API_PORT),
   PREVIEW_PORT: String(PREVIEW_PORT),
+  SMTP_PORT: String(SMTP_PORT),
 };
 
 export default defineConfig({

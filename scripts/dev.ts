@@ -10,6 +10,7 @@ const {
   DEV_HOST = '127.0.0.1',
   API_PORT = '8000',
   PREVIEW_PORT = '8100',
+  SMTP_PORT = '2525',
   RCT_METRO_PORT = '8081',
 } = process.env;
 
@@ -25,6 +26,7 @@ console.log(`
   Preview  http://127.0.0.1:${PREVIEW_PORT}
   Stories  http://127.0.0.1:${PREVIEW_PORT}/stories
   API      http://${DEV_HOST}:${API_PORT}
+  SMTP     127.0.0.1:${SMTP_PORT}
   Metro    http://${DEV_HOST}:${RCT_METRO_PORT}
 `);
 
@@ -32,6 +34,7 @@ const { result } = concurrently(
   [
     { name: 'api', command: buildServerCommand('api') },
     { name: 'worker', command: buildServerCommand('worker') },
+    { name: 'smtp', command: buildServerCommand('smtp') },
     {
       name: 'metro',
       command: `npx react-native start --no-interactive --host ${DEV_HOST} --port ${RCT_METRO_PORT}`,

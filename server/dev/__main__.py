@@ -14,7 +14,7 @@ from dev.data_stores import drop_data_stores, prepare_data_stores, use_temporary
 from dev.flights.network import get_network
 from dev.provider_api import create_provider_api, define_provider_api
 from dev.seed import seed_sample_data
-from dev.settings import build_dev_settings, get_api_port, get_host
+from dev.settings import build_dev_settings, get_api_port, get_host, get_smtp_port
 from farewing.context import create_context
 from farewing.http_server import serve_app
 from farewing.logs import configure_logging
@@ -63,6 +63,15 @@ def run_worker() -> None:
     get_network()
     with tempfile.TemporaryDirectory() as directory:
         worker.start(["--quiet", "worker", "--concurrency=2", "--beat", f"--schedule={directory}/schedule"])
+
+
+@cli.command("smtp")
+def run_smtp() -> None:
+    """Receive mail on SMTP_PORT of loopback, the only client address that the fake SPF records allow."""
+    from farewing.mail.smtp.server import serve_smtp
+
+    settings = build_dev_settings()
+    serve_smtp(settings, build_fake_adapters(settings), "127.0.0.1", get_smtp_port())
 
 
 @cli.command("providers")

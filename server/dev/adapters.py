@@ -5,6 +5,8 @@ from dev.bookings.provider import FakeBookingProvider
 from dev.exchange_rates import FakeExchangeRateProvider
 from dev.fares import build_fake_fare_providers
 from dev.flight_status.feed import FakeFlightStatusProvider
+from dev.mail.dns import FakeDnsResolver
+from dev.mail.google import build_fake_gmail_endpoint
 from dev.mailbox import FakeMailer
 from dev.object_store import build_dev_object_store
 from dev.offers import build_fake_offer_providers
@@ -20,6 +22,8 @@ def build_fake_adapters(settings: Settings, *, has_delays: bool = True) -> Adapt
         task_queue=CeleryTaskQueue(settings),
         apple_id_provider=FakeAppleIdProvider(settings),
         mailer=FakeMailer(settings),
+        dns_resolver=FakeDnsResolver(),
+        gmail_endpoint=build_fake_gmail_endpoint(settings),
         object_store=build_dev_object_store(settings),
         offer_providers=offer_providers,
         booking_providers=[FakeBookingProvider(settings, provider) for provider in offer_providers],

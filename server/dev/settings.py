@@ -22,6 +22,14 @@ def get_preview_port() -> int:
     return int(os.environ.get("PREVIEW_PORT", "8100"))
 
 
+def list_preview_origins() -> list[str]:
+    return [f"http://{host}:{get_preview_port()}" for host in ("127.0.0.1", "localhost")]
+
+
+def get_smtp_port() -> int:
+    return int(os.environ.get("SMTP_PORT", "2525"))
+
+
 def build_dev_settings(instance_name: str | None = None) -> Settings:
     """`instance_name` (default: DEV_INSTANCE) selects a separate database and Redis key prefix."""
     instance_name = instance_name or os.environ.get("DEV_INSTANCE")
@@ -33,6 +41,7 @@ def build_dev_settings(instance_name: str | None = None) -> Settings:
         redis_url=os.environ.get("REDIS_URL", DEFAULT_REDIS_URL),
         encryption_key=ENCRYPTION_KEY,
         operator_key=OPERATOR_KEY,
+        inbound_mail_domain="in.farewing.test",
         public_url=os.environ.get("PUBLIC_URL", f"http://{get_host()}:{get_api_port()}"),
         redis_key_prefix=f"farewing-{instance_name or 'dev'}",
     )

@@ -5,9 +5,11 @@ from dataclasses import dataclass
 
 from farewing.providers.apple import AppleIdProvider, HttpAppleIdProvider
 from farewing.providers.bookings import BookingProvider, HttpBookingProvider
+from farewing.providers.dns import DnsResolver, NetworkDnsResolver
 from farewing.providers.exchange_rates import ExchangeRateProvider, HttpExchangeRateProvider
 from farewing.providers.fares import FareProvider, HttpFareProvider
 from farewing.providers.flight_status import FlightStatusProvider, HttpFlightStatusProvider
+from farewing.providers.gmail import GmailEndpoint
 from farewing.providers.mailer import Mailer, SmtpMailer
 from farewing.providers.offers import HttpOfferProvider, OfferProvider
 from farewing.providers.payments import HttpPaymentProcessor, PaymentProcessor
@@ -25,6 +27,8 @@ class Adapters:
 
     task_queue: TaskQueue
     mailer: Mailer | None
+    dns_resolver: DnsResolver
+    gmail_endpoint: GmailEndpoint | None
     apple_id_provider: AppleIdProvider | None
     object_store: ObjectStore | None
     offer_providers: Sequence[OfferProvider]
@@ -42,6 +46,8 @@ def build_adapters(settings: Settings) -> Adapters:
         task_queue=CeleryTaskQueue(settings),
         apple_id_provider=HttpAppleIdProvider(settings.apple_sign_in) if settings.apple_sign_in else None,
         mailer=SmtpMailer(settings.outgoing_smtp) if settings.outgoing_smtp else None,
+        dns_resolver=NetworkDnsResolver(settings.dns_name_server),
+        gmail_endpoint=GmailEndpoint(settings.google_oauth_client) if settings.google_oauth_client else None,
         object_store=S3ObjectStore(settings) if settings.s3_endpoint_url else None,
         offer_providers=[HttpOfferProvider(endpoint) for endpoint in settings.offer_providers],
         fare_providers=[

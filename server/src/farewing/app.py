@@ -20,6 +20,8 @@ from farewing.forecast.router import router as forecast_router
 from farewing.health import router as health_router
 from farewing.locations.router import router as locations_router
 from farewing.logs import RequestLogMiddleware
+from farewing.mail.gmail.router import router as gmail_router
+from farewing.mail.router import router as mail_router
 from farewing.notifications.router import router as notifications_router
 from farewing.payments.router import router as cards_router
 from farewing.polls.router import router as polls_router
@@ -59,6 +61,8 @@ ROUTERS = [
     notifications_router,
     flight_status_router,
     alerts_router,
+    mail_router,
+    gmail_router,
 ]
 
 

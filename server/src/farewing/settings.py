@@ -7,6 +7,7 @@ from pydantic import (
     BaseModel,
     Field,
     HttpUrl,
+    IPvAnyAddress,
     SecretStr,
     ValidationError,
     ValidationInfo,
@@ -62,6 +63,16 @@ class AppleCredentials(BaseModel):
     client_ids: list[str] = Field(min_length=1)
 
 
+class NameServer(BaseModel):
+    address: IPvAnyAddress
+    port: int = Field(default=53, ge=1, le=65535)
+
+
+class GoogleOAuthClient(BaseModel):
+    client_id: str
+    client_secret: Secret
+
+
 class Settings(BaseSettings):
     database_url: str
     redis_url: str
@@ -73,6 +84,10 @@ class Settings(BaseSettings):
 
     outgoing_smtp: SmtpServer | None = None
     apple_sign_in: AppleCredentials | None = None
+
+    inbound_mail_domain: str | None = Field(default=None, pattern=r"^[a-z0-9-]+(\.[a-z0-9-]+)+$")
+    dns_name_server: NameServer | None = None
+    google_oauth_client: GoogleOAuthClient | None = None
 
     offer_providers: list[OfferProviderEndpoint] = []
     payment_processor: ProviderEndpoint | None = None

@@ -16,6 +16,7 @@ from farewing.currency.tasks import CURRENCY_TASKS
 from farewing.fares.tasks import FARE_TASKS
 from farewing.flight_status.tasks import FLIGHT_STATUS_TASKS
 from farewing.forecast.tasks import FORECAST_TASKS
+from farewing.mail.tasks import MAIL_TASKS
 from farewing.notifications.tasks import NOTIFICATION_TASKS
 from farewing.settings import Settings
 from farewing.task_queue import Task, create_celery
@@ -30,6 +31,7 @@ TASKS = [
     *FORECAST_TASKS,
     *NOTIFICATION_TASKS,
     *FLIGHT_STATUS_TASKS,
+    *MAIL_TASKS,
 ]
 
 

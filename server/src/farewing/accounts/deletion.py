@@ -14,6 +14,7 @@ from farewing.auth.users import lock_user
 from farewing.bookings.reversal import CHECKOUT_CLEANUP
 from farewing.context import Context
 from farewing.encryption import decrypt_text
+from farewing.mail.cleanup import GMAIL_GRANT_CLEANUP, STORED_MAIL_CLEANUP
 from farewing.payments.cards import CARD_TOKEN_CLEANUP
 from farewing.polls.changes import announce_member_change
 from farewing.realtime.publishing import close_topic
@@ -24,6 +25,8 @@ EXTERNAL_CLEANUPS = [
     APPLE_GRANT_CLEANUP,
     CARD_TOKEN_CLEANUP,
     CHECKOUT_CLEANUP,
+    GMAIL_GRANT_CLEANUP,
+    STORED_MAIL_CLEANUP,
 ]
 
 FIRST_RETRY_DELAY = timedelta(minutes=5)

@@ -20,6 +20,9 @@ NotificationKind = Literal[
     "bookingPriceDrop",
     "pollVote",
     "pollClosed",
+    "mailImported",
+    "mailUnrecognized",
+    "gmailDisconnected",
 ]
 
 # The screen that a tap opens.
@@ -29,6 +32,8 @@ NotificationTargetType = Literal[
     "alert",
     "booking",
     "poll",
+    "mail",
+    "gmail",
 ]
 
 CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
@@ -46,4 +51,7 @@ CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
     "bookingPriceDrop": "bookings",
     "pollVote": "polls",
     "pollClosed": "polls",
+    "mailImported": "mailImport",
+    "mailUnrecognized": "mailImport",
+    "gmailDisconnected": "mailImport",
 }

@@ -47,11 +47,18 @@ class PollChangedEvent(ApiModel):
     type: Literal["pollChanged"] = "pollChanged"
 
 
+class MailChangedEvent(ApiModel):
+    """Topic `user`. A message, the forwarding address or the Gmail connection has changed."""
+
+    type: Literal["mailChanged"] = "mailChanged"
+
+
 RealtimeEvent = Annotated[
     NotificationCreatedEvent
     | NotificationsReadEvent
     | FlightStatusEvent
     | TripsChangedEvent
+    | MailChangedEvent
     | PollChangedEvent
     | AlertsChangedEvent,
     Field(discriminator="type"),

@@ -1,0 +1,1 @@
+"""Turns stored messages into bookings. Only the worker imports this package."""
