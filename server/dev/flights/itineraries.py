@@ -1,12 +1,13 @@
 """The itineraries of a market, which all fake providers draw their inventory from."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from functools import lru_cache
 from typing import NamedTuple
 
 from dev.flights.network import Carrier
 from dev.flights.routing import ScheduledLeg, find_legs, get_leg_duration
+from dev.flights.self_transfers import find_self_transfer_legs
 from dev.randomness import sample_uniform
 
 MAX_ITINERARY_COUNT = 240
@@ -27,6 +28,7 @@ class PricedLeg:
     flights: ScheduledLeg
     main_carrier: Carrier
     price_factor: float
+    is_self_transfer: bool = False
 
 
 @dataclass(frozen=True)
@@ -56,6 +58,20 @@ def price_leg(flights: ScheduledLeg, fastest_duration: timedelta) -> PricedLeg:
     return PricedLeg(leg_id, flights, carrier, price_factor)
 
 
+def list_priced_legs(leg_request: LegRequest) -> list[PricedLeg]:
+    scheduled_legs = find_legs(*leg_request)
+    if not scheduled_legs:
+        return []
+    fastest_duration = get_leg_duration(scheduled_legs[0])
+    legs = [price_leg(flights, fastest_duration) for flights in scheduled_legs]
+    lowest_factor = min(leg.price_factor for leg in legs)
+    for flights in find_self_transfer_legs(scheduled_legs, leg_request.date):
+        leg = price_leg(flights, fastest_duration)
+        price_factor = lowest_factor * sample_uniform(1.02, 1.1, "self-transfer", leg.id)
+        legs.append(replace(leg, price_factor=price_factor, is_self_transfer=True))
+    return legs
+
+
 def compute_price_factor(legs: tuple[PricedLeg, ...]) -> float:
     factor = sum(leg.price_factor for leg in legs) / len(legs)
     if len({leg.main_carrier.group for leg in legs}) > 1:
@@ -76,8 +92,7 @@ def list_market_itineraries(leg_requests: tuple[LegRequest, ...]) -> list[Market
     """Return the itineraries, cheapest first."""
     combinations: list[tuple[PricedLeg, ...]] = [()]
     for leg_request in leg_requests:
-        scheduled_legs = find_legs(*leg_request)
-        next_legs = [price_leg(flights, get_leg_duration(scheduled_legs[0])) for flights in scheduled_legs]
+        next_legs = list_priced_legs(leg_request)
         combinations = select_combinations(
             [
                 (*legs, next_leg)

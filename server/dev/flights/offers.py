@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 from dev.exchange_rates import convert_from_usd
 from dev.flights.fares import MarketLeg, compute_market_fare_usd, get_provider_markup
-from dev.flights.itineraries import LegRequest, MarketItinerary, list_market_itineraries
+from dev.flights.itineraries import LegRequest, MarketItinerary, PricedLeg, list_market_itineraries
 from dev.flights.network import get_distance_km
 from dev.flights.schedule import LONG_HAUL_KM, ScheduledFlight
 from dev.provider_profiles import ProviderProfile
@@ -75,13 +75,9 @@ def generate_flight_offers(profile: ProviderProfile, query: FlightQuery, today: 
                 build_offer(profile, query, itinerary, price_usd * discount_factor, profile.deal_type)
             )
 
-    flights_by_leg_id = {leg.id: leg.flights for itinerary in itineraries for leg in itinerary.legs}
+    legs_by_id = {leg.id: leg for itinerary in itineraries for leg in itinerary.legs}
     leg_ids = dict.fromkeys(leg_id for offer in offers for leg_id in offer.leg_ids)
-    legs = [
-        ProviderLeg(id=leg_id, flights=list(map(build_flight, flights_by_leg_id[leg_id])))
-        for leg_id in leg_ids
-    ]
-    return FlightOfferBatch(legs=legs, offers=offers)
+    return FlightOfferBatch(legs=[build_leg(legs_by_id[leg_id]) for leg_id in leg_ids], offers=offers)
 
 
 def has_deal(profile: ProviderProfile, itinerary: MarketItinerary, price_index: int) -> bool:
@@ -141,6 +137,13 @@ def list_amenities(flight: ScheduledFlight) -> tuple[FlightAmenity, ...]:
     elif sample_boolean(0.6, "power", carrier.code):
         amenities.append("power")
     return tuple(amenities)
+
+
+def build_leg(leg: PricedLeg) -> ProviderLeg:
+    flights = [build_flight(flight) for flight in leg.flights]
+    if leg.is_self_transfer:
+        flights[-1].is_self_transfer = True
+    return ProviderLeg(id=leg.id, flights=flights)
 
 
 def build_flight(flight: ScheduledFlight) -> ProviderFlight:

@@ -11,6 +11,7 @@ from farewing.airports.router import router as airports_router
 from farewing.alerts.router import router as alerts_router
 from farewing.auth.router import router as auth_router
 from farewing.bookings.router import router as bookings_router
+from farewing.connections.router import router as connections_router
 from farewing.context import create_context
 from farewing.currency.router import router as currency_router
 from farewing.errors import ErrorResponse, add_error_handlers
@@ -32,6 +33,7 @@ from farewing.search.fan_out import wait_for_fan_outs
 from farewing.search.router import router as search_router
 from farewing.settings import Settings
 from farewing.storage.router import router as photos_router
+from farewing.trip_checks.router import router as trip_checks_router
 from farewing.trips.router import router as trips_router
 from farewing.trips.shared_router import router as shared_trips_router
 from farewing.web.pages import static_files
@@ -51,6 +53,8 @@ ROUTERS = [
     airports_router,
     trips_router,
     shared_trips_router,
+    trip_checks_router,
+    connections_router,
     cards_router,
     bookings_router,
     polls_router,

@@ -11,6 +11,7 @@ from farewing.adapters import Adapters
 from farewing.alerts.tasks import ALERT_TASKS
 from farewing.auth.tasks import AUTH_TASKS
 from farewing.bookings.tasks import BOOKING_TASKS
+from farewing.connections.tasks import CONNECTION_TASKS
 from farewing.context import Context, create_context
 from farewing.currency.tasks import CURRENCY_TASKS
 from farewing.fares.tasks import FARE_TASKS
@@ -26,6 +27,7 @@ TASKS = [
     *ALERT_TASKS,
     *AUTH_TASKS,
     *BOOKING_TASKS,
+    *CONNECTION_TASKS,
     *CURRENCY_TASKS,
     *FARE_TASKS,
     *FORECAST_TASKS,

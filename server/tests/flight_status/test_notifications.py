@@ -76,9 +76,7 @@ def test_flight_followed_under_two_numbers_is_pushed_once(client, worker, header
 
     inject_change(client, FLIGHT_KEY, isCancelled=True)
 
-    assert list_push_bodies(worker) == [
-        "UA 8840 to Lisbon on Mar 9 is cancelled. Contact the airline to rebook."
-    ]
+    assert list_push_bodies(worker) == ["UA 8840 to Lisbon on Mar 9 is cancelled. Tap to see later flights."]
 
 
 def test_each_follower_is_told_their_own_number(client, worker, headers):

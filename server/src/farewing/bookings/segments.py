@@ -54,6 +54,7 @@ def build_flight_segments(snapshot: OfferSnapshot, query: FlightQuery) -> list[S
             operating_carrier=flight.operating_carrier,
             aircraft=flight.aircraft,
             cabin=query.cabin,
+            is_self_transfer=flight.is_self_transfer,
             start_at=flight.departure_at,
             end_at=flight.arrival_at,
             start_location=airports[flight.origin],

@@ -87,7 +87,9 @@ def build_follower_drafts(
                 kind=message.kind,
                 title=message.title,
                 body=message.body,
-                target=NotificationTarget(type="flight", id=follower.flight_key),
+                target=NotificationTarget(
+                    type="laterFlights" if change == "cancellation" else "flight", id=follower.flight_key
+                ),
             )
         )
     return drafts

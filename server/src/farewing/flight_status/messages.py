@@ -105,7 +105,7 @@ def describe_change(
     match change:
         case "cancellation":
             local_date = format_date(current.departure.scheduled_at, current.origin)
-            body = f"{subject} on {local_date} is cancelled. Contact the airline to rebook."
+            body = f"{subject} on {local_date} is cancelled. Tap to see later flights."
             return Message("cancellation", "Flight cancelled", body)
         case "reinstatement":
             local_time = format_time(current.departure.expected_at, current.origin)

@@ -21,6 +21,8 @@ from farewing.realtime.events import FlightStatusEvent
 from farewing.realtime.publishing import publish_events
 from farewing.realtime.topics import build_topic
 
+CONNECTION_CHECK_TASK_NAME = "connections.check_changed_flights"
+
 
 def save_statuses(
     context: Context, statuses: Sequence[ProviderFlightStatus], polled_keys: Collection[str] = ()
@@ -48,6 +50,18 @@ def save_statuses(
     ]
     publish_events(
         context, [(build_topic("flight", key), event) for event in events for key in event.status.flight_keys]
+    )
+    if keys := [
+        key for update in updates if affects_connections(update) for key in update.flight.flight_keys
+    ]:
+        context.adapters.task_queue.enqueue_task(CONNECTION_CHECK_TASK_NAME, *keys)
+
+
+def affects_connections(update: FlightUpdate) -> bool:
+    """A few minutes can decide a connection, although they are too few for `update.changes`."""
+    return bool(update.changes) or (
+        update.current.arrival.expected_at > update.previous.arrival.expected_at
+        or update.current.departure.expected_at < update.previous.departure.expected_at
     )
 
 

@@ -12,6 +12,7 @@ NotificationKind = Literal[
     "diversion",
     "scheduleChange",
     "baggageBelt",
+    "connectionAtRisk",
     "priceDrop",
     "priceRise",
     "bookingConfirmed",
@@ -28,6 +29,7 @@ NotificationKind = Literal[
 # The screen that a tap opens.
 NotificationTargetType = Literal[
     "flight",
+    "laterFlights",
     "trip",
     "alert",
     "booking",
@@ -43,6 +45,7 @@ CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
     "diversion": "flightStatus",
     "scheduleChange": "flightStatus",
     "baggageBelt": "flightStatus",
+    "connectionAtRisk": "flightStatus",
     "priceDrop": "priceAlerts",
     "priceRise": "priceAlerts",
     "bookingConfirmed": "bookings",

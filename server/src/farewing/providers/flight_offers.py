@@ -47,6 +47,9 @@ class ProviderFlight(ApiModel):
     arrival_at: AwareDatetime
     aircraft: ShortText | None = None
     amenities: tuple[FlightAmenity, ...] = ()
+    is_self_transfer: bool = Field(
+        default=False, description="On a separate ticket from the previous flight of the leg."
+    )
 
 
 class ProviderLeg(ApiModel):

@@ -110,6 +110,9 @@ class DraftFields(ScheduleFields, PrivateFields):
 
 
 class FlightDraft(FlightFields, DraftFields):
+    # On a separate ticket from the previous flight of the same booking.
+    is_self_transfer: bool = False
+
     def list_flight_keys(self) -> list[str]:
         """Return the key of the operating flight, if it is known, then the key of the flight as sold."""
         numbers = [(self.operating_carrier, self.operating_number), (self.carrier, self.number)]

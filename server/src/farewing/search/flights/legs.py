@@ -13,9 +13,10 @@ MAX_FLIGHT_DURATION = timedelta(hours=26)
 
 
 def compute_leg_id(leg: ProviderLeg) -> str:
-    """Return an id that is equal for the same flights, across providers and across searches."""
+    """Return an id that is equal for the same flights and ticketing, across providers and searches."""
     identity = " ".join(
         f"{flight.carrier}{flight.number}{flight.origin}{flight.destination}{int(flight.departure_at.timestamp())}"
+        f"{'*' if flight.is_self_transfer else ''}"
         for flight in leg.flights
     )
     return hashlib.blake2b(identity.encode(), digest_size=6).hexdigest()
@@ -70,6 +71,7 @@ def build_flight(flight: ProviderFlight) -> Flight:
         duration_minutes=count_minutes(flight.departure_at, flight.arrival_at),
         aircraft=flight.aircraft,
         amenities=flight.amenities,
+        is_self_transfer=flight.is_self_transfer,
     )
 
 

@@ -60,6 +60,9 @@ class Flight(ApiRecord):
     duration_minutes: int
     aircraft: str | None
     amenities: tuple[FlightAmenity, ...]
+    is_self_transfer: Annotated[
+        bool, Field(description="On a separate ticket from the previous flight of the leg.")
+    ] = False
 
 
 @dataclass(slots=True, kw_only=True)

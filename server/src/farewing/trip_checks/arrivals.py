@@ -1,0 +1,61 @@
+"""Finds the hotels and cars that start before the traveller has arrived."""
+
+from collections.abc import Iterator, Sequence
+from datetime import datetime, timedelta
+
+from farewing.trip_checks.nights import get_night_end
+from farewing.trip_checks.schemas import EarlyCarPickupCheck, UnusedHotelNightCheck
+from farewing.trips.layovers import is_same_area
+from farewing.trips.live_trips import LiveFlight, LiveTrip, Stay
+from farewing.trips.matching import have_different_travellers
+
+# A flight that lands later than this after the end of a stay belongs to another visit.
+MAX_TIME_AFTER_STAY = timedelta(days=1)
+
+
+def find_late_arrival(stay: Stay, flights: Sequence[LiveFlight], due_at: datetime) -> LiveFlight | None:
+    """Return the flight that brings the traveller to `stay`, if they are not in its area at `due_at`."""
+    location = stay.booked.start_location
+    has_arrived = False
+    for flight in flights:
+        if is_same_area(flight.current.start_location, location):
+            if flight.current.start_at > stay.booked.start_at:
+                return None
+            has_arrived = False
+        elif is_same_area(flight.current.end_location, location):
+            if flight.current.end_at > due_at:
+                is_same_visit = flight.current.end_at <= stay.booked.end_at + MAX_TIME_AFTER_STAY
+                return flight if is_same_visit and not has_arrived else None
+            has_arrived = True
+    return None
+
+
+def check_unused_hotel_nights(trip: LiveTrip) -> Iterator[UnusedHotelNightCheck]:
+    flights = trip.flights
+    for hotel in trip.hotels:
+        check_in_date = hotel.booked.start_at.date()
+        first_night_end = get_night_end(check_in_date, hotel.booked.start_location.tz)
+        if flight := find_late_arrival(hotel, flights, first_night_end):
+            yield UnusedHotelNightCheck(
+                key=f"unusedHotelNight:{hotel.id}:{check_in_date}:{flight.flight_key}",
+                segment_id=hotel.id,
+                expires_at=flight.current.end_at,
+                name=hotel.name,
+                check_in_date=check_in_date,
+                arrival_at=flight.current.end_at,
+            )
+
+
+def check_early_car_pickups(trip: LiveTrip) -> Iterator[EarlyCarPickupCheck]:
+    for car in trip.cars:
+        driver_flights = [
+            flight for flight in trip.flights if not have_different_travellers(car.booked, flight.booked)
+        ]
+        if flight := find_late_arrival(car, driver_flights, car.booked.start_at):
+            yield EarlyCarPickupCheck(
+                key=f"earlyCarPickup:{car.id}:{car.booked.start_at.isoformat()}:{flight.flight_key}",
+                segment_id=car.id,
+                expires_at=flight.current.end_at,
+                pickup_at=car.booked.start_at,
+                arrival_at=flight.current.end_at,
+            )

@@ -1,0 +1,1 @@
+PUBLIC_ROUTES = ["GET /connections/estimate"]
