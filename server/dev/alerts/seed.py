@@ -4,13 +4,13 @@ from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 
 from dev.exchange_rates import USD_VALUES
+from dev.fare_history import compute_lowest_prices_usd
 from dev.flights.calendars import list_cheapest_trips
 from dev.flights.fares import compute_market_fare_usd
-from dev.flights.offers import generate_flight_offers
 from dev.hotels.offers import generate_hotel_offers
 from dev.provider_profiles import PROVIDER_PROFILES
 from dev.sample_account import SAMPLE_EMAIL
-from farewing.alerts.criteria import build_flight_request, build_hotel_request, list_start_dates
+from farewing.alerts.criteria import build_hotel_request, get_end_date, list_start_dates
 from farewing.alerts.models import PriceAlert, StoredPricePoint
 from farewing.alerts.observations import Quote
 from farewing.alerts.queries import list_alerts
@@ -19,12 +19,13 @@ from farewing.alerts.schemas import Alert, AlertRequest
 from farewing.alerts.service import create_alert
 from farewing.auth.users import get_or_create_user
 from farewing.context import Context
+from farewing.fares.history import FareKey
 from farewing.locations.service import get_location
-from farewing.search.flights.query import build_flight_query
 from farewing.search.hotels.query import build_hotel_query
 
 ORIGIN = "BOS"
 BERLIN_CODE = "G2950159"
+TYPICAL_DEAL_FACTOR = Decimal("0.96")
 
 
 def list_samples(today: date) -> list[tuple[AlertRequest, list[int]]]:
@@ -77,21 +78,18 @@ def find_cheapest_trip(alert: Alert, now: datetime) -> tuple[str, date]:
     return first_leg.destination, first_leg.date
 
 
-def compute_lowest_price_usd(alert: Alert, now: datetime) -> Decimal:
+def estimate_price_usd(alert: Alert, now: datetime) -> Decimal:
+    """A flight's estimate comes from the fare formula, because generating its offers takes seconds."""
     destination, start_date = find_cheapest_trip(alert, now)
-    profiles = [profile for profile in PROVIDER_PROFILES if profile.kind == alert.kind]
-    if alert.kind == "hotel":
-        hotel_query = build_hotel_query(build_hotel_request(alert, start_date), "USD", now)
-        return min(
-            (offer.price + offer.property_fee) * USD_VALUES[offer.currency]
-            for profile in profiles
-            for offer in generate_hotel_offers(profile, hotel_query, now.date()).offers
-        )
-    flight_query = build_flight_query(build_flight_request(alert, destination, start_date), "USD", now)
+    if alert.kind == "flight":
+        key = FareKey(ORIGIN, destination, start_date, get_end_date(alert, start_date), "economy")
+        return compute_lowest_prices_usd(key, [now.date()])[0] * alert.passengers * TYPICAL_DEAL_FACTOR
+    query = build_hotel_query(build_hotel_request(alert, start_date), "USD", now)
     return min(
-        offer.price * USD_VALUES[offer.currency]
-        for profile in profiles
-        for offer in generate_flight_offers(profile, flight_query, now.date()).offers
+        (offer.price + offer.property_fee) * USD_VALUES[offer.currency]
+        for profile in PROVIDER_PROFILES
+        if profile.kind == "hotel"
+        for offer in generate_hotel_offers(profile, query, now.date()).offers
     )
 
 
@@ -103,7 +101,7 @@ def seed_sample_alerts(context: Context) -> None:
         return
     for request, percentages in list_samples(now.date()):
         alert = create_alert(context, user, request.model_copy(update={"currency": "USD"}))
-        current_price = compute_lowest_price_usd(alert, now)
+        current_price = estimate_price_usd(alert, now)
         prices = [round(current_price * percentage / 100, 0) for percentage in percentages]
         quote = Quote(
             price=prices[-1], charge_price=prices[-1], charge_currency="USD", provider_name="Sample"

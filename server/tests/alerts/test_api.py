@@ -91,6 +91,12 @@ def test_21st_active_alert_is_refused(client, headers):
     assert (response.status_code, response.json()["message"]) == (409, LIMIT_MESSAGE)
 
 
+def test_paused_alert_can_be_created_at_the_limit(client, headers):
+    create_alerts(client, headers, 20)
+
+    assert post_alert(client, headers, active=False).json()["status"] == "paused"
+
+
 def test_resuming_past_the_limit_is_refused(client, headers):
     paused_url = create_alert(client, headers)
     set_active(client, headers, paused_url, False)

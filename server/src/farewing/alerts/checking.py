@@ -52,10 +52,13 @@ def claim_due_searches(
 async def check_search(context: Context, search_key: str, criteria: AlertCriteria) -> None:
     try:
         observation = await observe_price(context, criteria, datetime.now(UTC))
+        rates = await get_rates(context)
+        await asyncio.to_thread(record_observation, context, search_key, observation, rates)
     except ApiError as error:
         logger.warning("alert_search_not_checked", code=error.code)
-        return
-    await asyncio.to_thread(record_observation, context, search_key, observation, await get_rates(context))
+    except Exception:
+        # One search must not abort the others of its batch.
+        logger.exception("alert_check_failed")
 
 
 async def check_due_searches(context: Context, search_key: str | None = None) -> None:

@@ -34,6 +34,7 @@ class AlertRequest(ApiModel):
     checked_bags: int = Field(default=0, ge=0, le=2)
     rooms: int | None = Field(default=None, ge=1, le=9)
     currency: CurrencyCode | None = Field(default=None, description="Defaults to the user's.")
+    active: bool | None = Field(default=None, description="Defaults to true, or to the current value.")
     drops_only: bool = False
     target_price: Annotated[Budget, Field(gt=0)] | None = Field(
         default=None, description="Notify only of drops to this total or below."

@@ -17,7 +17,7 @@ from farewing.alerts.schemas import Alert, AlertRequest
 from farewing.alerts.tasks import CHECK_ALERTS_TASK
 from farewing.auth.models import User
 from farewing.context import Context
-from farewing.errors import ConflictError
+from farewing.errors import ConflictError, UnauthorizedError
 from farewing.realtime.events import AlertsChangedEvent
 from farewing.realtime.publishing import publish_after_commit
 from farewing.realtime.topics import build_topic
@@ -31,7 +31,9 @@ MAX_STORED_COUNT = 100
 def change_alerts(context: Context, user_id: uuid.UUID) -> Iterator[Session]:
     """Yield a transaction that is serialized per user, and roll it back if it exceeds a limit."""
     with context.database.begin() as session:
-        session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+        # Weaker than `lock_user`, so that a check that holds a search can still notify this user.
+        if session.get(User, user_id, with_for_update={"key_share": True}) is None:
+            raise UnauthorizedError("This account has been deleted.")
         yield session
         enforce_limits(session, user_id)
         publish_after_commit(context, session, build_topic("user", user_id), AlertsChangedEvent())
@@ -75,7 +77,7 @@ def create_alert(context: Context, user: User, request: AlertRequest) -> Alert:
         criteria=criteria.model_dump(mode="json"),
         drops_only=request.drops_only,
         target_price=request.target_price,
-        is_paused=False,
+        is_paused=request.active is False,
         created_at=now,
         ends_at=compute_end_time(criteria),
     )
@@ -91,8 +93,9 @@ def replace_alert(context: Context, user_id: uuid.UUID, alert_id: uuid.UUID, req
         row = require_alert(session, user_id, alert_id)
         criteria = build_criteria(request, row.criteria["currency"], datetime.now(UTC))
         search_key = compute_search_key(criteria)
-        if search_key != row.search_key:
+        if search_key != row.search_key or request.active:
             schedule_check(context, session, search_key)
+        if search_key != row.search_key:
             session.refresh(row, with_for_update=True)
             session.execute(delete(StoredPricePoint).where(StoredPricePoint.alert_id == row.id))
             row.search_key = search_key
@@ -100,6 +103,8 @@ def replace_alert(context: Context, user_id: uuid.UUID, alert_id: uuid.UUID, req
             row.ends_at = compute_end_time(criteria)
             row.checked_at = None
             row.latest_quote = row.baseline_quote = row.latest_change = None
+        if request.active is not None:
+            row.is_paused = not request.active
         row.drops_only = request.drops_only
         row.target_price = request.target_price
     return load_alert(context, user_id, alert_id)

@@ -1,3 +1,4 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,26 +9,27 @@ import { Badge, Card, Column, Divider, Row, Text } from '@/components/ui';
 import { formatPrice } from '@/i18n/money';
 
 import { getAlertBadge } from '../alertBadge';
-import { formatCheckTime, listChartPoints } from '../describeAlert';
+import { formatCheckTime, isSoldOut, listChartPoints } from '../describeAlert';
 
 export function PriceHistoryCard({ alert, now }: { alert: Alert; now: number }) {
   const { t } = useTranslation('alerts');
   const points = useMemo(() => listChartPoints(alert), [alert]);
   const { accessibilityLabel, ...badge } = getAlertBadge(alert);
+  if (alert.price === null || points.length === 0) {
+    const activeReason = isSoldOut(alert) ? 'soldOut' : 'checking';
+    const message = t(`detail.noPrice.${alert.active ? activeReason : 'inactive'}`);
+    return <StateCard icon={ChartLine} title={badge.label} message={message} />;
+  }
   return (
     <Card>
       <View>
-        {alert.price !== null && (
-          <Text variant="caption" color="caption">
-            {t(alert.options.length > 0 ? 'detail.lowestNow' : 'detail.lastSeen')}
-          </Text>
-        )}
+        <Text variant="caption" color="caption">
+          {t(alert.options.length > 0 ? 'detail.lowestNow' : 'detail.lastSeen')}
+        </Text>
         <Row wrap gap="xs" justify="space-between">
-          {alert.price !== null && (
-            <Text variant="hero" isTabular isCompact>
-              {formatPrice(alert.price, alert.currency)}
-            </Text>
-          )}
+          <Text variant="hero" isTabular isCompact>
+            {formatPrice(alert.price, alert.currency)}
+          </Text>
           <View accessible aria-label={accessibilityLabel}>
             <Badge {...badge} />
           </View>
@@ -37,14 +39,12 @@ export function PriceHistoryCard({ alert, now }: { alert: Alert; now: number }) 
             {formatCheckTime(alert.checkedAt, now)}
           </Text>
         )}
-        {points.length > 0 && (
-          <PriceChart label={t('detail.chart')} points={points} currency={alert.currency} />
-        )}
+        <PriceChart label={t('detail.chart')} points={points} currency={alert.currency} />
       </View>
       {points.length > 1 && (
         <PriceRange prices={points.map(point => point.price)} currency={alert.currency} />
       )}
-      {points.length <= 1 && alert.active && <Text color="secondary">{t('detail.firstPoint')}</Text>}
+      {points.length === 1 && alert.active && <Text color="secondary">{t('detail.firstPoint')}</Text>}
     </Card>
   );
 }

@@ -47,7 +47,9 @@ export function NotificationFieldsCard({ form, errors, currency, onChange }: Not
       />
       <Text variant="caption" color="caption">
         {targetPrice === null
-          ? t('form.thresholdHint', { amount: formatPrice(MIN_CHANGE_AMOUNT, currency) })
+          ? t(form.dropsOnly ? 'form.dropHint' : 'form.thresholdHint', {
+              amount: formatPrice(MIN_CHANGE_AMOUNT, currency),
+            })
           : t('form.targetHint', { price: formatPrice(targetPrice, currency) })}
       </Text>
     </Card>
