@@ -9,7 +9,7 @@ from pydantic import Field
 from sqlalchemy import select
 
 from dev.price_factors import PriceFactors, build_market
-from farewing.alerts.checking import check_search
+from farewing.alerts.checking import check_searches
 from farewing.alerts.criteria import get_start_location
 from farewing.alerts.models import PriceAlert, match_active_alerts
 from farewing.alerts.regions import is_in_region, parse_region
@@ -69,8 +69,9 @@ def discard_reused_results(context: Context) -> None:
 
 
 async def check_alerts(context: Context, alerts: list[PriceAlert]) -> None:
-    for search_key, criteria in {alert.search_key: alert.criteria for alert in alerts}.items():
-        await check_search(context, search_key, AlertCriteria.model_validate(criteria))
+    await check_searches(
+        context, {alert.search_key: AlertCriteria.model_validate(alert.criteria) for alert in alerts}
+    )
 
 
 @router.get("")

@@ -25,7 +25,7 @@ from farewing.search.hotels.query import build_hotel_query
 
 ORIGIN = "BOS"
 BERLIN_CODE = "G2950159"
-TYPICAL_DEAL_FACTOR = Decimal("0.96")
+TYPICAL_DEAL_FACTOR = Decimal("0.92")
 
 
 def list_samples(today: date) -> list[tuple[AlertRequest, list[int]]]:

@@ -17,6 +17,8 @@ from farewing.errors import ApiError
 
 RETRY_DELAY = timedelta(minutes=15)
 BATCH_SIZE = 10
+# More would let the parsing of responses delay the event loop past the providers' timeout.
+MAX_CONCURRENT_SEARCH_COUNT = 5
 MAX_RUN_SECONDS = 45
 
 logger = structlog.get_logger()
@@ -49,9 +51,11 @@ def claim_due_searches(
     return criteria_by_key if searches else None
 
 
-async def check_search(context: Context, search_key: str, criteria: AlertCriteria) -> None:
+async def check_search(
+    context: Context, search_key: str, criteria: AlertCriteria, search_semaphore: asyncio.Semaphore
+) -> None:
     try:
-        observation = await observe_price(context, criteria, datetime.now(UTC))
+        observation = await observe_price(context, criteria, datetime.now(UTC), search_semaphore)
         rates = await get_rates(context)
         await asyncio.to_thread(record_observation, context, search_key, observation, rates)
     except ApiError as error:
@@ -61,6 +65,13 @@ async def check_search(context: Context, search_key: str, criteria: AlertCriteri
         logger.exception("alert_check_failed")
 
 
+async def check_searches(context: Context, criteria_by_key: dict[str, AlertCriteria]) -> None:
+    search_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SEARCH_COUNT)
+    await asyncio.gather(
+        *(check_search(context, key, criteria, search_semaphore) for key, criteria in criteria_by_key.items())
+    )
+
+
 async def check_due_searches(context: Context, search_key: str | None = None) -> None:
     """With `search_key`, check only that search, so that a new alert does not wait behind a backlog."""
     deadline = time.monotonic() + MAX_RUN_SECONDS
@@ -68,6 +79,4 @@ async def check_due_searches(context: Context, search_key: str | None = None) ->
         criteria_by_key = await asyncio.to_thread(claim_due_searches, context, datetime.now(UTC), search_key)
         if criteria_by_key is None:
             break
-        await asyncio.gather(
-            *(check_search(context, key, criteria) for key, criteria in criteria_by_key.items())
-        )
+        await check_searches(context, criteria_by_key)

@@ -66,20 +66,27 @@ async def list_candidates(
     return [Candidate(fare.destination, fare.departure_date) for fare in fares], summary.unanswered_providers
 
 
-async def search_candidate(context: Context, criteria: AlertCriteria, candidate: Candidate) -> SearchResults:
+async def search_candidate(
+    context: Context, criteria: AlertCriteria, candidate: Candidate, search_semaphore: asyncio.Semaphore
+) -> SearchResults:
     request = (
         build_hotel_request(criteria, candidate.start_date)
         if criteria.kind == "hotel"
         else build_flight_request(criteria, candidate.destination.code, candidate.start_date)
     )
-    # Only signed-in users have alerts, and their results include deals.
-    return await run_search(context, request, include_deals=True)
+    async with search_semaphore:
+        # Only signed-in users have alerts, and their results include deals.
+        return await run_search(context, request, include_deals=True)
 
 
-async def observe_price(context: Context, criteria: AlertCriteria, now: datetime) -> Observation:
+async def observe_price(
+    context: Context, criteria: AlertCriteria, now: datetime, search_semaphore: asyncio.Semaphore
+) -> Observation:
     """Raises ApiError when the providers are unavailable or the dates have passed."""
     candidates, unanswered_providers = await list_candidates(context, criteria, now)
-    searches = await asyncio.gather(*(search_candidate(context, criteria, each) for each in candidates))
+    searches = await asyncio.gather(
+        *(search_candidate(context, criteria, candidate, search_semaphore) for candidate in candidates)
+    )
     providers = [provider for results in searches for provider in results.page.providers]
     unanswered_providers += [provider.name for provider in providers if provider.state != "answered"]
 
