@@ -1,11 +1,12 @@
 #!/bin/bash
-# Xcode build phase: selects the entry file and the API address, then runs React Native's bundling script.
+# Xcode build phase: sets the API address, then runs React Native's bundling script.
 set -e
 
 HOST_PATTERN='^([A-Za-z0-9-]+\.)+[A-Za-z][A-Za-z0-9-]+$'
 
 if [[ $CONFIGURATION == Debug ]]; then
-  export ENTRY_FILE=dev/index.tsx
+  # A debug build loads dev/index from Metro. Expo refuses to run an embedded development bundle.
+  export SKIP_BUNDLING=1
 elif [[ $FAREWING_API_HOST =~ $HOST_PATTERN ]]; then
   export EXPO_PUBLIC_API_URL="https://$FAREWING_API_HOST"
 else

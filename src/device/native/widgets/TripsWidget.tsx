@@ -9,7 +9,7 @@ import {
   type TripsContent,
 } from '@/device/widgets';
 import { countMinutesBetween, DAY_MINUTES, formatCountdown } from '@/i18n/countdown';
-import { joinDetails } from '@/i18n/text';
+import { DETAIL_SEPARATOR, joinDetails } from '@/i18n/text';
 import { radius, size } from '@/theme';
 
 import {
@@ -28,6 +28,7 @@ import {
 } from './primitives';
 
 const TILE_WIDTH = 32;
+const LINE_DOT_COUNT = 12;
 const COUNTDOWN_STEP_MINUTES = 15;
 
 /** Android redraws a widget only every 15 to 30 minutes, and an upper bound stays true in between. */
@@ -70,7 +71,14 @@ function EntryHeader({ context, entry }: ContextProps & { entry: TripEntry }) {
 }
 
 function Route({ context, flight }: ContextProps & { flight: EntryFlight }) {
-  const line = <FlexWidget style={{ ...styles.line, backgroundColor: context.colors.border }} />;
+  const dotStyle = { ...styles.dot, backgroundColor: context.colors.strongBorder };
+  const line = (
+    <FlexWidget style={styles.line}>
+      {Array.from({ length: LINE_DOT_COUNT }, (_, index) => (
+        <FlexWidget key={index} style={dotStyle} />
+      ))}
+    </FlexWidget>
+  );
   return (
     <WidgetRow>
       <Label context={context} text={flight.origin} variant="hero" weight="bold" />
@@ -89,10 +97,10 @@ export function TripsWidget({ context, content }: ContextProps & { content: Trip
     return <EmptyWidget context={context} icon="luggage" url={content.url} state={content.emptyState} />;
   }
   const { flight } = entry;
-  const countdown = joinDetails(
+  const countdown = [
     `${entry.countdownPrefix} ${formatUpperBound(countMinutesBetween(now, entry.at))}`,
     resolveTimedText(entry.time, now),
-  );
+  ].join(isNarrow ? '\n' : DETAIL_SEPARATOR);
   const asOf = resolveTimedText(entry.asOf, now);
   const summary = joinDetails(entry.label, entry.title, flight?.status?.label, flight?.gate, countdown, asOf);
   return (
@@ -105,13 +113,7 @@ export function TripsWidget({ context, content }: ContextProps & { content: Trip
       )}
       <WidgetRow>
         <FillColumn>
-          <Label
-            context={context}
-            text={countdown}
-            variant={isNarrow ? 'caption' : 'body'}
-            color="accent"
-            maxLines={2}
-          />
+          <Label context={context} text={countdown} variant="body" color="accent" maxLines={2} />
         </FillColumn>
         <Caption context={context} text={asOf} />
       </WidgetRow>
@@ -122,5 +124,6 @@ export function TripsWidget({ context, content }: ContextProps & { content: Trip
 const styles = {
   card: { justifyContent: 'space-evenly' },
   gate: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: radius.tile },
-  line: { flex: 1, height: 2, borderRadius: 1 },
+  line: { flex: 1, width: 0, flexDirection: 'row', justifyContent: 'space-between' },
+  dot: { width: 2, height: 2, borderRadius: 1 },
 } satisfies Record<string, FlexWidgetStyle>;

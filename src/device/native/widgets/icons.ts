@@ -14,6 +14,7 @@ const ICON_MARKUP = {
 export type IconName = keyof typeof ICON_MARKUP;
 
 export function buildIconSvg(name: IconName, color: string): string {
-  const paint = `fill="none" stroke="${color}" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"`;
+  const fill = name === 'plane' ? color : 'none';
+  const paint = `fill="${fill}" stroke="${color}" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"`;
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><g ${paint}>${ICON_MARKUP[name]}</g></svg>`;
 }

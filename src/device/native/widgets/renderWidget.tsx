@@ -11,7 +11,7 @@ import { TripsWidget } from './TripsWidget';
 /** The names of the provider classes in the Android project. */
 export const WIDGET_NAMES = ['TripsWidget', 'AlertsWidget'] as const;
 
-/** Below this width, in dp, a widget leaves out its secondary details. */
+/** Below this width, in dp, a widget uses its compact layout. */
 const MIN_FULL_WIDTH = 320;
 
 /** Builds an Android widget for both colour schemes. `snapshot` is null until the app has run. */

@@ -1,0 +1,3 @@
+import { describeReleaseEntry } from '@dev/testing/describeReleaseEntry';
+
+describeReleaseEntry('android', ['RNWidgetBackgroundTask']);
