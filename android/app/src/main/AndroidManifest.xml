@@ -12,6 +12,13 @@
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
+    <queries>
+        <intent>
+            <action android:name="android.intent.action.MAIN" />
+            <category android:name="android.intent.category.HOME" />
+        </intent>
+    </queries>
+
     <!-- React Navigation requires predictive back to be off. -->
     <application
       android:name=".MainApplication"
@@ -73,5 +80,12 @@
         </intent-filter>
         <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_alerts" />
       </receiver>
+      <!-- The library exports this provider, which would let any app read the user's next flight. -->
+      <provider
+        android:name="com.reactnativeandroidwidget.RNWidgetImageProvider"
+        android:authorities="${applicationId}.rnwidget.imageprovider"
+        android:exported="false"
+        android:grantUriPermissions="true"
+        tools:replace="android:exported" />
     </application>
 </manifest>
