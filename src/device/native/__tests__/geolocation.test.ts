@@ -1,4 +1,5 @@
 import NativeGeolocation from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 
 import { geolocation } from '../geolocation';
 
@@ -6,6 +7,8 @@ jest.mock('@react-native-community/geolocation', () => ({
   getCurrentPosition: jest.fn(),
   watchPosition: jest.fn(() => 1000),
   clearWatch: jest.fn(),
+  requestAuthorization: jest.fn(),
+  setRNConfiguration: jest.fn(),
 }));
 
 const RESPONSE = { coords: { latitude: 42.36, longitude: -71.01, accuracy: 12 } };
@@ -61,4 +64,33 @@ it('starts no watch if it was stopped before the first position', () => {
   resolvePosition(RESPONSE);
 
   expect(NativeGeolocation.watchPosition).not.toHaveBeenCalled();
+});
+
+describe('on Android', () => {
+  function startAndroidWatch() {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const onUpdate = jest.fn();
+    geolocation.watchPosition(onUpdate);
+    platform.restore();
+    const [grantPermission, denyPermission] = (NativeGeolocation.requestAuthorization as jest.Mock).mock
+      .lastCall;
+    return { onUpdate, grantPermission, denyPermission };
+  }
+
+  it('watches with the fused provider once permission is granted', () => {
+    startAndroidWatch().grantPermission();
+
+    expect(NativeGeolocation.setRNConfiguration).toHaveBeenCalledWith(
+      expect.objectContaining({ locationProvider: 'playServices' }),
+    );
+    expect(NativeGeolocation.watchPosition).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a denied permission', () => {
+    const { onUpdate, denyPermission } = startAndroidWatch();
+
+    denyPermission({ code: 1 });
+
+    expect(onUpdate).toHaveBeenCalledWith({ status: 'denied' });
+  });
 });
