@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { PortalHost } from '@gorhom/portal';
 import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { Column } from '@/components/ui';
@@ -18,6 +19,8 @@ export function useModalBehavior(isOpen: boolean, onClose: () => void): void {
     if (!isOpen) {
       return;
     }
+    // A keyboard that is already open would cover the modal, which reacts only to later keyboard events.
+    Keyboard.dismiss();
     useOpenModalStore.setState(state => ({ openCount: state.openCount + 1 }));
     return () => useOpenModalStore.setState(state => ({ openCount: state.openCount - 1 }));
   }, [isOpen]);
