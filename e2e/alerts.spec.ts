@@ -7,8 +7,9 @@ import { getVisibleText } from './support/locators';
 import { allowNotifications, getSystemNotification, listPushTitles } from './support/notifications';
 import { chooseLocation, parsePrice, searchFlights } from './support/search';
 import { createEmail, signIn } from './support/session';
+import { readWidgetSnapshot } from './support/widgets';
 
-test('acceptance 11: an 8% drop is pushed once, and a further drop that day is only listed', async ({
+test('acceptance 11: an 8% drop is pushed once and reaches the widget, and a further drop that day is only listed', async ({
   page,
 }) => {
   const route = { origin: 'HEL', destination: 'SIN' };
@@ -24,6 +25,9 @@ test('acceptance 11: an 8% drop is pushed once, and a further drop that day is o
   await expect
     .poll(() => listPushTitles(page, pushToken))
     .toEqual([expect.stringMatching(/^Helsinki to Singapore: now \$/)]);
+  await expect
+    .poll(async () => (await readWidgetSnapshot(page))?.alerts.changes)
+    .toMatchObject([{ title: 'Helsinki to Singapore', isDrop: true, difference: '8%' }]);
 
   await changeFlightPrices(page, route, -20);
   await expect(card).toHaveAccessibleName(/Down \$\d+ · 20%$/);
