@@ -8,12 +8,14 @@ import { createForecastHandlers } from './forecastHandlers';
 import { createAirportHandlers } from './airportHandlers';
 import { createAlertHandlers } from './alertHandlers';
 import { createCheckoutHandlers } from './checkoutHandlers';
+import { createConnectionHandlers } from './connectionHandlers';
 import { createFareHandlers } from './fareHandlers';
 import { createFlightStatusHandlers } from './flightStatusHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createInMemorySockets, type InMemorySockets } from './inMemorySockets';
 import { createNotificationHandlers } from './notificationHandlers';
 import { createSearchHandlers } from './searchHandlers';
+import { createTripCheckHandlers } from './tripCheckHandlers';
 import { createTripHandlers } from './tripHandlers';
 
 export interface RecordedRequest {
@@ -41,6 +43,8 @@ function createDefaultHandlers(): Handlers {
     ...createNotificationHandlers(),
     ...createSearchHandlers(),
     ...createTripHandlers(),
+    ...createTripCheckHandlers(),
+    ...createConnectionHandlers(),
     ...createAlertHandlers(),
     ...createCheckoutHandlers(),
     ...createFareHandlers(),

@@ -12,6 +12,7 @@ import {
   CheckoutScreen,
   ProviderSiteScreen,
 } from '@/features/checkout';
+import { LaterFlightsScreen } from '@/features/connections';
 import { FareCalendarScreen } from '@/features/fare-calendar';
 import { ForecastScreen } from '@/features/forecast';
 import { InboxScreen, NotificationSettingsScreen } from '@/features/notifications';
@@ -51,6 +52,7 @@ export function RootNavigator() {
       <Stack.Screen name="CardForm" component={CardFormScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
       <Stack.Screen name="Flight" component={FlightScreen} />
+      <Stack.Screen name="LaterFlights" component={LaterFlightsScreen} />
       <Stack.Screen name="FlightSegment" component={SegmentScreen} />
       <Stack.Screen name="HotelSegment" component={SegmentScreen} />
       <Stack.Screen name="CarSegment" component={SegmentScreen} />

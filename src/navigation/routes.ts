@@ -26,7 +26,11 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Results: { criteria: SearchCriteria; startedSearch?: Search };
+  Results: {
+    criteria: SearchCriteria;
+    startedSearch?: Search;
+    laterFlights?: { departsAfter: string | null };
+  };
   Forecast: { criteria: FlightCriteria };
   FareCalendar: FareCalendarParams;
   BudgetSearch: BudgetSearchParams;
@@ -45,6 +49,7 @@ export type RootStackParamList = {
   CardForm: undefined;
   TripDetail: { tripId: string };
   Flight: { flightKey: string };
+  LaterFlights: { flightKey: string };
   FlightSegment: { tripId: string; segmentId: string };
   HotelSegment: { tripId: string; segmentId: string };
   CarSegment: { tripId: string; segmentId: string };

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Row, Text, TextButton } from '@/components/ui';
+import { Icon, Row, Text, TextButton, Touchable } from '@/components/ui';
 import { radius, size, spacing, useTheme, type Tone } from '@/theme';
 
 interface NoticeProps {
@@ -9,25 +10,42 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Adds a close button. Its `label` is for screen readers. */
+  dismissal?: { label: string; onPress: () => void };
 }
 
 /** A tinted one-line message with an optional action. */
-export function Notice({ icon, message, tone = 'warning', action }: NoticeProps) {
+export function Notice({ icon, message, tone = 'warning', action, dismissal }: NoticeProps) {
   const { colors } = useTheme();
   return (
-    <Row wrap justify="flex-end" style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Row gap="sm" style={styles.message}>
-        <Icon icon={icon} color={tone} />
-        <Text weight="semibold" color={tone}>
-          {message}
-        </Text>
+    <Row style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Row fill wrap justify="flex-end" style={styles.content}>
+        <Row gap="sm" style={styles.message}>
+          <Icon icon={icon} color={tone} />
+          <Text weight="semibold" color={tone}>
+            {message}
+          </Text>
+        </Row>
+        {action && <TextButton color={tone} {...action} />}
       </Row>
-      {action && <TextButton color={tone} {...action} />}
+      {dismissal && (
+        <Touchable {...dismissal} style={styles.closeButton}>
+          <Icon icon={X} size={16} color={tone} />
+        </Touchable>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { columnGap: spacing.md, paddingHorizontal: spacing.md, borderRadius: radius.inset },
+  notice: { paddingHorizontal: spacing.md, borderRadius: radius.inset },
+  content: { columnGap: spacing.md },
+  closeButton: {
+    width: size.touchTarget,
+    height: size.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -spacing.md,
+  },
   message: { flexGrow: 1, flexBasis: '65%', minHeight: size.touchTarget, paddingVertical: spacing.sm },
 });

@@ -11,9 +11,10 @@ interface BadgeProps {
   label: string;
   tone?: Tone | 'deal';
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, trailingIcon }: BadgeProps) {
   const { colors } = useTheme();
   const { Gradient } = useDevice();
   const contentColor = tone === 'deal' ? 'onFill' : tone;
@@ -31,6 +32,11 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       <Text variant="caption" weight="bold" color={contentColor}>
         {label}
       </Text>
+      {trailingIcon && (
+        <View style={styles.trailingIcon}>
+          <Icon icon={trailingIcon} size={size.iconSmall} color={contentColor} />
+        </View>
+      )}
     </View>
   );
 }
@@ -47,4 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.badge,
     overflow: 'hidden',
   },
+  trailingIcon: { marginHorizontal: -spacing.xs },
 });

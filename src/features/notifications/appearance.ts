@@ -11,6 +11,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 
 import type { Notification } from '@/api/schema';
@@ -25,6 +26,7 @@ const APPEARANCES_BY_KIND: Partial<Record<Notification['kind'], Appearance>> = {
   gateChange: { icon: DoorOpen, tone: 'accent' },
   delay: { icon: Clock, tone: 'warning' },
   cancellation: { icon: Ban, tone: 'danger' },
+  connectionAtRisk: { icon: TriangleAlert, tone: 'danger' },
   diversion: { icon: Split, tone: 'danger' },
   scheduleChange: { icon: CalendarClock, tone: 'warning' },
   priceDrop: { icon: TrendingDown, tone: 'success' },

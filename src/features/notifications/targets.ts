@@ -3,7 +3,7 @@ import { navigationRef } from '@/navigation/routes';
 
 const OPENERS_BY_TARGET_TYPE: Record<NotificationTarget['type'], (id: string) => void> = {
   flight: flightKey => navigationRef.navigate('Flight', { flightKey }),
-  laterFlights: flightKey => navigationRef.navigate('Flight', { flightKey }),
+  laterFlights: flightKey => navigationRef.navigate('LaterFlights', { flightKey }),
   alert: alertId => navigationRef.navigate('AlertDetail', { alertId }),
   poll: () => navigationRef.navigate('Inbox'),
   trip: tripId => navigationRef.navigate('TripDetail', { tripId }),

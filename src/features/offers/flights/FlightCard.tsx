@@ -1,5 +1,6 @@
 import Luggage from 'lucide-react-native/icons/luggage';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Tickets from 'lucide-react-native/icons/tickets';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +22,7 @@ interface FlightCardProps {
 }
 
 export const FlightCard = memo(({ row, onPress }: FlightCardProps) => {
-  const { t } = useTranslation(['offers', 'flights']);
+  const { t } = useTranslation(['offers', 'flights', 'connections']);
   const [offer] = row.offers;
   const price = formatPrice(offer.price, offer.currency);
   const airlineNames = row.airlines.map(airline => airline.name).join(', ');
@@ -31,10 +32,18 @@ export const FlightCard = memo(({ row, onPress }: FlightCardProps) => {
     nearbyCount > 0
       ? t('flights:nearbyAirports', { count: nearbyCount, codes: row.nearbyAirportCodes.join(', ') })
       : undefined;
+  const selfTransferLabel = row.hasSelfTransfer ? t('connections:selfTransfer.label') : undefined;
   return (
     <TouchableCard
       testID="result-row"
-      label={joinDetails(price, airlineNames, ...row.legs.map(formatLegLabel), nearbyLabel, bagLabel)}
+      label={joinDetails(
+        price,
+        airlineNames,
+        ...row.legs.map(formatLegLabel),
+        selfTransferLabel,
+        nearbyLabel,
+        bagLabel,
+      )}
       onPress={() => onPress(row)}
       style={styles.card}
     >
@@ -56,6 +65,9 @@ export const FlightCard = memo(({ row, onPress }: FlightCardProps) => {
           </Text>
           <Row gap="xs" wrap>
             <DealBadge offer={offer} />
+            {selfTransferLabel !== undefined && (
+              <Badge icon={Tickets} label={selfTransferLabel} tone="warning" />
+            )}
             {nearbyLabel !== undefined && <Badge icon={MapPin} label={nearbyLabel} tone="warning" />}
             {bagLabel !== undefined && (
               <Badge

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row } from '@/components/ui';
+import { Chip, Row, SwitchRow } from '@/components/ui';
 
 import { FilterSection } from '../components/FilterSection';
 import { PriceFilter } from '../components/PriceFilter';
@@ -26,6 +26,7 @@ export function FlightFilterSections({ section, ...props }: FlightFilterProps & 
   return (
     <>
       <StopFilter {...props} />
+      <SelfTransferFilter {...props} />
       <PriceFilter {...props} />
       <DepartureWindowFilters {...props} />
       <AirlineFilter {...props} isCollapsible />
@@ -51,6 +52,22 @@ function StopFilter({ results, rows, filters, onChange }: FlightFilterProps) {
       onToggle={category =>
         onChange({ ...filters, stopCategories: toggleValue(filters.stopCategories, category) })
       }
+    />
+  );
+}
+
+function SelfTransferFilter({ rows, filters, onChange }: FlightFilterProps) {
+  const { t } = useTranslation('connections');
+  const count = rows.filter(row => row.hasSelfTransfer).length;
+  if (count === 0 && !filters.hidesSelfTransfers) {
+    return null;
+  }
+  return (
+    <SwitchRow
+      title={t('selfTransfer.filter')}
+      subtitle={t('selfTransfer.filterDetail', { count })}
+      value={filters.hidesSelfTransfers}
+      onChange={hidesSelfTransfers => onChange({ ...filters, hidesSelfTransfers })}
     />
   );
 }

@@ -1,11 +1,11 @@
-import moment from 'moment';
 import { Fragment, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Airline, Flight, Leg, Location } from '@/api/schema';
 import { TimeText } from '@/components/common';
-import { Badge, Column, Icon, Row, Text } from '@/components/ui';
+import { Column, Icon, Row, Text } from '@/components/ui';
+import { OfferLayover } from '@/features/connections';
 import { countDaysBetween, formatDate, formatDuration } from '@/i18n/dates';
 import { getRegionalSettings } from '@/i18n/regionalSettings';
 import { joinDetails } from '@/i18n/text';
@@ -14,8 +14,6 @@ import { COMPACT_FONT_SCALE, createStyles, radius, size, spacing } from '@/theme
 import { FLIGHT_AMENITIES } from './amenityIcons';
 
 const DOT_SIZE = 10;
-const LONG_LAYOVER_MINUTES = 6 * 60;
-const SHORT_LAYOVER_MINUTES = 45;
 
 export interface FlightLookup {
   airportsByCode: Record<string, Location>;
@@ -44,7 +42,13 @@ export function LegTimeline({ leg, airportsByCode, airlinesByCode }: FlightLooku
               airport={airportsByCode[flight.destination]}
               line={nextFlight && 'layover'}
             >
-              {nextFlight && <LayoverBadge inbound={flight} outbound={nextFlight} />}
+              {nextFlight && (
+                <OfferLayover
+                  inbound={flight}
+                  outbound={nextFlight}
+                  city={airportsByCode[flight.destination].city}
+                />
+              )}
             </TimelineStop>
           </Fragment>
         );
@@ -113,22 +117,6 @@ function FlightFacts({ flight, airlinesByCode }: Pick<FlightLookup, 'airlinesByC
         )}
       </Row>
     </Column>
-  );
-}
-
-function LayoverBadge({ inbound, outbound }: { inbound: Flight; outbound: Flight }) {
-  const { t } = useTranslation('flights');
-  const minutes = moment(outbound.departureAt).diff(inbound.arrivalAt, 'minutes');
-  const changesAirport = inbound.destination !== outbound.origin;
-  const needsAttention = changesAirport || minutes < SHORT_LAYOVER_MINUTES || minutes >= LONG_LAYOVER_MINUTES;
-  return (
-    <Badge
-      tone={needsAttention ? 'warning' : 'success'}
-      label={joinDetails(
-        t('detail.layover', { duration: formatDuration(minutes) }),
-        changesAirport && t('detail.airportChange'),
-      )}
-    />
   );
 }
 

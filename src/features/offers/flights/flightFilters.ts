@@ -12,6 +12,9 @@ export interface FlightFilters extends ResultFilters {
   departureWindows: DepartureWindow[][];
   amenities: FlightAmenity[];
   maxLegMinutes: number | null;
+  hidesSelfTransfers: boolean;
+  /** An ISO date-time that the first departure must follow. */
+  departsAfter: string | null;
 }
 
 export type FlightFilterProps = FilterSectionProps<FlightRow, FlightFilters>;
@@ -24,6 +27,8 @@ export const EMPTY_FLIGHT_FILTERS: FlightFilters = {
   departureWindows: [],
   amenities: [],
   maxLegMinutes: null,
+  hidesSelfTransfers: false,
+  departsAfter: null,
 };
 
 export function getStopCategory(row: FlightRow): number {
@@ -35,6 +40,9 @@ export function filterFlightRows(rows: FlightRow[], filters: FlightFilters): Fli
     row =>
       matchesPriceRange(row.price, filters) &&
       row.longestLegMinutes <= (filters.maxLegMinutes ?? Infinity) &&
+      !(filters.hidesSelfTransfers && row.hasSelfTransfer) &&
+      (filters.departsAfter === null ||
+        Date.parse(row.legs[0].flights[0].departureAt) > Date.parse(filters.departsAfter)) &&
       acceptsValue(filters.stopCategories, getStopCategory(row)) &&
       row.airlines.every(airline => acceptsValue(filters.airlineCodes, airline.code)) &&
       row.legs.every(

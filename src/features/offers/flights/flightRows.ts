@@ -26,6 +26,7 @@ export interface LegSummary extends Leg {
   /** The amenities of the longest flight. */
   amenities: FlightAmenity[];
   departureWindow: DepartureWindow;
+  hasSelfTransfer: boolean;
 }
 
 export interface FlightRow extends ResultRow {
@@ -35,6 +36,7 @@ export interface FlightRow extends ResultRow {
   longestLegMinutes: number;
   /** The stop count of the leg that has the most. */
   stopCount: number;
+  hasSelfTransfer: boolean;
   isMultiCity: boolean;
   nearbyAirportCodes: string[];
 }
@@ -61,6 +63,7 @@ export function summarizeLeg(leg: Leg, airlinesByCode: Record<string, Airline>):
     airlines: leg.flights.map(flight => airlinesByCode[flight.carrier]),
     amenities: longestFlight.amenities,
     departureWindow: DEPARTURE_WINDOWS[Math.floor(departureHour / HOURS_PER_WINDOW)],
+    hasSelfTransfer: leg.flights.some((flight, index) => index > 0 && flight.isSelfTransfer),
   };
 }
 
@@ -93,6 +96,7 @@ export function buildFlightRows(results: SearchResults): FlightRow[] {
       averageLegMinutes: Math.round(durations.reduce((sum, minutes) => sum + minutes) / legs.length),
       longestLegMinutes: Math.max(...durations),
       stopCount: Math.max(...legs.map(leg => leg.flights.length - 1)),
+      hasSelfTransfer: legs.some(leg => leg.hasSelfTransfer),
       isMultiCity,
       nearbyAirportCodes: listNearbyAirportCodes(legs, results.search),
     };

@@ -11,13 +11,16 @@ export interface ResultSelection<Filters> {
 const useSelectionStore = create<Record<string, ResultSelection<ResultFilters> | undefined>>(() => ({}));
 
 /** The sort and filters of one search. They last until the app closes, so a repeated search keeps them. */
-export function useResultSelection<Filters extends ResultFilters>(searchKey: string, emptyFilters: Filters) {
+export function useResultSelection<Filters extends ResultFilters>(
+  searchKey: string,
+  initialFilters: Filters,
+) {
   // searchKey includes the product kind, so the stored filters have this kind's type.
   const storedSelection = useSelectionStore(state => state[searchKey]) as
     ResultSelection<Filters> | undefined;
   const selection: ResultSelection<Filters> = storedSelection ?? {
     sortId: 'cheapest',
-    filters: emptyFilters,
+    filters: initialFilters,
   };
 
   function setSelection(newSelection: ResultSelection<Filters>) {

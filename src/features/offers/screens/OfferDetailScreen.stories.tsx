@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
+import { selfTransferResults } from '@dev/fixtures/connections';
 import { flightCriteria, memberFlightResults } from '@dev/fixtures/flightResults';
 import { multiCityCriteria, multiCityResults } from '@dev/fixtures/multiCity';
 import { noop } from '@dev/stories/noop';
@@ -33,6 +34,7 @@ type Story = StoryObj<typeof meta>;
 
 export const Member: Story = {};
 export const TwoStopsWithCodeshare: Story = { args: { itemId: 'united' } };
+export const SelfTransfer: Story = { args: { results: selfTransferResults } };
 export const Stale: Story = { args: { itemId: 'delta', isStale: true } };
 export const Offline: Story = { args: { isOffline: true } };
 export const Loading: Story = { args: { results: undefined } };

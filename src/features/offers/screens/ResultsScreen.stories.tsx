@@ -1,6 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
+import { LaterFlightsBanner } from '@/features/connections';
+import { selfTransferResults } from '@dev/fixtures/connections';
 import { ForecastBanner } from '@/features/forecast';
 import {
   buildProviderStatuses,
@@ -117,4 +119,14 @@ export const MultiCity: Story = {
 
 export const NearbyAirports: Story = {
   args: { criteria: nearbyCriteria, results: nearbyResults, banner: null },
+};
+export const LaterFlights: Story = {
+  args: {
+    results: selfTransferResults,
+    banner: <LaterFlightsBanner criteria={flightCriteria} />,
+    selection: {
+      sortId: 'cheapest',
+      filters: { ...flightResultKind.emptyFilters, departsAfter: '2027-03-09T17:15:00-05:00' },
+    },
+  },
 };

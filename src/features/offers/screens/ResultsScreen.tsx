@@ -1,7 +1,8 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
 import { WatchPriceButton } from '@/features/alerts';
+import { LaterFlightsBanner } from '@/features/connections';
 import { ForecastBanner } from '@/features/forecast';
 import { buildFareCalendarParams, getSearchKey, isSingleRouteSearch } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -13,10 +14,12 @@ import type { ResultRow } from '../resultRows';
 import { ResultsScreenView } from './ResultsScreen.view';
 
 export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>) {
-  const { criteria, startedSearch } = route.params;
+  const { criteria, startedSearch, laterFlights } = route.params;
   const kind = getResultKind(criteria);
   const { refresh, ...searchState } = useSearchResults(criteria, startedSearch);
-  const [selection, setSelection] = useResultSelection(getSearchKey(criteria), kind.emptyFilters);
+  const initialFilters = useMemo(() => ({ ...kind.emptyFilters, ...laterFlights }), [kind, laterFlights]);
+  const selectionKey = getSearchKey(criteria) + (laterFlights?.departsAfter ?? '');
+  const [selection, setSelection] = useResultSelection(selectionKey, initialFilters);
   const isOffline = useIsOffline();
   const isSingleRoute = criteria.kind === 'flight' && isSingleRouteSearch(criteria);
   const openRow = useCallback(
@@ -31,9 +34,12 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
       kind={kind}
       criteria={criteria}
       banner={
-        isSingleRoute && (
+        isSingleRoute &&
+        (laterFlights ? (
+          <LaterFlightsBanner criteria={criteria} />
+        ) : (
           <ForecastBanner criteria={criteria} onPress={() => navigation.navigate('Forecast', { criteria })} />
-        )
+        ))
       }
       headerActions={<WatchPriceButton criteria={criteria} placement="header" />}
       selection={selection}

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { FlightSegment, TripBooking, TripDetail } from '@/api/schema';
 import { useFlightStatusQuery } from '@/api/useFlightStatus';
+import { ScreenFooter } from '@/components/common';
 import { applyStatus, FlightDetailScreenView } from '@/features/flight-status';
 import { NotificationPermissionBanner } from '@/features/notifications';
 import { useLoadState } from '@/hooks/useLoadState';
 
 import { BookingActions } from '../components/BookingActions';
 import { BookingDetails } from '../components/BookingDetails';
+import { LaterFlightsButton, needsReplacement } from '../components/LaterFlightsButton';
 import { ShareTripSheet } from '../components/ShareTripSheet';
 import { useLiveSegments } from '../hooks/useLiveSegments';
 import { listActiveFlights } from '../liveSegments';
@@ -44,15 +46,25 @@ export function FlightSegmentScreen({ trip, booking, segment, tripCachedAt }: Fl
         previousConnection={
           previousLayover && {
             otherFlight: previousLayover.inbound,
-            card: <LayoverCard layover={previousLayover} />,
+            card: <LayoverCard isItemized layover={previousLayover} />,
           }
         }
         nextConnection={
-          nextLayover && { otherFlight: nextLayover.outbound, card: <LayoverCard layover={nextLayover} /> }
+          nextLayover && {
+            otherFlight: nextLayover.outbound,
+            card: <LayoverCard isItemized layover={nextLayover} />,
+          }
         }
         notificationBanner={<NotificationPermissionBanner prompt={t('reminders.prompt')} />}
         bookingDetails={<BookingDetails booking={booking} segment={segment} />}
         bookingActions={<BookingActions trip={trip} booking={booking} />}
+        footer={
+          needsReplacement(flight, Date.now()) && (
+            <ScreenFooter>
+              <LaterFlightsButton flightKey={flight.flightKey} />
+            </ScreenFooter>
+          )
+        }
         onOpenGuide={params => navigation.navigate('AirportGuide', params)}
         onShare={() => setIsShareSheetOpen(true)}
         onBack={navigation.goBack}

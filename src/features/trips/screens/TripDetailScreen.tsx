@@ -8,6 +8,7 @@ import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useTrip } from '../api';
+import { TripChecks } from '../checks/TripChecks';
 import { ShareTripSheet } from '../components/ShareTripSheet';
 import { TripActions } from '../components/TripActions';
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
@@ -47,6 +48,7 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
       <TripDetailScreenView
         {...loadState}
         trip={liveTrip}
+        header={trip && <TripChecks trip={trip} />}
         footer={trip && <TripActions trip={trip} />}
         onOpenSegment={openSegment}
         onOpenLayoverGuide={openLayoverGuide}

@@ -17,6 +17,7 @@ import { Timeline, TimelineSkeleton } from '../timeline/Timeline';
 
 interface TripDetailScreenViewProps extends LoadState {
   trip?: TripDetail;
+  header?: ReactNode;
   footer?: ReactNode;
   onOpenSegment: (segment: Segment) => void;
   onOpenLayoverGuide?: (layover: Layover) => void;
@@ -57,6 +58,7 @@ export function TripDetailScreenView(props: TripDetailScreenViewProps) {
 
 function Body({
   trip,
+  header,
   footer,
   error,
   isSignedIn,
@@ -71,6 +73,7 @@ function Body({
       <Timeline
         key={trip.id}
         segments={trip.segments}
+        header={header}
         footer={footer}
         isRefreshing={isRefreshing}
         onRefresh={onRefresh}

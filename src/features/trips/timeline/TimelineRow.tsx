@@ -7,6 +7,7 @@ import { useClockValue } from '@/hooks/useClockValue';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { createStyles, radius, spacing } from '@/theme';
 
+import { LaterFlightsButton, needsReplacement } from '../components/LaterFlightsButton';
 import type { Segment } from '../segments';
 import type { TimelineEntry } from './buildTimeline';
 import { FlightEntryCard } from './FlightEntryCard';
@@ -25,7 +26,14 @@ function renderCard({ entry, onOpenSegment, onOpenLayoverGuide }: TimelineRowPro
     case 'layover':
       return <LayoverCard layover={entry.layover} onOpenGuide={onOpenLayoverGuide} />;
     case 'flight':
-      return <FlightEntryCard flight={entry.segment} onPress={onOpenSegment} />;
+      return (
+        <>
+          <FlightEntryCard flight={entry.segment} onPress={onOpenSegment} />
+          {onOpenSegment && needsReplacement(entry.segment, Date.now()) && (
+            <LaterFlightsButton flightKey={entry.segment.flightKey} variant="secondary" size="medium" />
+          )}
+        </>
+      );
     default:
       return <StayEntryCard entry={entry} onPress={onOpenSegment} />;
   }
