@@ -4,6 +4,7 @@ export * from './CrashBoundary';
 export * from './DayOffset';
 export * from './EnvironmentBadge';
 export * from './ErrorCard';
+export * from './FactRows';
 export * from './Header';
 export * from './MonthGrid';
 export * from './Notice';

@@ -1,9 +1,9 @@
 import Plane from 'lucide-react-native/icons/plane';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Icon } from '@/components/ui';
-import { createStyles, radius } from '@/theme';
+import { createStyles, radius, useTheme } from '@/theme';
 
 import { getScreenPoint } from './camera';
 import { projectCoordinates, wrapDistance, type Coordinates } from './geometry';
@@ -15,12 +15,14 @@ export interface MapPlane {
   headingDegrees: number;
 }
 
-const MARKER_SIZE = 32;
+const MARKER_SIZE = 52;
+const DISC_SIZE = 34;
 // The icon points north-east.
 const ICON_HEADING_DEGREES = 45;
 const MOVE_TIMING = { duration: 1000 };
 
 export function PlaneMarker({ plane, camera, viewport }: LayerProps & { plane: MapPlane }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const target = projectCoordinates(plane.position);
   const x = useSharedValue(target.x);
@@ -44,7 +46,10 @@ export function PlaneMarker({ plane, camera, viewport }: LayerProps & { plane: M
   });
   return (
     <Animated.View style={[styles.marker, positionStyle]}>
-      <Icon icon={Plane} size={16} color="onFill" />
+      <View style={styles.halo} />
+      <View aria-hidden style={styles.disc}>
+        <Plane size={18} color={colors.onFill} fill={colors.onFill} strokeWidth={1} />
+      </View>
     </Animated.View>
   );
 }
@@ -58,8 +63,19 @@ const useStyles = createStyles(colors => ({
     height: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.onFill,
+  },
+  halo: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.18,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentFill,
+  },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.accentFill,
   },

@@ -53,6 +53,9 @@ export function interpolateGreatCircle(from: Coordinates, to: Coordinates, fract
 
 /** Returns evenly spaced positions on the shortest route, including both ends. */
 export function listGreatCirclePoints(from: Coordinates, to: Coordinates): Coordinates[] {
+  if (from.lat === to.lat && from.lon === to.lon) {
+    return [from, to];
+  }
   return Array.from({ length: GREAT_CIRCLE_STEP_COUNT + 1 }, (_, index) =>
     interpolateGreatCircle(from, to, index / GREAT_CIRCLE_STEP_COUNT),
   );

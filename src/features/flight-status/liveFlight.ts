@@ -26,12 +26,16 @@ export interface StatusFields {
 export type LiveFlight = StatusFields &
   Omit<SharedFlightSegment, 'id' | 'kind' | 'tzStart' | 'tzEnd' | 'travellerIndexes'>;
 
-export function getExpectedTime({ actualAt, estimatedAt, scheduledAt }: GateTimes): string {
+function getExpectedTime({ actualAt, estimatedAt, scheduledAt }: GateTimes): string {
   return actualAt ?? estimatedAt ?? scheduledAt;
 }
 
-export function isSameMinute(first: string, second: string): boolean {
+function isSameMinute(first: string, second: string): boolean {
   return Math.floor(Date.parse(first) / MINUTE_MS) === Math.floor(Date.parse(second) / MINUTE_MS);
+}
+
+export function isOffSchedule(times: GateTimes): boolean {
+  return !isSameMinute(times.scheduledAt, getExpectedTime(times));
 }
 
 function convertLocation({ code, name, city, countryCode, lat, lon, tz }: Location): SegmentLocation {

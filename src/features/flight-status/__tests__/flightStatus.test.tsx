@@ -44,7 +44,7 @@ describe('search', () => {
 
     await searchByNumber('ua 8840');
 
-    expect(await screen.findByText(/^UA 8840 .* Operated as LH 402$/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^UA 8840/ })).toHaveTextContent(/Operated as LH 402/);
   });
 
   it('shows a refused flight number beside its field', async () => {

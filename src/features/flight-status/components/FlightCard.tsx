@@ -37,9 +37,13 @@ export function FlightCard({ flight, now, onPress }: FlightCardProps) {
                 formatFlightNumber(flight),
                 label && formatFlightRoute(flight),
                 formatDate(startAt, label ? 'short' : 'withWeekday'),
-                formatOperatingFlight(flight),
               )}
             </Text>
+            {flight.operatingNumber !== null && (
+              <Text variant="caption" color="caption">
+                {formatOperatingFlight(flight)}
+              </Text>
+            )}
           </Column>
           <Column>
             <Badge {...describeStatus(flight, now)} />
@@ -62,7 +66,7 @@ export function FlightCard({ flight, now, onPress }: FlightCardProps) {
           </Row>
         </Column>
         <Column fill>
-          <FlightProgress flight={flight} now={now} />
+          <FlightProgress flight={flight} />
         </Column>
         <Column align="flex-end">
           <Row gap="xxs">

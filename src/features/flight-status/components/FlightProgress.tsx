@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row } from '@/components/ui';
+import { useClockValue } from '@/hooks/useClockValue';
 import { createStyles, radius, size, spacing, useTheme } from '@/theme';
 
 import { computeProgressPercent, type LiveFlight } from '../liveFlight';
 
 /** A plane on a line from departure to arrival. */
-export function FlightProgress({ flight, now }: { flight: LiveFlight; now: number }) {
+export function FlightProgress({ flight }: { flight: LiveFlight }) {
   const { t } = useTranslation('flightStatus');
   const { colors } = useTheme();
   const styles = useStyles();
-  const percent = computeProgressPercent(flight, now);
+  const percent = useClockValue(now => computeProgressPercent(flight, now));
   const planeColor = flight.isCancelled ? colors.caption : colors.accent;
   return (
     <Row

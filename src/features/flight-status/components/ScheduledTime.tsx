@@ -5,12 +5,12 @@ import type { GateTimes } from '@/api/schema';
 import { Text } from '@/components/ui';
 import { formatTime } from '@/i18n/dates';
 
-import { getExpectedTime, isSameMinute } from '../liveFlight';
+import { isOffSchedule } from '../liveFlight';
 
 /** The scheduled time, struck through. Renders nothing while that is still the expected time. */
 export function ScheduledTime({ times }: { times?: GateTimes }) {
   const { t } = useTranslation('flightStatus');
-  if (!times || isSameMinute(times.scheduledAt, getExpectedTime(times))) {
+  if (!times || !isOffSchedule(times)) {
     return null;
   }
   const time = formatTime(times.scheduledAt);

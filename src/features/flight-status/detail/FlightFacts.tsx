@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, Row, Text } from '@/components/ui';
+import { FactRows, type Fact } from '@/components/common';
+import { Card } from '@/components/ui';
 import { countMinutesBetween } from '@/i18n/countdown';
 import { formatDuration } from '@/i18n/dates';
 import { formatFlightNumber } from '@/i18n/text';
-import { spacing } from '@/theme';
 
 import { getFlightPhase, isStatusStale, type LiveFlight } from '../liveFlight';
 
@@ -17,27 +16,20 @@ export function FlightFacts({ flight, now }: { flight: LiveFlight; now: number }
   const otherNumbers = status?.codeshares
     .map(formatFlightNumber)
     .filter(text => text !== formatFlightNumber(flight));
-  const facts = [
-    [t('facts.operatedAs'), operatingNumber && `${operatingCarrier} ${operatingNumber}`],
+  const facts: Fact[] = [
+    [t('facts.operatedAs'), operatingCarrier && `${operatingCarrier} ${operatingNumber}`],
     [t('facts.airline'), (status ?? flight).airline.name],
     [t('facts.codeshares'), otherNumbers?.join(', ')],
     [t('facts.origin'), flight.startLocation.name],
     [t('facts.destination'), flight.endLocation.name],
     [t('facts.duration'), formatDuration(Math.max(countMinutesBetween(flight.startAt, flight.endAt), 0))],
     [t('facts.aircraft'), flight.aircraft],
-    [t('facts.speed'), groundSpeedKt && t('facts.knots', { knots: groundSpeedKt })],
+    [t('facts.speed'), groundSpeedKt ? t('facts.knots', { knots: groundSpeedKt }) : null],
     [t('facts.heading'), typeof heading === 'number' ? `${Math.round(heading)}°` : null],
-  ].filter(([, value]) => value);
+  ];
   return (
     <Card>
-      {facts.map(([label, value]) => (
-        <Row key={label} accessible wrap justify="space-between" style={styles.fact}>
-          <Text color="caption">{label}</Text>
-          <Text weight="semibold">{value}</Text>
-        </Row>
-      ))}
+      <FactRows facts={facts} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ fact: { columnGap: spacing.lg } });

@@ -9,7 +9,13 @@ import { formatFlightNumber, joinDetails } from '@/i18n/text';
 import { describeStatus, formatAge } from '../describeFlight';
 import { getFlightPhase, isStatusStale, type LiveFlight } from '../liveFlight';
 
-export function FlightHeading({ flight, now }: { flight: LiveFlight; now: number }) {
+interface FlightHeadingProps {
+  flight: LiveFlight;
+  now: number;
+  isStatusPending: boolean;
+}
+
+export function FlightHeading({ flight, now, isStatusPending }: FlightHeadingProps) {
   const { t } = useTranslation('flightStatus');
   const { status } = flight;
   const isStale = isStatusStale(flight, now);
@@ -29,9 +35,7 @@ export function FlightHeading({ flight, now }: { flight: LiveFlight; now: number
             )}
           </Text>
         </Column>
-        <View aria-live="polite">
-          <Badge {...describeStatus(flight, now)} />
-        </View>
+        <View aria-live="polite">{!isStatusPending && <Badge {...describeStatus(flight, now)} />}</View>
       </Row>
     </Row>
   );

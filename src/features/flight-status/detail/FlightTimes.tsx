@@ -5,12 +5,13 @@ import { DayOffset, TimeText } from '@/components/common';
 import { Column, Row, Text } from '@/components/ui';
 import { countMinutesBetween } from '@/i18n/countdown';
 import { formatTime } from '@/i18n/dates';
-import { joinDetails } from '@/i18n/text';
+import { DETAIL_SEPARATOR, joinDetails } from '@/i18n/text';
+import { spacing } from '@/theme';
 
 import { FlightProgress } from '../components/FlightProgress';
 import { ScheduledTime } from '../components/ScheduledTime';
 import { describeCountdown, MIN_DELAY_MINUTES } from '../describeFlight';
-import { isStatusStale, type LiveFlight } from '../liveFlight';
+import { isOffSchedule, isStatusStale, type LiveFlight } from '../liveFlight';
 
 function Endpoint({ flight, side }: { flight: LiveFlight; side: 'departure' | 'arrival' }) {
   const { t } = useTranslation('flightStatus');
@@ -49,12 +50,11 @@ function Endpoint({ flight, side }: { flight: LiveFlight; side: 'departure' | 'a
         />
         <DayOffset departureAt={flight.startAt} arrivalAt={at} />
       </Row>
-      <Row wrap gap="xs" justify={alignment}>
+      <Text variant="caption" color="caption" align={textAlignment}>
         <ScheduledTime times={times} />
-        <Text variant="caption" color="caption" align={textAlignment}>
-          {describeTime()}
-        </Text>
-      </Row>
+        {times && isOffSchedule(times) && DETAIL_SEPARATOR}
+        {describeTime()}
+      </Text>
     </Column>
   );
 }
@@ -76,7 +76,7 @@ export function FlightTimes({ flight, now }: { flight: LiveFlight; now: number }
       </Row>
       {!flight.isCancelled && (
         <Column>
-          <FlightProgress flight={flight} now={now} />
+          <FlightProgress flight={flight} />
           <Text weight="bold" align="center" isTabular>
             {countdown}
           </Text>
@@ -87,6 +87,6 @@ export function FlightTimes({ flight, now }: { flight: LiveFlight; now: number }
 }
 
 const styles = StyleSheet.create({
-  times: { paddingVertical: 4 },
+  times: { paddingVertical: spacing.xs },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -11,7 +11,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { summarizeFlight } from '../describeFlight';
 import { FollowFooter } from '../detail/FollowFooter';
 import { useTrackedFlights } from '../hooks/useTrackedFlights';
-import { buildLiveFlight, hasFlightKey, type LiveFlight } from '../liveFlight';
+import { buildLiveFlight, hasFlightKey, isFlightOver, type LiveFlight } from '../liveFlight';
 import { FlightDetailScreenView } from './FlightDetailScreen.view';
 
 /** A flight that is in none of the user's trips. */
@@ -43,7 +43,12 @@ export function FlightDetailScreen({ route, navigation }: RootScreenProps<'Fligh
       flight={flight}
       isStatusPending={statusQuery.isPending}
       notificationBanner={tracking && <NotificationPermissionBanner />}
-      footer={flight && <FollowFooter flight={flight} tracking={tracking} />}
+      footer={
+        flight &&
+        (tracking || !isFlightOver(flight, Date.now())) && (
+          <FollowFooter flight={flight} tracking={tracking} />
+        )
+      }
       onOpenGuide={params => navigation.navigate('AirportGuide', params)}
       onShare={shareFlight}
       onBack={navigation.goBack}

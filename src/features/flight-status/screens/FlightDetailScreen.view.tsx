@@ -93,7 +93,7 @@ function FlightDetail(props: FlightDetailScreenViewProps & { flight: LiveFlight 
         onShare={() => props.onShare(flight)}
         onBack={props.onBack}
       >
-        <FlightHeading flight={flight} now={now} />
+        <FlightHeading flight={flight} now={now} isStatusPending={props.isStatusPending} />
         {!props.isStatusPending && <FlightNotice flight={flight} />}
         <FlightTimes flight={flight} now={now} />
         {phase === 'upcoming' && (

@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
 import type { TripBooking } from '@/api/schema';
-import { showToast } from '@/components/common';
+import { FactRows, showToast, type Fact } from '@/components/common';
 import { Card, Column, IconButton, Row, Text } from '@/components/ui';
 import { useDevice } from '@/device/DeviceContext';
 import { formatDate, formatTime } from '@/i18n/dates';
@@ -40,7 +40,7 @@ export function BookingDetails({ booking, segment }: { booking: TripBooking; seg
   const { t } = useTranslation(['trips', 'search']);
   const styles = useStyles();
   const deadline = segment.freeCancellationUntil;
-  const facts = [
+  const facts: Fact[] = [
     [t('segment.travellers'), segment.travellerNames.join(', ')],
     [t('segment.seat'), segment.seat],
     [t('segment.cabin'), segment.cabin && t(`search:cabins.${segment.cabin}`)],
@@ -52,18 +52,11 @@ export function BookingDetails({ booking, segment }: { booking: TripBooking; seg
       booking.amount && booking.currency && formatExactPrice(booking.amount, booking.currency),
     ],
     [t('segment.notes'), segment.notes],
-  ].filter(([, value]) => value);
+  ];
   return (
     <Card style={styles.card}>
       {segment.confirmationCode ? <BookingReference code={segment.confirmationCode} /> : null}
-      {facts.map(([label, value]) => (
-        <Row key={label} accessible wrap justify="space-between" style={styles.fact}>
-          <Text color="caption">{label}</Text>
-          <Text weight="semibold" selectable>
-            {value}
-          </Text>
-        </Row>
-      ))}
+      <FactRows facts={facts} />
       <Text variant="caption" color="caption">
         {t(`segment.sources.${booking.source}`)}
       </Text>
@@ -79,5 +72,4 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.inset,
     backgroundColor: colors.inset,
   },
-  fact: { columnGap: spacing.lg },
 }));

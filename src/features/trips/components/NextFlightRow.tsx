@@ -74,7 +74,7 @@ export function NextFlightRow({ flight, onPress }: { flight: Flight; onPress: ()
           )}
         </Row>
       </Touchable>
-      {phase === 'enRoute' && <FlightProgress flight={flight} now={now} />}
+      {phase === 'enRoute' && <FlightProgress flight={flight} />}
     </>
   );
 }

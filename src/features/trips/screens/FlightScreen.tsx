@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { FlightDetailScreen, hasFlightKey } from '@/features/flight-status';
@@ -9,16 +10,18 @@ import { isBookedFlight } from '../segments';
 /** Opens a flight by its key. One that the user has booked becomes its segment, with the booking and layovers. */
 export function FlightScreen(props: RootScreenProps<'Flight'>) {
   const { route, navigation } = props;
+  const isFocused = useIsFocused();
   const { id: segmentId, tripId } =
     useUpcomingSegments().find(
       segment => isBookedFlight(segment) && hasFlightKey(segment, route.params.flightKey),
     ) ?? {};
 
   useEffect(() => {
-    if (tripId && segmentId) {
+    // `replace` acts on the top screen of the stack, whichever screen calls it.
+    if (isFocused && tripId && segmentId) {
       navigation.replace('FlightSegment', { tripId, segmentId });
     }
-  }, [navigation, tripId, segmentId]);
+  }, [navigation, isFocused, tripId, segmentId]);
 
   return segmentId ? null : <FlightDetailScreen {...props} />;
 }

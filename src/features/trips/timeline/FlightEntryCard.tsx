@@ -10,8 +10,8 @@ import {
   formatOperatingFlight,
   getFlightPhase,
   ScheduledTime,
-  useFlightClock,
 } from '@/features/flight-status';
+import { useClockValue } from '@/hooks/useClockValue';
 import { countMinutesBetween } from '@/i18n/countdown';
 import { formatDuration, formatTime } from '@/i18n/dates';
 import { formatFlightNumber, joinDetails } from '@/i18n/text';
@@ -30,12 +30,15 @@ export function FlightEntryCard({
 }) {
   const { t } = useTranslation('trips');
   const { startAt, endAt, status } = flight;
-  const now = useFlightClock();
-  const phase = getFlightPhase(flight, now);
-  const statusLabel = status && !flight.isCancelled ? describeStatus(flight, now) : undefined;
+  const phase = useClockValue(now => getFlightPhase(flight, now));
+  const statusLabel = useClockValue(now =>
+    status && !flight.isCancelled ? describeStatus(flight, now).label : undefined,
+  );
+  const statusTone = useClockValue(now => describeStatus(flight, now).tone);
+  const nextLocation = useClockValue(now => describeNextLocation(flight, now));
   const arrival = t('timeline.lands', { time: formatTime(endAt) });
   const details = joinDetails(
-    describeNextLocation(flight, now),
+    nextLocation,
     phase === 'upcoming' && formatTerminal(flight.departureTerminal),
     formatOperatingFlight(flight),
     formatReference(flight),
@@ -48,17 +51,21 @@ export function FlightEntryCard({
         getSegmentTitle(flight),
         formatTime(startAt),
         arrival,
-        statusLabel?.label,
+        statusLabel,
         details,
       )}
       onPress={onPress}
     >
       <Row wrap gap="xs" justify="space-between">
         <Badge {...KIND_STYLES.flight} label={formatFlightNumber(flight)} />
-        {statusLabel ? <Badge {...statusLabel} /> : <EntryStatus segment={flight} at={startAt} />}
+        {statusLabel ? (
+          <Badge label={statusLabel} tone={statusTone} />
+        ) : (
+          <EntryStatus segment={flight} at={startAt} />
+        )}
       </Row>
       <EntryTitle segment={flight} />
-      {phase === 'enRoute' && <FlightProgress flight={flight} now={now} />}
+      {phase === 'enRoute' && <FlightProgress flight={flight} />}
       <Row wrap gap="xs" justify="space-between">
         <Row wrap gap="xs" style={styles.arrival}>
           <Row>
