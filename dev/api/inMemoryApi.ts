@@ -14,6 +14,7 @@ import { createFlightStatusHandlers } from './flightStatusHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createInMemorySockets, type InMemorySockets } from './inMemorySockets';
 import { createNotificationHandlers } from './notificationHandlers';
+import { createPollHandlers } from './pollHandlers';
 import { createSearchHandlers } from './searchHandlers';
 import { createTripCheckHandlers } from './tripCheckHandlers';
 import { createTripHandlers } from './tripHandlers';
@@ -42,6 +43,7 @@ function createDefaultHandlers(): Handlers {
     ...createAccountHandlers(),
     ...createNotificationHandlers(),
     ...createSearchHandlers(),
+    ...createPollHandlers(),
     ...createTripHandlers(),
     ...createTripCheckHandlers(),
     ...createConnectionHandlers(),

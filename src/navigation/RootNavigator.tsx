@@ -17,6 +17,7 @@ import { FareCalendarScreen } from '@/features/fare-calendar';
 import { ForecastScreen } from '@/features/forecast';
 import { InboxScreen, NotificationSettingsScreen } from '@/features/notifications';
 import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
+import { CreatePollScreen, PollScreen, PollsScreen } from '@/features/polls';
 import { CreditsScreen } from '@/features/profile';
 import { TravellerFormScreen, TravellersScreen } from '@/features/travellers';
 import {
@@ -65,6 +66,9 @@ export function RootNavigator() {
       <Stack.Screen name="Travellers" component={TravellersScreen} />
       <Stack.Screen name="TravellerForm" component={TravellerFormScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="Polls" component={PollsScreen} />
+      <Stack.Screen name="Poll" component={PollScreen} />
+      <Stack.Screen name="CreatePoll" component={CreatePollScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     </Stack.Navigator>

@@ -8,6 +8,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Alert, OfferSnapshot, QuoteRequest, Search } from '@/api/schema';
 import type { AirportGuideParams } from '@/features/airport-guide';
+import type { PollSource } from '@/features/polls';
 import type {
   BudgetSearchParams,
   FareCalendarParams,
@@ -57,6 +58,9 @@ export type RootStackParamList = {
   SharedTrip: { token: string };
   AlertDetail: { alertId: string };
   AlertForm: { alert: Alert } | undefined;
+  Polls: undefined;
+  Poll: { token: string };
+  CreatePoll: { source: PollSource };
   Inbox: undefined;
   NotificationSettings: undefined;
   AirportGuide: AirportGuideParams;

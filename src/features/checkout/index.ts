@@ -1,3 +1,4 @@
+export { isOfferGoneError } from './api';
 export { CardsRow } from './cards/CardsRow';
 export { PendingBookingOpener } from './components/PendingBookingOpener';
 export { BookingScreen } from './screens/BookingScreen';

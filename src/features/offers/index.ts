@@ -1,7 +1,10 @@
 export { DealBadge } from './components/DealBadge';
 export { OfferSummary, OfferThumbnail } from './components/OfferSummary';
 export { describeOffer, type OfferDescription } from './describeOffer';
+export { LegLines } from './flights/LegLines';
+export { useListedOffers } from './hooks/useListedOffers';
 export { SEARCH_RESULTS_KEY } from './hooks/useSearchResults';
+export { buildOfferSnapshot } from './offerSnapshot';
 export { OfferDetailScreen } from './screens/OfferDetailScreen';
 export { ResultsScreen } from './screens/ResultsScreen';
 export type { SearchResults } from './searchResults';

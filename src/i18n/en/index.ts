@@ -14,6 +14,7 @@ export { default as hotels } from './hotels.json';
 export { default as notifications } from './notifications.json';
 export { default as offers } from './offers.json';
 export { default as photos } from './photos.json';
+export { default as polls } from './polls.json';
 export { default as profile } from './profile.json';
 export { default as search } from './search.json';
 export { default as travellers } from './travellers.json';

@@ -1,11 +1,21 @@
 import { create } from 'zustand';
 
 import type { ResultFilters } from '../resultFilters';
-import type { ResultRow, ResultSort } from '../resultRows';
+import type { ResultKind } from '../resultKind';
+import { sortRows, type ResultRow, type ResultSort } from '../resultRows';
 
 export interface ResultSelection<Filters> {
   sortId: ResultSort<ResultRow>['id'];
   filters: Filters;
+}
+
+export function selectRows<Row extends ResultRow, Filters extends ResultFilters>(
+  kind: ResultKind<Row, Filters>,
+  rows: Row[],
+  { sortId, filters }: ResultSelection<Filters>,
+): Row[] {
+  const sort = kind.sorts.find(({ id }) => id === sortId) ?? kind.sorts[0];
+  return sortRows(kind.filterRows(rows, filters), sort);
 }
 
 const useSelectionStore = create<Record<string, ResultSelection<ResultFilters> | undefined>>(() => ({}));

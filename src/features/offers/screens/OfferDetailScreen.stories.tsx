@@ -24,6 +24,7 @@ const meta = {
     isRefreshing: false,
     isOffline: false,
     onBook: noop,
+    onShare: noop,
     onRefresh: noop,
     onBack: noop,
   },

@@ -32,6 +32,7 @@ export function OfferDetailScreen({ route, navigation }: RootScreenProps<'OfferD
       isOffline={isOffline}
       priceAccuracy={priceAccuracy}
       onBook={openCheckout}
+      onShare={offer => navigation.navigate('CreatePoll', { source: { criteria, offer } })}
       onRefresh={refresh}
       onBack={navigation.goBack}
     />

@@ -19,6 +19,7 @@ import { formatPrice } from '@/i18n/money';
 import { ProviderOption } from '../components/ProviderOption';
 import { RefreshNotice } from '../components/RefreshNotice';
 import { ResultsSkeleton } from '../components/ResultsEmptyState';
+import { ShareButton } from '../components/ShareButton';
 import { findClosestOffer } from '../offerSelection';
 import type { ResultFilters } from '../resultFilters';
 import type { ResultKind } from '../resultKind';
@@ -38,6 +39,7 @@ export interface OfferDetailScreenViewProps<Row extends ResultRow, Filters exten
   isRefreshing: boolean;
   isOffline: boolean;
   onBook: (offer: Offer) => void;
+  onShare?: (offer: Offer) => void;
   onRefresh: () => void;
   onBack: () => void;
 }
@@ -45,19 +47,32 @@ export interface OfferDetailScreenViewProps<Row extends ResultRow, Filters exten
 export function OfferDetailScreenView<Row extends ResultRow, Filters extends ResultFilters>(
   props: OfferDetailScreenViewProps<Row, Filters>,
 ) {
-  const { kind, results, itemId } = props;
+  const { kind, results, itemId, onShare } = props;
   const row = useMemo(
     () =>
       results &&
       kind.buildRows({ ...results, offers: results.offers.filter(offer => offer.itemId === itemId) }).at(0),
     [kind, results, itemId],
   );
+  const initialOffer = row?.offers.find(({ id }) => id === props.initialOfferId);
+  const [chosenOffer, setChosenOffer] = useState(initialOffer);
+  const selectedOffer = row && findClosestOffer(row.offers, chosenOffer ?? initialOffer, kind.getVariantId);
   return (
     <Screen>
-      <StackHeader {...kind.describeDetail(props.criteria)} onBack={props.onBack} />
+      <StackHeader
+        {...kind.describeDetail(props.criteria)}
+        actions={selectedOffer && onShare && <ShareButton onPress={() => onShare(selectedOffer)} />}
+        onBack={props.onBack}
+      />
       {props.isOffline && <OfflineBanner cachedAt={results && Date.parse(results.search.createdAt)} />}
-      {results && row ? (
-        <LoadedOffer {...props} results={results} row={row} />
+      {results && row && selectedOffer ? (
+        <LoadedOffer
+          {...props}
+          results={results}
+          row={row}
+          selectedOffer={selectedOffer}
+          onOfferChange={setChosenOffer}
+        />
       ) : (
         <ScreenBody>
           <MissingOffer {...props} />
@@ -88,12 +103,15 @@ function MissingOffer<Row extends ResultRow, Filters extends ResultFilters>(
 }
 
 function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
-  props: OfferDetailScreenViewProps<Row, Filters> & { results: SearchResults; row: Row },
+  props: OfferDetailScreenViewProps<Row, Filters> & {
+    results: SearchResults;
+    row: Row;
+    selectedOffer: Offer;
+    onOfferChange: (offer: Offer) => void;
+  },
 ) {
-  const { kind, results, row, error, onRefresh } = props;
+  const { kind, results, row, selectedOffer, error, onOfferChange, onRefresh } = props;
   const { t } = useTranslation('offers');
-  const [chosenOffer, setChosenOffer] = useState(row.offers.find(({ id }) => id === props.initialOfferId));
-  const selectedOffer = findClosestOffer(row.offers, chosenOffer, kind.getVariantId);
   const variantOffers = row.offers.filter(
     offer => kind.getVariantId?.(offer) === kind.getVariantId?.(selectedOffer),
   );
@@ -101,7 +119,7 @@ function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
     results,
     row,
     offer: selectedOffer,
-    onOfferChange: setChosenOffer,
+    onOfferChange,
   };
   return (
     <>
@@ -125,7 +143,7 @@ function LoadedOffer<Row extends ResultRow, Filters extends ResultFilters>(
                   ({ providerCode }) => providerCode === offer.providerCode,
                 )}
                 isSelected={offer === selectedOffer}
-                onPress={() => setChosenOffer(offer)}
+                onPress={() => onOfferChange(offer)}
               />
             ))}
           </Column>

@@ -7,6 +7,7 @@ import { ForecastBanner } from '@/features/forecast';
 import { buildFareCalendarParams, getSearchKey, isSingleRouteSearch } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
 
+import { ShareButton } from '../components/ShareButton';
 import { useResultSelection } from '../hooks/useResultSelection';
 import { useSearchResults } from '../hooks/useSearchResults';
 import { getResultKind } from '../resultKinds';
@@ -41,7 +42,12 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
           <ForecastBanner criteria={criteria} onPress={() => navigation.navigate('Forecast', { criteria })} />
         ))
       }
-      headerActions={<WatchPriceButton criteria={criteria} placement="header" />}
+      headerActions={
+        <>
+          <WatchPriceButton criteria={criteria} placement="header" />
+          <ShareButton onPress={() => navigation.navigate('CreatePoll', { source: { criteria } })} />
+        </>
+      }
       selection={selection}
       isOffline={isOffline}
       onSelectionChange={setSelection}

@@ -16,10 +16,10 @@ import { RefreshNotice } from '../components/RefreshNotice';
 import { ResultList } from '../components/ResultList';
 import { ResultsEmptyState, ResultsSkeleton } from '../components/ResultsEmptyState';
 import { SearchProgress } from '../components/SearchProgress';
-import type { ResultSelection } from '../hooks/useResultSelection';
+import { selectRows, type ResultSelection } from '../hooks/useResultSelection';
 import { countActiveFilters, type ResultFilters } from '../resultFilters';
 import type { ResultKind } from '../resultKind';
-import { findTopRow, sortRows, type ResultRow } from '../resultRows';
+import { findTopRow, type ResultRow } from '../resultRows';
 import { listUnansweredProviderNames, type SearchResults } from '../searchResults';
 import { styles } from './ResultsScreen.styles';
 
@@ -76,10 +76,10 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
   const [filterSheet, setFilterSheet] = useState({ isOpen: false, section: 'all' });
 
   const allRows = useMemo(() => kind.buildRows(results), [kind, results]);
-  const rows = useMemo(() => {
-    const sort = kind.sorts.find(({ id }) => id === sortId) ?? kind.sorts[0];
-    return sortRows(kind.filterRows(allRows, filters), sort);
-  }, [kind, allRows, filters, sortId]);
+  const rows = useMemo(
+    () => selectRows(kind, allRows, { sortId, filters }),
+    [kind, allRows, filters, sortId],
+  );
 
   const sortTabs = kind.sorts.map(sort => {
     const topRow = findTopRow(rows, sort);

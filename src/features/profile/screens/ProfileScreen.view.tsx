@@ -13,7 +13,7 @@ import { useTheme } from '@/theme';
 import { AccountSummary } from '../components/AccountSummary';
 import { styles } from './ProfileScreen.styles';
 
-type LinkedScreenName = 'SignIn' | 'Travellers' | 'Cards' | 'NotificationSettings' | 'Credits';
+type LinkedScreenName = 'SignIn' | 'Travellers' | 'Cards' | 'NotificationSettings' | 'Polls' | 'Credits';
 
 interface ProfileScreenViewProps {
   account: SessionAccount | null;
@@ -31,7 +31,7 @@ interface ProfileScreenViewProps {
 }
 
 export function ProfileScreenView(props: ProfileScreenViewProps) {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation(['profile', 'common', 'polls']);
   const { account, isSignedIn, onOpenScreen } = props;
   const openSignIn = () => onOpenScreen('SignIn');
   return (
@@ -67,6 +67,7 @@ export function ProfileScreenView(props: ProfileScreenViewProps) {
             />
           )}
           {isSignedIn && <CardsRow onPress={() => onOpenScreen('Cards')} />}
+          {isSignedIn && <LinkRow title={t('polls:list.title')} onPress={() => onOpenScreen('Polls')} />}
           <LinkRow title={t('currency')} value={props.currency} onPress={props.onChooseCurrency} />
         </RowGroup>
         <AccountRows {...props} />

@@ -1,0 +1,113 @@
+import { expect, test, type Locator, type Page } from '@playwright/test';
+
+import type { Poll } from '../src/api/schema';
+import { API_URL } from './support/addresses';
+import { searchHotels } from './support/hotelsAndCars';
+import { getVisibleText } from './support/locators';
+import { searchFlights } from './support/search';
+import { createEmail, signIn } from './support/session';
+
+function getOption(page: Page, index: number): Locator {
+  return page.getByTestId('poll-option').or(page.getByRole('article')).nth(index);
+}
+
+async function pressVote(page: Page, index: number) {
+  await getOption(page, index).getByRole('button', { name: 'Vote', exact: true }).click();
+}
+
+async function enterName(page: Page, name: string) {
+  const popup = page.getByRole('dialog', { name: 'Your name' });
+  await popup.getByRole('textbox').fill(name);
+  await popup.getByRole('button', { name: 'Save' }).click();
+}
+
+/** Creates a poll of the first two public offers on the Results screen, and returns its link. */
+async function createPoll(page: Page): Promise<string> {
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  const publicOffers = page.getByRole('checkbox', { name: /^\$/ }).filter({ hasNotText: /App only|Member/ });
+  await publicOffers.nth(0).click();
+  await publicOffers.nth(1).click();
+  const creation = page.waitForResponse(
+    response => response.url().startsWith(`${API_URL}/polls`) && response.request().method() === 'POST',
+  );
+  await page.getByRole('button', { name: 'Create poll and share' }).click();
+  const poll: Poll = await (await creation).json();
+  return poll.url;
+}
+
+async function readLatestCode(page: Page, email: string): Promise<string> {
+  const [mail] = await (await page.request.get(`${API_URL}/dev/mailbox`, { params: { email } })).json();
+  return mail.subject.replace(/\D/g, '');
+}
+
+test('acceptance 10: two accounts vote once each, and a second vote moves', async ({ page, browser }) => {
+  await signIn(page, createEmail('owner'));
+  await searchFlights(page, { destination: 'Vienna' });
+  const url = await createPoll(page);
+  await pressVote(page, 0);
+  await enterName(page, 'Maya');
+
+  const friendPage = await browser.newPage();
+  const friendEmail = createEmail('friend');
+  await friendPage.goto(`/?link=${encodeURIComponent(url)}`);
+  await pressVote(friendPage, 1);
+  await friendPage.getByLabel('E-mail address').fill(friendEmail);
+  await friendPage.getByRole('button', { name: 'E-mail me a code' }).click();
+  await friendPage.getByLabel('6-digit code').waitFor();
+  await friendPage.getByLabel('6-digit code').fill(await readLatestCode(friendPage, friendEmail));
+  await enterName(friendPage, 'Jon');
+
+  await expect(getOption(page, 0)).toContainText(/1 vote.*Maya/);
+  await expect(getOption(page, 1)).toContainText(/1 vote.*Jon/);
+
+  await pressVote(friendPage, 0);
+
+  await expect(getOption(page, 0)).toContainText(/2 votes.*Maya, Jon/);
+  await expect(getOption(page, 1)).toContainText('No votes');
+  await friendPage.close();
+});
+
+test('a friend votes on the web page by e-mail code and sees the result live', async ({ page, browser }) => {
+  await signIn(page, createEmail('owner'));
+  await searchHotels(page, { destination: 'Vienna' });
+  const url = await createPoll(page);
+
+  const webPage = await browser.newPage();
+  const email = createEmail('web');
+  await webPage.goto(url);
+  await pressVote(webPage, 1);
+  await webPage.getByLabel('Your name').fill('Priya');
+  await webPage.getByLabel('E-mail').fill(email);
+  await webPage.getByRole('button', { name: 'Send code' }).click();
+  await webPage.getByLabel('Code').waitFor();
+  await webPage.getByLabel('Code').fill(await readLatestCode(webPage, email));
+  await webPage.getByRole('button', { name: 'Sign in and vote' }).click();
+
+  await expect(getOption(webPage, 1)).toContainText('Your vote');
+  await expect(getOption(page, 1)).toContainText(/1 vote.*Priya/);
+
+  await page.getByRole('button', { name: 'Close poll' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close poll' }).click();
+
+  await expect(getOption(webPage, 0)).toContainText('Winner');
+  await webPage.close();
+});
+
+test('the owner books the winner at its current price', async ({ page }) => {
+  await signIn(page, createEmail('owner'));
+  await searchFlights(page, { destination: 'Prague' });
+  const url = await createPoll(page);
+  const poll: Poll = await (await page.request.get(url.replace('/p/', '/polls/'))).json();
+  const [offerId] = poll.options.flatMap(({ item }) =>
+    item.kind === 'meetUp' ? [] : item.snapshot.offer.id,
+  );
+  await pressVote(page, 0);
+  await enterName(page, 'Maya');
+  await page.getByRole('button', { name: 'Close poll' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close poll' }).click();
+  await page.request.post(`${API_URL}/dev/offer-overrides`, { data: { offerId, priceFactor: 1.2 } });
+
+  await page.getByRole('button', { name: 'Book the winner' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'The price has changed' })).toBeVisible();
+});

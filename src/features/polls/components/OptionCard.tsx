@@ -1,0 +1,124 @@
+import Check from 'lucide-react-native/icons/check';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+
+import type { Location, MeetUpItem, OfferSnapshot, Poll, PollOption } from '@/api/schema';
+import { Badge, Button, Card, ProgressBar, Row, Text, Touchable } from '@/components/ui';
+import { formatPrice } from '@/i18n/money';
+import { createStyles, spacing } from '@/theme';
+
+import { describeItemSearch, formatItemLabel } from '../describePoll';
+import { MeetUpSummary, SnapshotSummary } from './ItemSummary';
+import { VoterAvatars } from './VoterAvatars';
+
+export interface OptionActions {
+  /** The option whose vote or quote is in progress. */
+  pendingOptionId: string | null;
+  isOffline: boolean;
+  onVote: (optionId: string) => void;
+  onBook: (optionId: string, snapshot: OfferSnapshot) => void;
+  onOpenOffer: (snapshot: OfferSnapshot) => void;
+  onOpenFlights: (item: MeetUpItem, origin: Location) => void;
+}
+
+interface OptionCardProps extends OptionActions {
+  poll: Poll;
+  option: PollOption;
+  showsSearch: boolean;
+}
+
+export function OptionCard(props: OptionCardProps) {
+  const { poll, option } = props;
+  const { item } = option;
+  const { t } = useTranslation('polls');
+  const styles = useStyles();
+  const isVoted = option.id === poll.votedOptionId;
+  return (
+    <Card
+      testID="poll-option"
+      style={[styles.card, isVoted && !poll.isClosed && styles.voted, option.isWinner && styles.winner]}
+    >
+      {poll.isClosed && (option.isWinner || isVoted) && (
+        <Row gap="sm" wrap>
+          {option.isWinner && (
+            <Badge
+              icon={Trophy}
+              tone="success"
+              label={t(poll.winnerCount > 1 ? 'result.tied' : 'result.winner')}
+            />
+          )}
+          {isVoted && <Badge icon={Check} tone="accent" label={t('yourVote')} />}
+        </Row>
+      )}
+      {props.showsSearch && (
+        <Text variant="caption" weight="semibold" color="secondary">
+          {describeItemSearch(item)}
+        </Text>
+      )}
+      {item.kind === 'meetUp' ? (
+        <MeetUpSummary item={item} onOriginPress={origin => props.onOpenFlights(item, origin)} />
+      ) : (
+        <Touchable label={formatItemLabel(item)} onPress={() => props.onOpenOffer(item.snapshot)}>
+          <SnapshotSummary snapshot={item.snapshot} />
+        </Touchable>
+      )}
+      <ProgressBar
+        label={t('voteShare')}
+        fraction={option.voteCount / (poll.voteCount || 1)}
+        style={styles.bar}
+      />
+      <Row gap="sm" justify="space-between" wrap>
+        <Row gap="sm" wrap style={styles.figures}>
+          <Text variant="headline" isTabular>
+            {formatPrice(option.price, option.currency)}
+          </Text>
+          <VoterAvatars names={option.voterNames} />
+          <Text variant="caption" color="caption" aria-live="polite">
+            {t('voteCount', { count: option.voteCount })}
+          </Text>
+        </Row>
+        <OptionButton {...props} />
+      </Row>
+      {option.voteCount > 0 && (
+        <Text variant="caption" color="caption">
+          {option.voterNames.map(name => name || t('unnamedVoter')).join(', ')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function OptionButton({ poll, option: { id, item, isWinner }, ...actions }: OptionCardProps) {
+  const { t } = useTranslation('polls');
+  const state = { isLoading: id === actions.pendingOptionId, disabled: actions.isOffline };
+  if (poll.isClosed) {
+    // A sole winner is booked from the screen's footer.
+    return isWinner && poll.winnerCount > 1 && item.kind !== 'meetUp' ? (
+      <Button
+        {...state}
+        size="medium"
+        label={t('book.option')}
+        onPress={() => actions.onBook(id, item.snapshot)}
+      />
+    ) : null;
+  }
+  const isVoted = id === poll.votedOptionId;
+  return (
+    <Button
+      {...state}
+      size="medium"
+      variant={isVoted ? 'primary' : 'secondary'}
+      icon={isVoted ? Check : undefined}
+      label={t(isVoted ? 'yourVote' : 'vote')}
+      onPress={() => actions.onVote(id)}
+    />
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  card: { gap: 10, paddingVertical: spacing.md },
+  voted: { borderColor: colors.accent },
+  winner: { borderColor: colors.success },
+  bar: { height: 6, backgroundColor: colors.border },
+  figures: { flexShrink: 1 },
+}));

@@ -1,0 +1,35 @@
+import Radio from 'lucide-react-native/icons/radio';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Poll } from '@/api/schema';
+import { Badge, Column, Row, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
+import { formatPollDetails } from '../describePoll';
+
+interface PollHeadingProps {
+  poll: Poll;
+  commonSearch: string | null;
+  isOffline: boolean;
+}
+
+export function PollHeading({ poll, commonSearch, isOffline }: PollHeadingProps) {
+  const { t } = useTranslation('polls');
+  const hasLargeText = useHasLargeText();
+  return (
+    <Column gap="xxs">
+      <Row gap="sm" justify="space-between" wrap={hasLargeText}>
+        <Text variant="display" role="heading">
+          {poll.title}
+        </Text>
+        <View>
+          {poll.isClosed && <Badge label={t('closed')} />}
+          {!poll.isClosed && !isOffline && <Badge icon={Radio} tone="success" label={t('live')} />}
+        </View>
+      </Row>
+      {commonSearch !== null && <Text color="secondary">{commonSearch}</Text>}
+      <Text color="caption">{formatPollDetails(poll)}</Text>
+    </Column>
+  );
+}

@@ -1,0 +1,126 @@
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import type { PollSummary } from '@/api/schema';
+import { ErrorCard, OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
+import { Card, Column, IconTile, LinkRow, Row, Skeleton, SkeletonBlock, Text } from '@/components/ui';
+import { SignedOutCard } from '@/features/auth';
+import { SEARCH_KIND_ICONS } from '@/features/search';
+import type { LoadState } from '@/hooks/useLoadState';
+import { joinDetails } from '@/i18n/text';
+import { size } from '@/theme';
+
+import { formatOwner } from '../describePoll';
+
+const ICONS_BY_KIND = { ...SEARCH_KIND_ICONS, meetUp: Users };
+
+interface PollsScreenViewProps extends LoadState {
+  polls?: PollSummary[];
+  onOpenPoll: (token: string) => void;
+  onSearch: () => void;
+  onSignIn: () => void;
+  onBack: () => void;
+}
+
+export function PollsScreenView(props: PollsScreenViewProps) {
+  const { t } = useTranslation('polls');
+  return (
+    <Screen>
+      <StackHeader title={t('list.title')} onBack={props.onBack} />
+      {props.isOffline && <OfflineBanner cachedAt={props.cachedAt} />}
+      <ScreenBody
+        isRefreshing={props.isRefreshing}
+        onRefresh={props.isSignedIn ? props.onRefresh : undefined}
+      >
+        <Body {...props} />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+function Body({ polls, error, isSignedIn, onOpenPoll, onRefresh, onSearch, onSignIn }: PollsScreenViewProps) {
+  const { t } = useTranslation('polls');
+  if (!isSignedIn) {
+    return (
+      <SignedOutCard
+        icon={Users}
+        title={t('list.empty.title')}
+        message={t('list.signedOut')}
+        onSignIn={onSignIn}
+      />
+    );
+  }
+  if (!polls) {
+    return error ? <ErrorCard error={error} onRetry={onRefresh} /> : <ListSkeleton />;
+  }
+  if (polls.length === 0) {
+    const action = { label: t('list.empty.action'), onPress: onSearch };
+    return (
+      <StateCard
+        icon={Users}
+        title={t('list.empty.title')}
+        message={t('list.empty.message')}
+        action={action}
+      />
+    );
+  }
+  return (
+    <>
+      <PollGroup title={t('open')} polls={polls.filter(poll => !poll.isClosed)} onOpenPoll={onOpenPoll} />
+      <PollGroup title={t('closed')} polls={polls.filter(poll => poll.isClosed)} onOpenPoll={onOpenPoll} />
+    </>
+  );
+}
+
+interface PollGroupProps {
+  title: string;
+  polls: PollSummary[];
+  onOpenPoll: (token: string) => void;
+}
+
+function PollGroup({ title, polls, onOpenPoll }: PollGroupProps) {
+  const { t } = useTranslation('polls');
+  if (polls.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {polls.map(poll => (
+          <LinkRow
+            key={poll.token}
+            leading={<IconTile icon={ICONS_BY_KIND[poll.kind]} tone={poll.isClosed ? 'neutral' : 'accent'} />}
+            title={poll.title}
+            subtitle={joinDetails(
+              formatOwner(poll),
+              t('optionCount', { count: poll.optionCount }),
+              t('voteCount', { count: poll.voteCount }),
+            )}
+            onPress={() => onOpenPoll(poll.token)}
+          />
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+function ListSkeleton() {
+  return (
+    <Skeleton>
+      <Card>
+        {[0, 1, 2].map(index => (
+          <Row key={index} gap="md">
+            <SkeletonBlock width={size.tile} height={size.tile} />
+            <Column fill gap="sm">
+              <SkeletonBlock width="70%" height={16} />
+              <SkeletonBlock width="40%" height={12} />
+            </Column>
+          </Row>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
