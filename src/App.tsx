@@ -4,6 +4,7 @@ import { AppProviders, type AppProps } from './AppProviders';
 import { AlertSync } from './features/alerts';
 import { AccountSync } from './features/auth';
 import { PendingBookingOpener } from './features/checkout';
+import { MailSync } from './features/mail-import';
 import { NotificationReceiver } from './features/notifications';
 import { FlightSync, TripSync } from './features/trips';
 import { WidgetSync } from './features/widgets';
@@ -20,6 +21,7 @@ export function App(props: AppProps) {
         <FlightSync />
         <AlertSync />
         <WidgetSync />
+        <MailSync />
         <AccountSync />
       </AppProviders>
     </SafeAreaProvider>

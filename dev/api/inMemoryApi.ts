@@ -13,6 +13,7 @@ import { createFareHandlers } from './fareHandlers';
 import { createFlightStatusHandlers } from './flightStatusHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createInMemorySockets, type InMemorySockets } from './inMemorySockets';
+import { createMailHandlers } from './mailHandlers';
 import { createNotificationHandlers } from './notificationHandlers';
 import { createPollHandlers } from './pollHandlers';
 import { createSearchHandlers } from './searchHandlers';
@@ -45,6 +46,7 @@ function createDefaultHandlers(): Handlers {
     ...createSearchHandlers(),
     ...createPollHandlers(),
     ...createTripHandlers(),
+    ...createMailHandlers(),
     ...createTripCheckHandlers(),
     ...createConnectionHandlers(),
     ...createAlertHandlers(),

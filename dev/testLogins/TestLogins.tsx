@@ -25,7 +25,7 @@ function SampleAccountButton({ onSession }: SignInAccessoryProps) {
   const { baseURL } = useApi();
   const { mutate, isPending } = useMutation({
     mutationFn: () => axios.post<AccountSession>('/dev/sessions', { email: 'maya@example.com' }, { baseURL }),
-    onSuccess: response => onSession(response.data),
+    onSuccess: response => onSession?.(response.data),
     onError: showErrorToast,
   });
   return (

@@ -15,6 +15,13 @@ import {
 import { LaterFlightsScreen } from '@/features/connections';
 import { FareCalendarScreen } from '@/features/fare-calendar';
 import { ForecastScreen } from '@/features/forecast';
+import {
+  ForwardingScreen,
+  GmailScreen,
+  MailDetailScreen,
+  MailListScreen,
+  SenderFormScreen,
+} from '@/features/mail-import';
 import { InboxScreen, NotificationSettingsScreen } from '@/features/notifications';
 import { OfferDetailScreen, ResultsScreen } from '@/features/offers';
 import { CreatePollScreen, PollScreen, PollsScreen } from '@/features/polls';
@@ -62,6 +69,11 @@ export function RootNavigator() {
       <Stack.Screen name="AirportGuide" component={AirportGuideScreen} />
       <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
       <Stack.Screen name="AlertForm" component={AlertFormScreen} />
+      <Stack.Screen name="Forwarding" component={ForwardingScreen} />
+      <Stack.Screen name="SenderForm" component={SenderFormScreen} />
+      <Stack.Screen name="Gmail" component={GmailScreen} />
+      <Stack.Screen name="MailList" component={MailListScreen} />
+      <Stack.Screen name="MailDetail" component={MailDetailScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Travellers" component={TravellersScreen} />
       <Stack.Screen name="TravellerForm" component={TravellerFormScreen} />

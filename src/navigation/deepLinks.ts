@@ -14,6 +14,7 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     TripDetail: 'trips/:tripId',
     AlertDetail: 'alerts/:alertId',
     SharedTrip: 't/:token',
+    Gmail: 'gmail',
     Poll: 'p/:token',
     AirportGuide: 'airports/:iata([A-Z]{3})',
   },

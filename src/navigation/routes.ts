@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Alert, OfferSnapshot, QuoteRequest, Search } from '@/api/schema';
+import type { Alert, MailDetail, OfferSnapshot, QuoteRequest, Search } from '@/api/schema';
 import type { AirportGuideParams } from '@/features/airport-guide';
 import type { PollSource } from '@/features/polls';
 import type {
@@ -54,13 +54,23 @@ export type RootStackParamList = {
   FlightSegment: { tripId: string; segmentId: string };
   HotelSegment: { tripId: string; segmentId: string };
   CarSegment: { tripId: string; segmentId: string };
-  BookingForm: { bookingId?: string; prefill?: BookingPrefill; suggestedDate?: string };
+  BookingForm: {
+    bookingId?: string;
+    prefill?: BookingPrefill;
+    mail?: Pick<MailDetail, 'id' | 'prefill'>;
+    suggestedDate?: string;
+  };
   SharedTrip: { token: string };
   AlertDetail: { alertId: string };
   AlertForm: { alert: Alert } | undefined;
   Polls: undefined;
   Poll: { token: string };
   CreatePoll: { source: PollSource };
+  Forwarding: undefined;
+  SenderForm: undefined;
+  Gmail: { code?: string; state?: string; error?: string } | undefined;
+  MailList: undefined;
+  MailDetail: { mailId: string };
   Inbox: undefined;
   NotificationSettings: undefined;
   AirportGuide: AirportGuideParams;

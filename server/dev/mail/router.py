@@ -86,7 +86,7 @@ def submit_consent(
 def build_preview_or_app_url(
     code: str = "", state: str = "", client_origin: Annotated[str, Cookie()] = ""
 ) -> str:
-    """A browser cannot open the app's URL scheme, so a consent that the preview started returns to the preview."""
+    """A browser cannot open the app's URL scheme, so a consent that the preview started returns there."""
     app_url = build_app_url(code, state)
     return (
         f"{client_origin}/?{urlencode({'link': app_url})}"

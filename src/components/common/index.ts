@@ -1,5 +1,6 @@
 export * from './AirlineTile';
 export * from './BrandMark';
+export * from './CopyField';
 export * from './CrashBoundary';
 export * from './DayOffset';
 export * from './EnvironmentBadge';

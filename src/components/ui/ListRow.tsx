@@ -14,6 +14,8 @@ interface ListRowProps {
   subtitle?: string;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** Shows `value` as an action, such as "Connect". */
+  isValueEmphasized?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Makes the row a checkbox or a radio button. */
@@ -26,6 +28,7 @@ export function ListRow({
   titleColor,
   subtitle,
   value,
+  isValueEmphasized,
   leading,
   trailing,
   selection,
@@ -45,7 +48,14 @@ export function ListRow({
             </Text>
           )}
         </View>
-        {value !== undefined && <Text color="caption">{value}</Text>}
+        {value !== undefined && (
+          <Text
+            color={isValueEmphasized ? 'accent' : 'caption'}
+            weight={isValueEmphasized ? 'semibold' : undefined}
+          >
+            {value}
+          </Text>
+        )}
       </View>
       {trailing}
       {selection && <SelectionMark {...selection} />}

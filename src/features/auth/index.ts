@@ -1,5 +1,7 @@
 export { AccountButton } from './components/AccountButton';
 export { AccountSync } from './components/AccountSync';
+export { CodeForm } from './components/CodeForm';
+export { EmailForm } from './components/EmailForm';
 export { SignedOutCard } from './components/SignedOutCard';
 export { useUpdateAccount } from './hooks/accountQueries';
 export { useSignOut } from './hooks/useSignOut';

@@ -8,8 +8,8 @@ const OPENERS_BY_TARGET_TYPE: Record<NotificationTarget['type'], (id: string) =>
   poll: token => navigationRef.navigate('Poll', { token }),
   trip: tripId => navigationRef.navigate('TripDetail', { tripId }),
   booking: bookingId => navigationRef.navigate('Booking', { bookingId }),
-  mail: () => navigationRef.navigate('Tabs', { screen: 'Trips' }, { pop: true }),
-  gmail: () => navigationRef.navigate('Tabs', { screen: 'Profile' }, { pop: true }),
+  mail: mailId => navigationRef.navigate('MailDetail', { mailId }),
+  gmail: () => navigationRef.navigate('Gmail'),
 };
 
 /** Opens the inbox for a `type` that only a newer version of the app knows. */

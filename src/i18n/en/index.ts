@@ -11,6 +11,7 @@ export { default as flights } from './flights.json';
 export { default as flightStatus } from './flightStatus.json';
 export { default as forecast } from './forecast.json';
 export { default as hotels } from './hotels.json';
+export { default as mail } from './mail.json';
 export { default as notifications } from './notifications.json';
 export { default as offers } from './offers.json';
 export { default as photos } from './photos.json';

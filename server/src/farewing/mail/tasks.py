@@ -1,4 +1,4 @@
-"""Tasks import the extraction and Google libraries on first use, so that other processes start without them."""
+"""Tasks import the extraction and Google libraries on first use, so that the API starts without them."""
 
 import uuid
 from datetime import UTC, datetime, timedelta

@@ -8,6 +8,7 @@ import { Notice, OfflineBanner, Screen, ScreenBody, TabHeader } from '@/componen
 import { LinkRow, ListRow, RowGroup } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 import { CardsRow } from '@/features/checkout';
+import { MailProfileRows } from '@/features/mail-import';
 import { useTheme } from '@/theme';
 
 import { AccountSummary } from '../components/AccountSummary';
@@ -70,6 +71,15 @@ export function ProfileScreenView(props: ProfileScreenViewProps) {
           {isSignedIn && <LinkRow title={t('polls:list.title')} onPress={() => onOpenScreen('Polls')} />}
           <LinkRow title={t('currency')} value={props.currency} onPress={props.onChooseCurrency} />
         </RowGroup>
+        {isSignedIn && (
+          <RowGroup title={t('common:tabs.Trips')}>
+            <MailProfileRows />
+            <LinkRow
+              title={t('notifications:settings.title')}
+              onPress={() => onOpenScreen('NotificationSettings')}
+            />
+          </RowGroup>
+        )}
         <AccountRows {...props} />
       </ScreenBody>
     </Screen>
@@ -77,15 +87,9 @@ export function ProfileScreenView(props: ProfileScreenViewProps) {
 }
 
 function AccountRows(props: ProfileScreenViewProps) {
-  const { t } = useTranslation(['profile', 'notifications']);
+  const { t } = useTranslation('profile');
   return (
     <RowGroup>
-      {props.isSignedIn && (
-        <LinkRow
-          title={t('notifications:settings.title')}
-          onPress={() => props.onOpenScreen('NotificationSettings')}
-        />
-      )}
       <LinkRow title={t('credits.title')} onPress={() => props.onOpenScreen('Credits')} />
       {props.isSignedIn && <ExportRow {...props} />}
       {props.account && <ListRow title={t('signOut.action')} onPress={props.onSignOut} />}
@@ -97,7 +101,7 @@ function AccountRows(props: ProfileScreenViewProps) {
 }
 
 function ExportRow({ isExporting, onExport }: ProfileScreenViewProps) {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation(['profile', 'common', 'notifications']);
   const { colors } = useTheme();
   if (isExporting) {
     const spinner = <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Sheet } from '@/components/modals';
 import { IconTile, LinkRow, Text } from '@/components/ui';
+import { AddFromMailRows } from '@/features/mail-import';
 
 import { SEGMENT_KINDS, type SegmentKind } from '../segments';
 import { KIND_STYLES } from './kindStyles';
@@ -17,6 +18,7 @@ export function AddBookingSheet({ isOpen, onEnterManually, onClose }: AddBooking
   const { t } = useTranslation('trips');
   return (
     <Sheet isOpen={isOpen} title={t('addBooking')} onClose={onClose}>
+      <AddFromMailRows onLeave={onClose} />
       <View>
         <Text variant="caption" weight="semibold" color="caption" role="heading">
           {t('addMenu.manual')}

@@ -1,6 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
+import { createMailHandlers } from '@dev/api/mailHandlers';
+import { TICKETS } from '@dev/fixtures/mail';
 import { carSegment, hotelSegment, romeTrip } from '@dev/fixtures/trips';
 import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
@@ -27,6 +29,10 @@ type Story = StoryObj<typeof meta>;
 
 export const Hotel: Story = { args: { segment: hotelSegment } };
 export const Car: Story = { args: { segment: carSegment } };
+export const WithTickets: Story = {
+  args: { segment: carSegment },
+  parameters: { isSignedIn: true, handlers: createMailHandlers({ attachments: TICKETS }) },
+};
 export const Offline: Story = { args: { segment: { ...hotelSegment, photoUrl: null }, isOffline: true } };
 export const Loading: Story = {};
 export const Missing: Story = { args: { isMissing: true } };

@@ -1,6 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
+import { createMailHandlers } from '@dev/api/mailHandlers';
+import { MAILS } from '@dev/fixtures/mail';
 import { romeTrip, TRIPS } from '@dev/fixtures/trips';
 import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
@@ -38,7 +40,11 @@ export const MergeSuggestion: Story = {
     notices: <MergeSuggestionCard suggestion={{ tripId: 'rome', otherTripId: 'berlin' }} trips={TRIPS} />,
   },
 };
+export const UnreadableMail: Story = {
+  parameters: { isSignedIn: true, handlers: createMailHandlers({ mails: MAILS }) },
+};
 export const AddMenu: Story = {
+  parameters: { isSignedIn: true },
   args: { notices: <AddBookingSheet isOpen onEnterManually={noop} onClose={noop} /> },
 };
 export const Empty: Story = { args: { trips: { upcoming: [], past: [] } } };

@@ -17,6 +17,7 @@ import {
   TabHeader,
 } from '@/components/common';
 import { Button, Column, Skeleton, SkeletonBlock, UnderlineTabs } from '@/components/ui';
+import { MailNotices } from '@/features/mail-import';
 import type { LoadState } from '@/hooks/useLoadState';
 import { radius, spacing } from '@/theme';
 
@@ -122,6 +123,7 @@ function TripList({
           onOpenSegment={segment => onOpenSegment(nextTrip.id, segment)}
         />
       )}
+      {period === 'upcoming' && <MailNotices />}
       {period === 'upcoming' && notices}
       {trips[period].length === 0 && (
         <StateCard

@@ -111,7 +111,7 @@ def save_extraction(
         if not is_recognized:
             mail.text, mail.prefill = extraction.text[:MAX_TEXT_LENGTH], prefill.model_dump(mode="json")
 
-        # The Gmail query also matches advertising and restaurant reservations, which the user never chose to send.
+        # The Gmail query also matches advertising and restaurant reservations.
         if mail.source == "gmail" and not result.booking_results and not is_upcoming_booking(prefill):
             discard_mail(context, session, mail)
             return

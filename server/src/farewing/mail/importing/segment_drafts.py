@@ -49,7 +49,7 @@ def find_stored_segment(segment: Segment, stored_segments: Sequence[SegmentDraft
 
 
 def resolve_airport(code: str, stored: SegmentLocation | None) -> SegmentLocation:
-    """A city with several airports stays a city, because a guess could send the traveller to the wrong one."""
+    """A city with several airports stays a city, because a guessed airport could be the wrong one."""
     location = get_location(code)
     if stored and stored.code in location.airport_codes:
         return stored
@@ -138,7 +138,7 @@ def build_car_draft(car: CarSegment, stored: SegmentDraft | None, default_tz: st
 def build_segment_draft(
     segment: Segment, stored: SegmentDraft | None, default_tz: str
 ) -> SegmentDraft | None:
-    """Return None for a segment that the user has to complete. `default_tz` is for a stay in no known city."""
+    """Return None for a segment that the user must complete. `default_tz` is for a stay in no known city."""
     draft: SegmentDraft | None
     if segment.kind == "flight":
         draft = build_flight_draft(segment, stored)

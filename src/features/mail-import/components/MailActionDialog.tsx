@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+
+import type { ApiClient } from '@/api/client';
+import { getErrorMessage } from '@/api/errors';
+import { useIsSignedIn } from '@/api/session';
+import { Notice, showToast } from '@/components/common';
+import { ConfirmDialog } from '@/components/modals';
+
+import { useMailMutation } from '../api';
+
+interface MailActionDialogProps {
+  isOpen: boolean;
+  icon: LucideIcon;
+  /** Prefix of the translation keys `title`, `message`, `confirm` and `done`. */
+  textKey: 'forwarding.remove' | 'forwarding.replace' | 'gmail.disconnect' | 'detail.delete';
+  /** Interpolated into the message. */
+  email?: string;
+  sendRequest: (api: ApiClient) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Confirms a destructive request, and stays open with the error if it fails. */
+export function MailActionDialog({
+  isOpen,
+  icon,
+  textKey,
+  email,
+  sendRequest,
+  onClose,
+}: MailActionDialogProps) {
+  const { t } = useTranslation('mail');
+  const mutation = useMailMutation(async api => {
+    await sendRequest(api);
+    showToast(t(`${textKey}.done`));
+  });
+  // A 401 opens the sign-in screen, which an open dialog would cover.
+  const isSignedIn = useIsSignedIn();
+
+  function closeDialog() {
+    mutation.reset();
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen={isOpen && isSignedIn}
+      icon={icon}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`, { email })}
+      cancelLabel={t('cancel')}
+      confirm={{
+        label: t(`${textKey}.confirm`),
+        variant: 'danger',
+        isLoading: mutation.isPending,
+        onPress: () => mutation.mutate(undefined, { onSuccess: closeDialog }),
+      }}
+      onClose={closeDialog}
+    >
+      {mutation.error && (
+        <Notice icon={CircleAlert} tone="danger" message={getErrorMessage(mutation.error)} />
+      )}
+    </ConfirmDialog>
+  );
+}

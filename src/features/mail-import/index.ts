@@ -1,0 +1,11 @@
+export { useResolveMail } from './api';
+export { AddFromMailRows } from './components/AddFromMailRows';
+export { BookingAttachments } from './components/Attachments';
+export { MailNotices } from './components/MailNotices';
+export { MailProfileRows } from './components/MailProfileRows';
+export { MailSync } from './components/MailSync';
+export { ForwardingScreen } from './screens/ForwardingScreen';
+export { GmailScreen } from './screens/GmailScreen';
+export { MailDetailScreen } from './screens/MailDetailScreen';
+export { MailListScreen } from './screens/MailListScreen';
+export { SenderFormScreen } from './screens/SenderFormScreen';
