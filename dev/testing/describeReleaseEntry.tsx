@@ -33,6 +33,7 @@ jest.mock('react-native-keychain', () => ({ getGenericPassword: async () => fals
 jest.mock('react-native-linear-gradient', () => 'LinearGradient');
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-webview', () => ({}));
 
 const API_URL = 'https://api.farewing.test';
 
