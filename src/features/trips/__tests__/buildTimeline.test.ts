@@ -1,7 +1,7 @@
 import { buildFlightSegment, connectingFlight, hotelSegment, outboundFlight } from '@dev/fixtures/trips';
 
 import type { Segment } from '../segments';
-import { buildTimeline } from '../timeline/buildTimeline';
+import { buildTimeline, findNextEntry } from '../timeline/buildTimeline';
 import { findLayovers } from '../timeline/layovers';
 
 function listEntryTypes(segments: Segment[]): string[] {
@@ -69,5 +69,14 @@ describe('layovers', () => {
       'flight',
       'flight',
     ]);
+  });
+});
+
+describe('next entry', () => {
+  it('is the flight in progress, not the later check-out that precedes it', () => {
+    const flight = buildFlightSegment(1, 'FCO-FRA', '2027-03-15T07:00:00+01:00', '2027-03-15T09:00:00+01:00');
+    const days = buildTimeline([hotelSegment, flight]);
+
+    expect(findNextEntry(days, Date.parse('2027-03-15T08:00:00+01:00'))?.type).toBe('flight');
   });
 });

@@ -114,12 +114,15 @@ export function buildTimeline(segments: Segment[]): TimelineDay[] {
 
 /** Returns the flight in progress, or else the next entry. A flight that its airline cancelled counts. */
 export function findNextEntry(days: TimelineDay[], now: number): SegmentEntry | undefined {
-  return days
+  const entries = days
     .flatMap(day => day.entries)
     .filter(entry => entry.type !== 'layover')
-    .find(
-      ({ type, at, segment }) =>
-        (isBookedFlight(segment) || !segment.isCancelled) &&
-        Date.parse(type === 'flight' ? segment.endAt : at) > now,
-    );
+    .filter(({ segment }) => isBookedFlight(segment) || !segment.isCancelled);
+  // A check-out that precedes a departed flight has happened, even if its time has not come.
+  const lastDepartureIndex = entries
+    .map(({ type, at, segment }) => type === 'flight' && !segment.isCancelled && Date.parse(at) <= now)
+    .lastIndexOf(true);
+  return entries.find(({ type, at, segment }, index) =>
+    type === 'flight' ? Date.parse(segment.endAt) > now : index > lastDepartureIndex && Date.parse(at) > now,
+  );
 }
