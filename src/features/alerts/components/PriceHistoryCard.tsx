@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Alert } from '@/api/schema';
 import { PriceChart } from '@/components/charts';
+import { StateCard } from '@/components/common';
 import { Badge, Card, Column, Divider, Row, Text } from '@/components/ui';
 import { formatPrice } from '@/i18n/money';
 
