@@ -32,7 +32,7 @@ interface ProfileScreenViewProps {
 }
 
 export function ProfileScreenView(props: ProfileScreenViewProps) {
-  const { t } = useTranslation(['profile', 'common', 'polls']);
+  const { t } = useTranslation(['profile', 'common', 'polls', 'notifications']);
   const { account, isSignedIn, onOpenScreen } = props;
   const openSignIn = () => onOpenScreen('SignIn');
   return (
@@ -101,7 +101,7 @@ function AccountRows(props: ProfileScreenViewProps) {
 }
 
 function ExportRow({ isExporting, onExport }: ProfileScreenViewProps) {
-  const { t } = useTranslation(['profile', 'common', 'notifications']);
+  const { t } = useTranslation(['profile', 'common']);
   const { colors } = useTheme();
   if (isExporting) {
     const spinner = <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />;
