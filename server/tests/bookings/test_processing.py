@@ -5,6 +5,7 @@ from itertools import pairwise
 import pytest
 
 from dev.bookings.payments import CAPTURE_REFUSED_CARD_NUMBER, DECLINED_CARD_NUMBER
+from farewing.providers.payments import Payment
 from tests.bookings.factories import (
     build_local_search,
     get_future_date,
@@ -95,6 +96,15 @@ def test_refused_capture_cancels_the_reservation(customer, worker, context):
 
     assert (*get_outcome(booking), booking["confirmationCode"]) == ("failed", "captureRefused", None)
     assert get_reservation_state(context, booking) == "cancelled"
+
+
+def test_capture_that_is_still_in_progress_is_not_a_refusal(customer, worker, adapters, monkeypatch):
+    async def start_capture(payment_id):
+        return Payment(state="authorized")
+
+    monkeypatch.setattr(adapters.payment_processor, "capture_payment", start_capture)
+
+    assert customer.complete_booking(worker)["status"] == "pending"
 
 
 def test_reservation_that_is_confirmed_within_the_timeout_is_captured(customer, worker, clock):

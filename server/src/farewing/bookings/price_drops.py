@@ -14,9 +14,11 @@ def find_price_drop(booked_offer: Offer, paid_total: Decimal, offers: Iterable[O
     """`offers` are priced in the currency of `paid_total`. Both include every mandatory fee."""
     equivalent_offers = [offer for offer in offers if is_equivalent_offer(booked_offer, offer)]
     cheapest = min(equivalent_offers, key=lambda offer: offer.price, default=None)
-    if cheapest and cheapest.price < paid_total and is_significant_change(paid_total, cheapest.price):
-        return cheapest
-    return None
+    if cheapest is None or cheapest.price >= paid_total:
+        return None
+    # The threshold counts units of the user's currency. Both totals are converted at the booking's rate.
+    rate = booked_offer.price / booked_offer.charge_price
+    return cheapest if is_significant_change(paid_total * rate, cheapest.price * rate) else None
 
 
 def is_equivalent_offer(booked_offer: Offer, offer: Offer) -> bool:

@@ -119,6 +119,8 @@ async def capture_payment(context: Context, checkout: Checkout) -> None:
         payment, failure_reason = await processor.capture_payment(checkout.id), "captureRefused"
     if payment.state == "captured":
         await asyncio.to_thread(confirm_checkout, context, checkout)
+    elif payment.state == "authorized":
+        raise ProviderError("Payment.state is still authorized, so the capture may yet succeed")
     else:
         await asyncio.to_thread(fail_checkout, context, checkout, failure_reason)
 

@@ -12,6 +12,7 @@ from farewing.bookings.models import Checkout
 from farewing.bookings.quotes import get_booking_provider
 from farewing.context import Context
 from farewing.payments.processor import get_payment_processor
+from farewing.providers.http import ProviderError
 from farewing.providers.payments import RefundRequest
 
 
@@ -34,6 +35,8 @@ async def reverse_checkout(context: Context, reversal: Reversal) -> None:
         await processor.refund_payment(reversal.checkout_id, RefundRequest(amount=reversal.refund_amount))
         return
     payment = await processor.void_payment(reversal.checkout_id)
+    if payment.state == "authorized":
+        raise ProviderError("Payment.state is still authorized after the void")
     # An account can be deleted just after the capture. The traveller then keeps what they paid for.
     if payment.state != "captured":
         await get_booking_provider(context, reversal.provider_code).cancel_reservation(reversal.checkout_id)
