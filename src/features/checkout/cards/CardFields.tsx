@@ -1,9 +1,8 @@
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form';
-import { Badge, Column, Row } from '@/components/ui';
+import { Badge, Column, Row, Text } from '@/components/ui';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import {
@@ -34,20 +33,18 @@ export function CardFields({
   const FieldPair = hasLargeText ? Column : Row;
   return (
     <>
+      <Row gap="sm" justify="space-between" wrap>
+        <Text variant="title" role="heading">
+          {t('cards.form.heading')}
+        </Text>
+        {brand && <Badge tone="accent" label={t(`cards.brands.${brand}`)} />}
+      </Row>
       <FormTextField
         control={control}
         name="number"
         label={t('cards.form.number')}
         rules={{ validate: value => isValidCardNumber(value) || t('cards.form.numberError') }}
         formatText={formatCardNumber}
-        icon={brand ? undefined : CreditCard}
-        trailing={
-          brand && (
-            <Column>
-              <Badge tone="accent" label={t(`cards.brands.${brand}`)} />
-            </Column>
-          )
-        }
         inputMode="numeric"
         autoComplete="cc-number"
         maxLength={30}

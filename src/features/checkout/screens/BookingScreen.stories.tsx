@@ -4,6 +4,7 @@ import { ApiError } from '@/api/errors';
 import { buildInAppBooking, priceDropBooking, watchedBooking } from '@dev/fixtures/checkout';
 import { noop } from '@dev/stories/noop';
 
+import { NotificationPrompt } from '../components/NotificationPrompt';
 import { BookingScreenView } from './BookingScreen.view';
 
 const meta = {
@@ -31,7 +32,9 @@ type Story = StoryObj<typeof meta>;
 
 export const Pending: Story = { args: { booking: buildInAppBooking({ status: 'pending' }) } };
 export const Confirmed: Story = {};
-export const Watched: Story = { args: { booking: watchedBooking } };
+export const Watched: Story = {
+  args: { booking: watchedBooking, notificationPrompt: <NotificationPrompt /> },
+};
 export const PriceDrop: Story = { args: { booking: priceDropBooking } };
 export const CardDeclined: Story = {
   args: { booking: buildInAppBooking({ status: 'failed', failureReason: 'cardDeclined' }) },

@@ -8,6 +8,7 @@ import { useInvalidateTrips } from '@/features/trips';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useBooking } from '../api';
+import { NotificationPrompt } from '../components/NotificationPrompt';
 import { useOpenCurrentResults } from '../hooks/useOpenCurrentResults';
 import { BookingScreenView } from './BookingScreen.view';
 
@@ -42,6 +43,7 @@ export function BookingScreen({ route, navigation }: RootScreenProps<'Booking'>)
       isSignedIn={useIsSignedIn()}
       isOffline={useIsOffline()}
       cachedAt={query.dataUpdatedAt}
+      notificationPrompt={<NotificationPrompt />}
       onOpenTrip={openTrip}
       onRetry={booking => reopenCheckout(booking, false)}
       onChangeCard={booking => reopenCheckout(booking, true)}

@@ -1,4 +1,5 @@
 import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { InAppBooking } from '@/api/schema';
@@ -20,6 +21,8 @@ interface BookingScreenViewProps {
   isSignedIn: boolean;
   isOffline: boolean;
   cachedAt: number;
+  /** Shown while the screen promises a notification. */
+  notificationPrompt?: ReactNode;
   onOpenTrip: (tripId: string) => void;
   onRetry: (booking: InAppBooking) => void;
   onChangeCard: (booking: InAppBooking) => void;
@@ -62,15 +65,17 @@ function MissingBooking({ isSignedIn, error, onSignIn, onRefresh }: BookingScree
   return error ? <ErrorCard error={error} onRetry={onRefresh} /> : <RowCardsSkeleton rowCounts={[3, 1, 3]} />;
 }
 
-function BookingCards({ booking, onRebook }: LoadedProps) {
+function BookingCards({ booking, notificationPrompt, onRebook }: LoadedProps) {
   const { t } = useTranslation('checkout');
-  const { travellerNames } = booking;
+  const { travellerNames, priceWatch } = booking;
+  const watchCard = priceWatch && <PriceWatchCard booking={booking} watch={priceWatch} onRebook={onRebook} />;
+  const isWatching = priceWatch !== null && priceWatch.drop === null;
   return (
     <>
+      {priceWatch?.drop && watchCard}
       <BookingStatusCard booking={booking} />
-      {booking.priceWatch && (
-        <PriceWatchCard booking={booking} watch={booking.priceWatch} onRebook={onRebook} />
-      )}
+      {isWatching && watchCard}
+      {(isWatching || booking.status === 'pending') && notificationPrompt}
       <OfferCard snapshot={booking.snapshot} />
       {booking.status !== 'failed' && (
         <PriceBreakdownCard pricedOffer={booking}>

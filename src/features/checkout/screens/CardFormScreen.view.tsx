@@ -23,9 +23,6 @@ export function CardFormScreenView({ form, onSave, onBack }: CardFormScreenViewP
       <StackHeader title={t('cards.add')} onBack={onBack} />
       <ScreenBody>
         <Card>
-          <Text variant="title" role="heading">
-            {t('cards.form.heading')}
-          </Text>
           <CardFields form={form} onSubmit={onSave} />
           <Row gap="sm">
             <Icon icon={Lock} size={size.iconSmall} color="caption" />
