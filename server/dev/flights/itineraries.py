@@ -3,6 +3,7 @@
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from functools import lru_cache
+from itertools import dropwhile
 from typing import NamedTuple
 
 from dev.flights.network import Carrier
@@ -67,7 +68,7 @@ def list_priced_legs(leg_request: LegRequest) -> list[PricedLeg]:
     lowest_factor = min(leg.price_factor for leg in legs)
     for flights in find_self_transfer_legs(scheduled_legs, leg_request.date):
         leg = price_leg(flights, fastest_duration)
-        price_factor = lowest_factor * sample_uniform(1.02, 1.1, "self-transfer", leg.id)
+        price_factor = lowest_factor * sample_uniform(1.06, 1.16, "self-transfer", leg.id)
         legs.append(replace(leg, price_factor=price_factor, is_self_transfer=True))
     return legs
 
@@ -87,6 +88,10 @@ def select_combinations(combinations: list[tuple[PricedLeg, ...]]) -> list[tuple
     return by_price[:MAX_ITINERARY_COUNT] + nonstop[:20]
 
 
+def has_self_transfer(legs: tuple[PricedLeg, ...]) -> bool:
+    return any(leg.is_self_transfer for leg in legs)
+
+
 @lru_cache(maxsize=256)
 def list_market_itineraries(leg_requests: tuple[LegRequest, ...]) -> list[MarketItinerary]:
     """Return the itineraries, cheapest first."""
@@ -102,6 +107,8 @@ def list_market_itineraries(leg_requests: tuple[LegRequest, ...]) -> list[Market
                 or next_leg.flights[0].departure_at - legs[-1].flights[-1].arrival_at >= MIN_TIME_BETWEEN_LEGS
             ]
         )
+    # The market's lowest fare is a through ticket.
+    combinations = list(dropwhile(has_self_transfer, combinations)) or combinations
     return [
         MarketItinerary(legs, compute_price_factor(legs) / compute_price_factor(combinations[0]))
         for legs in combinations

@@ -76,6 +76,11 @@ class TestMissingHotel:
 
         assert (check.destination.kind, check.destination.city) == ("town", "Lisbon")
 
+    def test_gap_longer_than_a_hotel_search_has_no_destination(self):
+        late_return = build_flight("TP217", "LIS-BOS", "2027-04-16T11:00", "2027-04-16T14:40")
+
+        assert list_checks([build_flight(), late_return])[0].destination is None
+
     def test_night_between_two_hotels_of_a_trip_without_flights(self):
         hotels = [build_hotel("2027-03-10", "2027-03-12"), build_hotel("2027-03-13", "2027-03-16")]
 

@@ -4,6 +4,7 @@ import asyncio
 import uuid
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
+from functools import cache, partial
 
 from farewing.airports.schemas import GateWalk, SecurityWait
 from farewing.airports.security_waits import list_security_waits
@@ -30,10 +31,10 @@ async def load_current_waits(context: Context, iata: str, now: datetime) -> list
 
 
 def load_gate_walks(context: Context, connections: Sequence[Connection]) -> list[GateWalk | None]:
+    # Travellers on the same flights share one query.
+    find_walk = cache(partial(find_gate_walk, context))
     return [
-        find_gate_walk(
-            context, connection.arrival_airport, connection.arrival_gate, connection.departure_gate
-        )
+        find_walk(connection.arrival_airport, connection.arrival_gate, connection.departure_gate)
         if connection.arrival_gate
         and connection.departure_gate
         and connection.arrival_airport == connection.departure_airport

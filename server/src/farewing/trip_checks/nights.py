@@ -3,9 +3,12 @@
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
+from functools import lru_cache
 
 from farewing.locations.destinations import find_destination, find_served_towns
 from farewing.locations.schemas import Location
+from farewing.search.dates import BOOKING_HORIZON
+from farewing.search.hotels.query import MAX_NIGHT_COUNT
 from farewing.trip_checks.schemas import MissingHotelCheck
 from farewing.trips.drafts import SegmentLocation, localize_time
 from farewing.trips.layovers import is_same_area
@@ -93,8 +96,9 @@ def merge_overlapping_ranges(ranges: Sequence[NightRange]) -> list[NightRange]:
     return merged
 
 
-def find_hotel_destination(location: SegmentLocation) -> Location | None:
-    destination = find_destination(location.code) if location.code else None
+@lru_cache(maxsize=1000)
+def find_hotel_destination(location_code: str) -> Location | None:
+    destination = find_destination(location_code)
     if destination and destination.kind == "airport":
         return find_served_towns(destination, destination.name)[0]
     return destination
@@ -109,12 +113,16 @@ def check_missing_hotels(trip: LiveTrip, now: datetime) -> Iterator[MissingHotel
     ]
     party_size = max((len(flight.booked.traveller_names) for flight in flights), default=0)
     for gap in merge_overlapping_ranges(gaps):
+        today = localize_time(now, gap.location.tz).date()
+        check_in_date = max(gap.check_in_date, today)
+        last_searchable_date = min(check_in_date + timedelta(days=MAX_NIGHT_COUNT), today + BOOKING_HORIZON)
+        is_searchable = gap.check_out_date <= last_searchable_date
         yield MissingHotelCheck(
             key=f"missingHotel:{gap.check_in_date}:{gap.check_out_date}",
             segment_id=gap.segment.id,
             expires_at=localize_time(datetime.combine(gap.check_out_date, time()), gap.location.tz),
-            check_in_date=max(gap.check_in_date, localize_time(now, gap.location.tz).date()),
+            check_in_date=check_in_date,
             check_out_date=gap.check_out_date,
-            destination=find_hotel_destination(gap.location),
+            destination=find_hotel_destination(gap.location.code or "") if is_searchable else None,
             guest_count=min(party_size, MAX_GUEST_COUNT) or 1,
         )

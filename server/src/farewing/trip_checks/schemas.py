@@ -18,7 +18,7 @@ class MissingHotelCheck(CheckFields):
     kind: Literal["missingHotel"] = "missingHotel"
     check_in_date: date
     check_out_date: date
-    destination: Location | None = Field(description="For a hotel search. Null when the location is unknown.")
+    destination: Location | None = Field(description="Null when no hotel search can cover these nights.")
     guest_count: int
 
 

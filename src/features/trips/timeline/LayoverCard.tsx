@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { ConnectionSheet } from '@/features/connections';
+import { ConnectionSheet, useSheetState } from '@/features/connections';
 
 import { useLayoverEstimate } from '../hooks/useTripConnections';
 import { LayoverCardView, type LayoverCardViewProps } from './LayoverCard.view';
@@ -9,7 +8,7 @@ import { LayoverCardView, type LayoverCardViewProps } from './LayoverCard.view';
 export function LayoverCard(props: Pick<LayoverCardViewProps, 'layover' | 'isItemized' | 'onOpenGuide'>) {
   const { inbound, outbound, minuteCount } = props.layover;
   const navigation = useNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useSheetState();
   const estimate = useLayoverEstimate(props.layover);
 
   function openLaterFlights() {
