@@ -120,7 +120,7 @@ class FakeGoogle:
         email: str | None = self._redis.hget(f"{self._prefix}:tokens", token)
         return email
 
-    def _create_token(self, email: str) -> str:
+    def create_token(self, email: str) -> str:
         token = secrets.token_urlsafe()
         self._redis.hset(f"{self._prefix}:tokens", token, email)
         return token
@@ -135,7 +135,7 @@ class FakeGoogle:
         if fields["grant_type"] == "refresh_token":
             email = self._find_token_owner(fields["refresh_token"])
             return (
-                (200, {"access_token": self._create_token(email), "expires_in": 3599})
+                (200, {"access_token": self.create_token(email), "expires_in": 3599})
                 if email
                 else invalid_grant
             )
@@ -146,8 +146,8 @@ class FakeGoogle:
         ):
             return invalid_grant
         return 200, {
-            "access_token": self._create_token(consent["email"]),
-            "refresh_token": self._create_token(consent["email"]),
+            "access_token": self.create_token(consent["email"]),
+            "refresh_token": self.create_token(consent["email"]),
             "scope": consent["scope"],
             "expires_in": 3599,
         }
