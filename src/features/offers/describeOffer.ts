@@ -7,6 +7,7 @@ import { joinDetails } from '@/i18n/text';
 
 import { formatCancellationSummary } from './cancellation';
 import { getCarRate } from './cars/carRows';
+import { hasSelfTransfer } from './flights/flightRows';
 import { isMultiCityRoute, listEndAirportCodes } from './flights/routeShape';
 import { getHotelRate } from './hotels/hotelRows';
 import { indexBy } from './resultRows';
@@ -55,6 +56,7 @@ function describeFlightOffer(snapshot: OfferSnapshot, query: FlightQuery): Offer
     ),
     details: joinDetails(
       Array.from(carrierCodes, code => airlinesByCode[code].name).join(', '),
+      snapshot.legs.some(hasSelfTransfer) && t('connections:selfTransfer.label'),
       formatTime(flights[0].departureAt),
       isMultiCityRoute(query.legs)
         ? t('flights:count', { count: query.legs.length })

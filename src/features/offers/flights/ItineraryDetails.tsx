@@ -39,7 +39,7 @@ interface CollapsibleLegProps {
 }
 
 function CollapsibleLeg({ leg, lookup, isInitiallyExpanded }: CollapsibleLegProps) {
-  const { t } = useTranslation(['flights', 'common']);
+  const { t } = useTranslation(['flights', 'common', 'connections']);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const { flights } = leg;
   const origin = lookup.airportsByCode[flights[0].origin].city;
@@ -53,6 +53,7 @@ function CollapsibleLeg({ leg, lookup, isInitiallyExpanded }: CollapsibleLegProp
           formatDate(flights[0].departureAt, 'withWeekday'),
           formatDuration(leg.durationMinutes),
           t('stops', { count: flights.length - 1 }),
+          leg.hasSelfTransfer && !isExpanded && t('connections:selfTransfer.label'),
         )}
         trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="caption" />}
         onPress={() => setIsExpanded(!isExpanded)}

@@ -52,6 +52,10 @@ export function getFare(offer: Offer): FlightFare {
   return offer.payload as FlightFare;
 }
 
+export function hasSelfTransfer({ flights }: Leg): boolean {
+  return flights.some((flight, index) => index > 0 && flight.isSelfTransfer);
+}
+
 export function summarizeLeg(leg: Leg, airlinesByCode: Record<string, Airline>): LegSummary {
   const longestFlight = leg.flights.reduce((longest, flight) =>
     flight.durationMinutes > longest.durationMinutes ? flight : longest,
@@ -63,7 +67,7 @@ export function summarizeLeg(leg: Leg, airlinesByCode: Record<string, Airline>):
     airlines: leg.flights.map(flight => airlinesByCode[flight.carrier]),
     amenities: longestFlight.amenities,
     departureWindow: DEPARTURE_WINDOWS[Math.floor(departureHour / HOURS_PER_WINDOW)],
-    hasSelfTransfer: leg.flights.some((flight, index) => index > 0 && flight.isSelfTransfer),
+    hasSelfTransfer: hasSelfTransfer(leg),
   };
 }
 

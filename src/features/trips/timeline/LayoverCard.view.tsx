@@ -113,7 +113,9 @@ export function LayoverCardView(props: LayoverCardViewProps) {
           )}
           {onOpenGuide && (
             <TextButton
-              label={t('airportGuide:entryTitle', { city: inbound.endLocation.city })}
+              label={t(isUnlikely ? 'connections:shortGuideLink' : 'airportGuide:entryTitle', {
+                city: inbound.endLocation.city,
+              })}
               trailingIcon={ChevronRight}
               onPress={() => onOpenGuide(layover)}
             />
