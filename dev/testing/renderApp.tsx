@@ -29,8 +29,7 @@ export async function renderApp({
     await saveSession(services.secureStorage, TEST_SESSION_TOKEN, ACCOUNT);
   }
   render(<App services={services} connection={api.connection} />);
-  // A link or a notification that starts the app can cover the tabs at once.
-  await screen.findByRole('tab', { name: 'Search', includeHiddenElements: true });
+  await screen.findByRole('tab', { name: 'Search' });
   return { api, services, sockets: api.sockets };
 }
 

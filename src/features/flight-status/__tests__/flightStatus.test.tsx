@@ -1,8 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { FlightStatus } from '@/api/schema';
+import { App } from '@/App';
 import { createFlightStatusHandlers } from '@dev/api/flightStatusHandlers';
 import { failWithNetworkError, refuseWith } from '@dev/api/handlers';
+import { createInMemoryApi } from '@dev/api/inMemoryApi';
 import { createFakeServices } from '@dev/device/fakeServices';
 import { buildFlightStatus, landedCodeshareStatus } from '@dev/fixtures/flightStatuses';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
@@ -115,9 +117,14 @@ describe('flight screen', () => {
     const services = createFakeServices();
     services.notifications.tapNotification({ targetType: 'flight', targetId: flightKey });
 
-    await renderApp({ services, isSignedIn: true, handlers: createFlightStatusHandlers([status]) });
+    render(
+      <App
+        services={services}
+        connection={createInMemoryApi(createFlightStatusHandlers([status])).connection}
+      />,
+    );
 
-    await waitFor(() => expect(screen.getByLabelText('Gate, C17')).toBeOnTheScreen());
+    expect(await screen.findByLabelText('Gate, C17')).toBeOnTheScreen();
   });
 
   it('shows the last known status after an offline restart', async () => {

@@ -62,7 +62,7 @@ export function FlightCard({ flight, now, onPress }: FlightCardProps) {
             <Text variant="caption" weight="semibold" color="secondary" isCompact>
               {flight.startLocation.code}
             </Text>
-            <ScheduledTime times={status?.departure} />
+            <ScheduledTime times={status?.departure} isCompact />
           </Row>
         </Column>
         <Column fill>
@@ -79,7 +79,7 @@ export function FlightCard({ flight, now, onPress }: FlightCardProps) {
             <DayOffset departureAt={startAt} arrivalAt={endAt} />
           </Row>
           <Row gap="xs">
-            <ScheduledTime times={status?.arrival} />
+            <ScheduledTime times={status?.arrival} isCompact />
             <Text variant="caption" weight="semibold" color="secondary" isCompact>
               {flight.endLocation.code}
             </Text>

@@ -8,7 +8,7 @@ import { formatTime } from '@/i18n/dates';
 import { isOffSchedule } from '../liveFlight';
 
 /** The scheduled time, struck through. Renders nothing while that is still the expected time. */
-export function ScheduledTime({ times }: { times?: GateTimes }) {
+export function ScheduledTime({ times, isCompact }: { times?: GateTimes; isCompact?: boolean }) {
   const { t } = useTranslation('flightStatus');
   if (!times || !isOffSchedule(times)) {
     return null;
@@ -20,7 +20,7 @@ export function ScheduledTime({ times }: { times?: GateTimes }) {
       color="caption"
       aria-label={t('times.scheduledFor', { time })}
       isTabular
-      isCompact
+      isCompact={isCompact}
       style={styles.time}
     >
       {time}

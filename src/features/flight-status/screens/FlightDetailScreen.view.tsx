@@ -54,6 +54,9 @@ export function FlightDetailScreenView(props: FlightDetailScreenViewProps) {
       <Screen background="card">
         <MapHeaderLayout isRefreshing={false} onRefresh={onRefresh} onBack={onBack}>
           <FlightSkeleton />
+          <Text color="caption" align="center">
+            {t('loading')}
+          </Text>
         </MapHeaderLayout>
       </Screen>
     );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TripBooking } from '@/api/schema';
 import { CopyField, FactRows, type Fact } from '@/components/common';
-import { Card, Text } from '@/components/ui';
+import { Card } from '@/components/ui';
 import { BookingAttachments } from '@/features/mail-import';
 import { formatDate, formatTime } from '@/i18n/dates';
 import { formatExactPrice } from '@/i18n/money';
@@ -36,6 +36,7 @@ export function BookingDetails({ booking, segment }: { booking: TripBooking; seg
       booking.amount && booking.currency && formatExactPrice(booking.amount, booking.currency),
     ],
     [t('segment.notes'), segment.notes],
+    [t('segment.source'), t(`segment.sources.${booking.source}`)],
   ];
   return (
     <>
@@ -43,9 +44,6 @@ export function BookingDetails({ booking, segment }: { booking: TripBooking; seg
       <Card>
         {segment.confirmationCode ? <BookingReference code={segment.confirmationCode} /> : null}
         <FactRows facts={facts} />
-        <Text variant="caption" color="caption">
-          {t(`segment.sources.${booking.source}`)}
-        </Text>
       </Card>
     </>
   );

@@ -15,3 +15,4 @@
 .timeline progress::-webkit-progress-value { background: var(--accent-fill); }
 .timeline progress::-moz-progress-bar { background: var(--accent-fill); }
 .timeline .status-details { margin-top: 6px; color: var(--secondary); font-weight: 700; }
+.timeline .duration { white-space: nowrap; }

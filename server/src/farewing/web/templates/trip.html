@@ -12,7 +12,7 @@
   Lands {{ flight.end_at.strftime("%H:%M") }}
   {%- if status and status.scheduled_arrival_at %} <s>{{ status.scheduled_arrival_at.strftime("%H:%M") }}</s>{% endif %}
   {% if day_offset %} on {{ day_label(flight.end_at) }}{% endif %} ·
-  {{ format_duration(flight.end_at - flight.start_at) }}
+  <span class="duration">{{ format_duration(flight.end_at - flight.start_at) }}</span>
 </p>
 <p class="caption">
   {{ flight.start_location.code }} – {{ flight.end_location.code }} · {{ flight.airline.name }}
