@@ -6,3 +6,4 @@ export { CardFormScreen } from './screens/CardFormScreen';
 export { CardsScreen } from './screens/CardsScreen';
 export { CheckoutScreen } from './screens/CheckoutScreen';
 export { ProviderSiteScreen } from './screens/ProviderSiteScreen';
+export { buildSearchCriteria } from './searchCriteria';

@@ -24,6 +24,11 @@ export function buildSearchCriteria({ query, locations }: OfferSnapshot): Search
       destination: locationsByCode[destination],
       date,
     })),
+    includeNearbyAirports: query.legs.some(
+      leg =>
+        leg.originAirports.length > locationsByCode[leg.origin].airportCodes.length ||
+        leg.destinationAirports.length > locationsByCode[leg.destination].airportCodes.length,
+    ),
     party: { adults, children, infants, cabin },
     checkedBags,
   };

@@ -70,7 +70,7 @@ class FlightMatch(ApiModel):
 
 class TrackFlightRequest(ApiModel):
     flight_key: FlightKeyText
-    label: UserText = Field(default="", max_length=40)
+    label: Annotated[UserText, Field(max_length=40)] = ""
 
 
 class TrackedFlight(ApiModel):

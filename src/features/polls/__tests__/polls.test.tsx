@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import type { Poll } from '@/api/schema';
+import { buildSearchCriteria } from '@/features/checkout';
 import { buildSearchRequest } from '@/features/search';
 import { navigationRef } from '@/navigation/routes';
 import { refuseWith } from '@dev/api/handlers';
@@ -11,9 +12,8 @@ import { applyVote, buildPoll, flightPoll, meetUpPoll } from '@dev/fixtures/poll
 import { openScreen, renderApp } from '@dev/testing/renderApp';
 
 import { describeResult } from '../describePoll';
-import { buildOfferCriteria } from '../itemSearches';
 
-const flightCriteria = buildOfferCriteria(flightSnapshot);
+const flightCriteria = buildSearchCriteria(flightSnapshot);
 const closedPoll = buildPoll({ ...flightPoll, isClosed: true });
 
 async function openPoll(poll: Poll, isSignedIn = true) {
@@ -163,8 +163,8 @@ describe('booking', () => {
     ]);
   });
 
-  it('opens the flights of one traveller from a meet-up option', async () => {
-    await openPoll(meetUpPoll);
+  it('opens the flights of one traveller from the winning destination', async () => {
+    await openPoll(applyVote({ ...meetUpPoll, isClosed: true }, meetUpPoll.options[0].id));
 
     await userEvent.press(getOption(0).getByRole('button', { name: /From Boston/ }));
 
@@ -173,10 +173,10 @@ describe('booking', () => {
 
   it.each([
     [flightSnapshot, { kind: 'flight', cabin: 'economy', passengers: 1 }],
-    [hotelSnapshot, { kind: 'hotel', destination: 'ROM', startDate: '2027-03-09' }],
-    [carSnapshot, { kind: 'car', startDate: '2027-03-09', startTime: '10:00' }],
+    [hotelSnapshot, { kind: 'hotel', destination: 'G3169070', startDate: '2027-03-10' }],
+    [carSnapshot, { kind: 'car', startDate: '2027-03-10', startTime: '10:00' }],
   ])('repeats the search of snapshot %#', (snapshot, expectedRequest) => {
-    expect(buildSearchRequest(buildOfferCriteria(snapshot))).toMatchObject(expectedRequest);
+    expect(buildSearchRequest(buildSearchCriteria(snapshot))).toMatchObject(expectedRequest);
   });
 });
 

@@ -56,7 +56,10 @@ export function OptionCard(props: OptionCardProps) {
         </Text>
       )}
       {item.kind === 'meetUp' ? (
-        <MeetUpSummary item={item} onOriginPress={origin => props.onOpenFlights(item, origin)} />
+        <MeetUpSummary
+          item={item}
+          onOriginPress={option.isWinner ? origin => props.onOpenFlights(item, origin) : undefined}
+        />
       ) : (
         <Touchable label={formatItemLabel(item)} onPress={() => props.onOpenOffer(item.snapshot)}>
           <SnapshotSummary snapshot={item.snapshot} />
@@ -67,7 +70,7 @@ export function OptionCard(props: OptionCardProps) {
         fraction={option.voteCount / (poll.voteCount || 1)}
         style={styles.bar}
       />
-      <Row gap="sm" justify="space-between" wrap>
+      <Row gap="sm" justify="flex-end" wrap>
         <Row gap="sm" wrap style={styles.figures}>
           <Text variant="headline" isTabular>
             {formatPrice(option.price, option.currency)}
@@ -120,5 +123,5 @@ const useStyles = createStyles(colors => ({
   voted: { borderColor: colors.accent },
   winner: { borderColor: colors.success },
   bar: { height: 6, backgroundColor: colors.border },
-  figures: { flexShrink: 1 },
+  figures: { flexGrow: 1, flexShrink: 1 },
 }));

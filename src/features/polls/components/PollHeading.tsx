@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +25,7 @@ export function PollHeading({ poll, commonSearch, isOffline }: PollHeadingProps)
           {poll.title}
         </Text>
         <View>
-          {poll.isClosed && <Badge label={t('closed')} />}
+          {poll.isClosed && <Badge icon={Lock} label={t('closed')} />}
           {!poll.isClosed && !isOffline && <Badge icon={Radio} tone="success" label={t('live')} />}
         </View>
       </Row>

@@ -6,10 +6,8 @@ import { useApi } from '@/api/ApiContext';
 import type { OfferSnapshot } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session';
 import { showErrorToast, showToast } from '@/components/common';
-import { isOfferGoneError } from '@/features/checkout';
+import { buildSearchCriteria, isOfferGoneError } from '@/features/checkout';
 import { SEARCH_RESULTS_KEY } from '@/features/offers';
-
-import { buildOfferCriteria } from '../itemSearches';
 
 /** Opens checkout with a new quote or, if the provider no longer sells the offer, repeats its search. */
 export function useBookOption(token: string) {
@@ -24,7 +22,7 @@ export function useBookOption(token: string) {
   });
 
   function repeatSearch(snapshot: OfferSnapshot) {
-    const criteria = buildOfferCriteria(snapshot);
+    const criteria = buildSearchCriteria(snapshot);
     queryClient.invalidateQueries({ queryKey: [SEARCH_RESULTS_KEY] });
     showToast(t('book.gone'), 'danger');
     // Another provider may sell the same item. If none does, Offer Detail leads back to these results.

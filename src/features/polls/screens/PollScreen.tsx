@@ -3,12 +3,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api/ApiContext';
-import type { OfferSnapshot } from '@/api/schema';
+import type { Location, MeetUpItem, OfferSnapshot } from '@/api/schema';
 import { useAccount } from '@/api/session';
 import { showErrorToast, showToast } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 import { useUpdateAccount } from '@/features/auth';
+import { buildSearchCriteria } from '@/features/checkout';
 import { NamePopup } from '@/features/profile';
+import { buildFareCriteria } from '@/features/search';
 import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -16,7 +18,6 @@ import { usePoll, usePollUpdate } from '../hooks/pollQueries';
 import { useBookOption } from '../hooks/useBookOption';
 import { useSharePoll } from '../hooks/useSharePoll';
 import { useVote } from '../hooks/useVote';
-import { buildMeetUpCriteria, buildOfferCriteria } from '../itemSearches';
 import { PollScreenView } from './PollScreen.view';
 
 export function PollScreen({ route, navigation }: RootScreenProps<'Poll'>) {
@@ -41,9 +42,15 @@ export function PollScreen({ route, navigation }: RootScreenProps<'Poll'>) {
 
   function openOffer(snapshot: OfferSnapshot) {
     navigation.navigate('OfferDetail', {
-      criteria: buildOfferCriteria(snapshot),
+      criteria: buildSearchCriteria(snapshot),
       itemId: snapshot.offer.itemId,
     });
+  }
+
+  function openFlights({ fare, cabin }: MeetUpItem, origin: Location) {
+    const party = { adults: 1, children: 0, infants: 0, cabin };
+    const criteria = buildFareCriteria({ origin, party, checkedBags: 0 }, fare.destination, fare);
+    navigation.navigate('Results', { criteria });
   }
 
   function leaveDeletedPoll() {
@@ -61,9 +68,7 @@ export function PollScreen({ route, navigation }: RootScreenProps<'Poll'>) {
         onVote={voting.toggleVote}
         onBook={booking.bookOption}
         onOpenOffer={openOffer}
-        onOpenFlights={(item, origin) =>
-          navigation.navigate('Results', { criteria: buildMeetUpCriteria(item, origin) })
-        }
+        onOpenFlights={openFlights}
         onShare={sharePoll}
         onClosePoll={() => setOpenModal('close')}
         onDelete={() => setOpenModal('delete')}

@@ -9,7 +9,7 @@ from farewing.locations.schemas import Airline
 from farewing.polls.schemas import Poll, PollItem
 from farewing.search.flights.schemas import Leg
 from farewing.search.schemas import OfferSnapshot
-from farewing.trips.shared_page import format_duration
+from farewing.trips.live_flights import format_duration
 
 # poll.css has one class for each.
 AVATAR_COLOR_COUNT = 6
@@ -84,12 +84,12 @@ def select_avatar_color(name: str) -> int:
 def build_page_values(poll: Poll, now: datetime) -> dict[str, object]:
     searches = {describe_search(option.item) for option in poll.options}
     common_search = searches.pop() if len(searches) == 1 else None
-    details = [common_search, format_count(poll.vote_count, "vote"), describe_price_age(poll, now)]
+    details = [format_count(poll.vote_count, "vote"), describe_price_age(poll, now)]
     return {
         "poll": poll,
         "title": poll.title,
         "summary": " · ".join(filter(None, details)),
-        "has_common_search": common_search is not None,
+        "common_search": common_search,
         "link_description": describe_link(poll),
         "result": describe_result(poll) if poll.is_closed else None,
         "describe_search": describe_search,

@@ -2,6 +2,7 @@ button { cursor: pointer; }
 
 .poll-heading { display: flex; align-items: start; justify-content: space-between; gap: 12px; margin-bottom: 4px; }
 .poll-heading .badge { flex: none; margin-top: 4px; }
+.closed { background: var(--border); }
 .live::before { content: ""; display: inline-block; width: 8px; height: 8px; margin-right: 4px; border-radius: 50%; background: currentColor; }
 .notice { padding: 12px; border-radius: 14px; font-weight: 700; }
 
@@ -10,6 +11,7 @@ button { cursor: pointer; }
 .option.winner { border-color: var(--success); }
 .price { font-size: 20px; letter-spacing: -0.3px; }
 .vote-count { flex: 1 0 auto; }
+.option form { margin-left: auto; }
 .voters { margin-top: -4px; }
 
 progress { width: 100%; height: 6px; overflow: hidden; border: 0; border-radius: 3px; appearance: none; background: var(--border); }

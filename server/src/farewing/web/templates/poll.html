@@ -20,8 +20,9 @@
   <section>
     <div class="poll-heading">
       <h1>{{ poll.title }}</h1>
-      {% if poll.is_closed %}<span class="badge">Closed</span>{% else %}<span class="badge success live">Live</span>{% endif %}
+      {% if poll.is_closed %}<span class="badge closed">Closed</span>{% else %}<span class="badge success live">Live</span>{% endif %}
     </div>
+    {% if common_search %}<p class="secondary">{{ common_search }}</p>{% endif %}
     <p class="secondary">{% if poll.owner_name %}From <bdi>{{ poll.owner_name }}</bdi> · {% endif %}{{ summary }}</p>
   </section>
 
@@ -31,7 +32,7 @@
   {% set is_voted = option.id == poll.voted_option_id %}
   <article class="card stack option{{ ' winner' if option.is_winner }}{{ ' voted' if is_voted and not poll.is_closed }}">
     <div id="item-{{ option.id }}" class="stack">
-      {% if not has_common_search %}<h2>{{ describe_search(option.item) }}</h2>{% endif %}
+      {% if not common_search %}<h2>{{ describe_search(option.item) }}</h2>{% endif %}
       {{ poll_item(option.item) }}
     </div>
     <progress aria-label="Share of the votes" value="{{ option.vote_count }}" max="{{ poll.vote_count or 1 }}"></progress>
