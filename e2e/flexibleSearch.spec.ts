@@ -1,36 +1,15 @@
 import { expect, test, type Page } from '@playwright/test';
-import moment from 'moment';
 
+import {
+  chooseMonth,
+  chooseOrigin,
+  enterBudget,
+  expectCheapestResult,
+  searchAnywhere,
+  travelMonth,
+} from './support/flexibleSearch';
 import { getVisibleText } from './support/locators';
 import { chooseLocation, parsePrice, readRowLabels, searchFlights } from './support/search';
-
-const travelMonth = moment.utc().add(2, 'months');
-
-async function chooseOrigin(page: Page, city: string): Promise<void> {
-  await page.getByRole('button', { name: /^From,/ }).click();
-  await chooseLocation(page, 'Where from?', city);
-}
-
-async function chooseMonth(page: Page): Promise<void> {
-  const popup = page.getByRole('dialog', { name: 'When?' });
-  await popup.getByRole('radio', { name: travelMonth.format('MMMM YYYY') }).click();
-  await popup.getByRole('button', { name: 'Done' }).click();
-}
-
-async function enterBudget(page: Page, amount: string): Promise<void> {
-  const popup = page.getByRole('dialog', { name: 'Budget' });
-  await popup.getByRole('textbox').fill(amount);
-  await popup.getByRole('button', { name: 'Done' }).click();
-}
-
-async function searchAnywhere(page: Page, origin: string, budget: string): Promise<void> {
-  await chooseOrigin(page, origin);
-  await page.getByRole('button', { name: /^Anywhere/ }).click();
-  await chooseMonth(page);
-  await enterBudget(page, budget);
-  await page.getByRole('button', { name: 'Find destinations' }).click();
-  await expect(page.getByTestId('destination-row').first()).toBeVisible();
-}
 
 /** Scrolls through the recycling list and returns the label of every row. */
 async function readAllDestinationLabels(page: Page): Promise<string[]> {
@@ -46,11 +25,6 @@ async function readAllDestinationLabels(page: Page): Promise<string[]> {
     expect(labels.size).toBe(destinationCount);
   }).toPass({ intervals: [300] });
   return [...labels];
-}
-
-async function expectCheapestResult(page: Page, expectedPrice: number): Promise<void> {
-  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
-  await expect.poll(async () => parsePrice((await readRowLabels(page))[0])).toBe(expectedPrice);
 }
 
 test.beforeEach(({ page }) => page.goto('/'));

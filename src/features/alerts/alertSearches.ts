@@ -3,6 +3,7 @@ import type { Alert, AlertOption, AlertRequest } from '@/api/schema';
 import {
   buildFareCriteria,
   countPassengers,
+  isSingleRouteSearch,
   type FlightCriteria,
   type SearchCriteria,
 } from '@/features/search';
@@ -26,7 +27,7 @@ export function buildWatchRequest(criteria: SearchCriteria): AlertRequest | null
       rooms: criteria.rooms,
     };
   }
-  if (criteria.kind !== 'flight' || !['oneWay', 'roundTrip'].includes(criteria.tripType)) {
+  if (criteria.kind !== 'flight' || !isSingleRouteSearch(criteria)) {
     return null;
   }
   const { origin, destination, date } = criteria.legs[0];

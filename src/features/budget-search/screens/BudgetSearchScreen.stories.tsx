@@ -17,6 +17,8 @@ const meta = {
     error: null,
     isRefreshing: false,
     isOffline: false,
+    isCreatingPoll: false,
+    onCreatePoll: noop,
     onSearchChange: noop,
     onSelect: noop,
     onFarePress: noop,

@@ -5,6 +5,7 @@ import { useCurrency } from '@/api/currency';
 import { useDestinationFares, useMeetUpFares, useOpenFare } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
 
+import { useMeetUpPoll } from '../hooks/useMeetUpPoll';
 import { applyMeetUpParty, buildMeetUpQuery } from '../meetUp';
 import { BudgetSearchScreenView } from './BudgetSearchScreen.view';
 
@@ -21,6 +22,7 @@ export function BudgetSearchScreen({ route, navigation }: RootScreenProps<'Budge
   );
   const destinationFares = meetUpQuery ? meetUpFares : singleOriginFares;
   const openFare = useOpenFare(search);
+  const { createMeetUpPoll, isCreating } = useMeetUpPoll();
   const isOffline = useIsOffline();
 
   return (
@@ -32,6 +34,10 @@ export function BudgetSearchScreen({ route, navigation }: RootScreenProps<'Budge
       selectedCode={selectedCode}
       isRefreshing={destinationFares.isRefetching}
       isOffline={isOffline}
+      isCreatingPoll={isCreating}
+      onCreatePoll={() =>
+        meetUpQuery && meetUpFares.data && createMeetUpPoll(meetUpQuery, meetUpFares.data.fares)
+      }
       onSearchChange={changes => setParams(current => ({ ...current, ...changes }))}
       onSelect={setSelectedCode}
       onFarePress={(fare, fareOrigin) => openFare(fare.destination, fare, fareOrigin)}

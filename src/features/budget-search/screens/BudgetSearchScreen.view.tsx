@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Vote from 'lucide-react-native/icons/vote';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { View } from 'react-native';
 import type { BudgetSearchResult, DestinationFare, Location } from '@/api/schema';
 import { ErrorCard, OfflineBanner, Screen, StackHeader } from '@/components/common';
 import { Popup } from '@/components/modals';
-import { Column, IconButton, Row, Text, TextButton } from '@/components/ui';
+import { Button, Column, IconButton, Row, Text, TextButton } from '@/components/ui';
 import {
   BudgetPopup,
   FareNotices,
@@ -41,6 +42,8 @@ export interface BudgetSearchScreenViewProps {
   selectedCode?: string;
   isRefreshing: boolean;
   isOffline: boolean;
+  isCreatingPoll: boolean;
+  onCreatePoll: () => void;
   onSearchChange: (changes: Partial<BudgetSearchParams>) => void;
   onSelect: (code: string) => void;
   onFarePress: (fare: DestinationFare, origin: Location) => void;
@@ -137,6 +140,17 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
                 origins={origins}
                 onChange={([first, ...others]) => onSearchChange({ origin: first, otherOrigins: others })}
               />
+              {isMeetUp && fares.length > 1 && (
+                <Button
+                  variant="secondary"
+                  size="medium"
+                  icon={Vote}
+                  label={t('meetUp.poll')}
+                  isLoading={props.isCreatingPoll}
+                  disabled={props.isOffline}
+                  onPress={props.onCreatePoll}
+                />
+              )}
               {result && (
                 <FareNotices
                   search={search}

@@ -7,7 +7,7 @@ import { useMeetUpFares, type SearchCriteria } from '@/features/search';
 import { buildMeetUpCandidates, buildOfferCandidate, type Candidate } from '../candidates';
 
 const PAGE_SIZE = 12;
-const DEFAULT_DESTINATION_COUNT = 3;
+export const DEFAULT_DESTINATION_COUNT = 3;
 
 export interface CandidateList {
   /** Undefined while loading. */

@@ -101,9 +101,9 @@ export function SearchScreenView(props: SearchScreenViewProps) {
 }
 
 function countExtraFormRows({ flightForm }: SearchForms): number {
-  return flightForm.tripType === 'multiCity'
-    ? flightForm.legs.length - MIN_LEG_COUNT
-    : Number(flightForm.isAnywhere);
+  const addedLegCount = flightForm.tripType === 'multiCity' ? flightForm.legs.length - MIN_LEG_COUNT : 0;
+  // The budget row and the nearby-airports row are never shown together.
+  return addedLegCount + Number(flightForm.isAnywhere || flightForm.includeNearbyAirports);
 }
 
 function getSubmitLabelKey({ kind, flightForm }: SearchForms) {
