@@ -9,7 +9,7 @@ import {
   travelMonth,
 } from './support/flexibleSearch';
 import { getVisibleText } from './support/locators';
-import { chooseLocation, parsePrice, readRowLabels, searchFlights } from './support/search';
+import { chooseLocation, parsePrice, searchFlights } from './support/search';
 
 /** Scrolls through the recycling list and returns the label of every row. */
 async function readAllDestinationLabels(page: Page): Promise<string[]> {
