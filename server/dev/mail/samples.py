@@ -50,7 +50,7 @@ SAMPLES: dict[SampleName, tuple[str, str, str]] = {
     ),
     "car": (
         "Europcar <rentals@cars.example.com>",
-        "Your car rental is confirmed",
+        "Your Europcar car rental is confirmed",
         "Reservation number: 1190457723\nPick-up: {arrival:%a %d %b %Y} 09:00\nCopenhagen Airport (CPH)\n"
         "Drop-off: {end:%a %d %b %Y} 10:30\nCopenhagen Airport (CPH)\n",
     ),

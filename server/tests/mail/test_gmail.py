@@ -99,7 +99,7 @@ def test_later_sync_downloads_only_new_mail(owner, worker, google, add_sample):
 
     assert google.list_downloaded_subjects() == [
         "Your reservation at Hotel Nyhavn Pier",
-        "Your car rental is confirmed",
+        "Your Europcar car rental is confirmed",
     ]
 
 

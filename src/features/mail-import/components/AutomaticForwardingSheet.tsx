@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Sheet } from '@/components/modals';
 import { Badge, Column, Row, Text } from '@/components/ui';
+import { spacing } from '@/theme';
 
 const STEPS = ['verify', 'add', 'confirm', 'filter'] as const;
 
@@ -14,7 +16,7 @@ export function AutomaticForwardingSheet({ isOpen, onClose }: { isOpen: boolean;
       subtitle={t('forwarding.automatic.subtitle')}
       onClose={onClose}
     >
-      <Column gap="lg">
+      <Column gap="lg" style={styles.steps}>
         {STEPS.map((step, index) => (
           <Row key={step} accessible gap="md" align="flex-start">
             <Badge tone="accent" label={String(index + 1)} />
@@ -27,3 +29,5 @@ export function AutomaticForwardingSheet({ isOpen, onClose }: { isOpen: boolean;
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ steps: { paddingTop: spacing.md } });
