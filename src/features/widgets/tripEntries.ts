@@ -89,15 +89,20 @@ function isHidingFlight(entry: TripEntry, laterEntries: TripEntry[]): boolean {
 }
 
 export function listTripEntries(stored: StoredSegments, now: number): TripEntry[] {
-  const entries = buildTimeline(stored.segments)
-    .flatMap(day => day.entries)
-    .flatMap(entry => {
+  const entries: TripEntry[] = [];
+  for (const day of buildTimeline(stored.segments)) {
+    const dayEntries = day.entries.flatMap(entry => {
       if (entry.type === 'flight') {
         return listFlightEntries(entry.segment, stored.storedAt, now);
       }
       return entry.type === 'layover' || entry.segment.isCancelled ? [] : [buildStayEntry(entry, stored)];
     });
+    entries.push(...dayEntries.filter(entry => entry.at > now));
+    if (entries.length >= MAX_ENTRY_COUNT) {
+      break;
+    }
+  }
   return entries
-    .filter((entry, index) => entry.at > now && !isHidingFlight(entry, entries.slice(index + 1)))
+    .filter((entry, index) => !isHidingFlight(entry, entries.slice(index + 1)))
     .slice(0, MAX_ENTRY_COUNT);
 }
