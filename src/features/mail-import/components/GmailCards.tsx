@@ -66,10 +66,10 @@ export function GmailStatusCard({ gmail }: { gmail: GmailStatus }) {
     <Card>
       <Row gap="md">
         <IconTile icon={Mail} tone={STATE_TONES[state]} />
-        <Row fill wrap gap="xs" justify="space-between">
+        <Column fill gap="xs">
           <Text variant="title">{gmail.email}</Text>
           <Badge label={t(`gmail.states.${state}`)} tone={STATE_TONES[state]} />
-        </Row>
+        </Column>
       </Row>
       {state === 'importing' && <ImportProgress {...gmail} />}
       {(state === 'delayed' || state === 'needsReconnect') && (
