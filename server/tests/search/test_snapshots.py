@@ -100,9 +100,9 @@ def test_server_side_search_waits_for_a_fan_out_in_another_process(create_client
     first_client, second_client = (create_client(offer_providers=[provider]) for _ in range(2))
     start_search(first_client)
 
-    assert run_search_on_server(second_client).has_every_answer
+    assert run_search_on_server(second_client).page.providers[0].state == "answered"
     assert len(provider.queries) == 1
 
 
 def test_server_side_search_reports_a_missing_answer(create_client_with_batch):
-    assert not run_search_on_server(create_client_with_batch(b"not json")).has_every_answer
+    assert run_search_on_server(create_client_with_batch(b"not json")).page.providers[0].state == "failed"

@@ -1,6 +1,6 @@
 """Records and reads each day's lowest public one-adult fare."""
 
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterable, Sequence
 from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from typing import NamedTuple
@@ -12,8 +12,6 @@ from sqlalchemy.orm import Session
 from farewing.currency.money import Rates, convert_amount
 from farewing.fares.models import ONE_WAY_TRIP_DAYS, DailyFare
 from farewing.schemas import Cabin
-
-STREAM_BATCH_SIZE = 10_000
 
 
 class FareKey(NamedTuple):
@@ -144,24 +142,3 @@ def load_neighbor_observations(
         FareObservation(key.move_departure(departure_date), observed_date, price_usd)
         for departure_date, observed_date, price_usd in rows
     ]
-
-
-def iterate_observations(session: Session, first_date: date, last_date: date) -> Iterator[FareObservation]:
-    """Stream all observations between the dates, ordered by route, cabin, trip length, departure and date."""
-    key_columns = (
-        DailyFare.origin,
-        DailyFare.destination,
-        DailyFare.cabin,
-        DailyFare.trip_days,
-        DailyFare.departure_date,
-        DailyFare.observed_date,
-    )
-    rows = session.execute(
-        select(*key_columns, DailyFare.lowest_price_usd)
-        .where(DailyFare.observed_date.between(first_date, last_date))
-        .order_by(*key_columns)
-        .execution_options(yield_per=STREAM_BATCH_SIZE)
-    )
-    for origin, destination, cabin, trip_days, departure_date, observed_date, price_usd in rows:
-        key = FareKey(origin, destination, departure_date, get_return_date(departure_date, trip_days), cabin)
-        yield FareObservation(key, observed_date, price_usd)

@@ -17,11 +17,6 @@ class SearchResults:
     search: Search
     page: OfferPage
 
-    @property
-    def has_every_answer(self) -> bool:
-        """False when a provider failed or timed out, so that the lowest price may be missing."""
-        return all(provider.state == "answered" for provider in self.page.providers)
-
 
 def get_offer_rank(offer: Offer) -> tuple[bool, Decimal]:
     """Sort key, cheapest first. A price that lacks an unknown bag fee ranks below every complete price."""

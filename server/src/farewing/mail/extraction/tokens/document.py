@@ -64,9 +64,6 @@ class Document:
     def get_cell_suffix(self, offset: int) -> str:
         return CELL_BOUNDARY_PATTERN.split(self.text[offset : offset + CONTEXT_LENGTH], maxsplit=1)[0]
 
-    def get_cell(self, token: Token) -> str:
-        return self.get_cell_prefix(token.start) + self.get_cell_suffix(token.start)
-
     def count_other_letters(self, start: int, end: int) -> int:
         """Count the letters that share a cell with the span and belong to no token. Prose has many."""
         prefix = self.remaining_text[start - len(self.get_cell_prefix(start)) : start]
