@@ -81,3 +81,29 @@ def test_calendar_feed_has_flight_instants_and_hotel_dates(client, trip):
         datetime(2027, 3, 9, 23, 5, tzinfo=UTC),
         date(2027, 3, 10),
     ]
+
+
+def test_markup_in_an_imported_name_stays_text(client, trip, add_draft):
+    add_draft(build_draft(build_hotel(name='"><i>Inn</i>'), code="HOTEL88"))
+
+    page = client.get(f"/t/{trip['shareToken']}").text
+
+    assert "<i>" not in page
+    assert "&lt;i&gt;Inn" in page
+
+
+def test_calendar_syntax_in_a_name_stays_text(client, trip, add_draft):
+    name = "Inn; rooms, bar\nEND:VEVENT\nBEGIN:VEVENT\nSUMMARY:Extra"
+    add_draft(build_draft(build_hotel("2027-03-11", name=name), code="HOTEL88"))
+
+    calendar = Calendar.from_ical(client.get(f"/t/{trip['shareToken']}/calendar.ics").content)
+
+    assert [event["summary"] for event in calendar.events[2:]] == [name]
+
+
+def test_calendar_syntax_in_a_title_adds_no_property(owner, client, trip):
+    owner.patch(f"/trips/{trip['id']}", json={"title": "Lisbon\r\nMETHOD:CANCEL"})
+
+    calendar = Calendar.from_ical(client.get(f"/t/{trip['shareToken']}/calendar.ics").content)
+
+    assert calendar["x-wr-calname"] == "Lisbon METHOD:CANCEL"
