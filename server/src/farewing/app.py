@@ -10,6 +10,7 @@ from farewing.adapters import Adapters
 from farewing.airports.router import router as airports_router
 from farewing.alerts.router import router as alerts_router
 from farewing.auth.router import router as auth_router
+from farewing.body_limit import BodyLimitMiddleware
 from farewing.bookings.router import router as bookings_router
 from farewing.connections.router import router as connections_router
 from farewing.context import create_context
@@ -28,6 +29,7 @@ from farewing.payments.router import router as cards_router
 from farewing.polls.router import router as polls_router
 from farewing.polls.web.router import router as poll_pages_router
 from farewing.realtime.hub import Hub
+from farewing.realtime.limits import SocketCounter
 from farewing.realtime.router import router as realtime_router
 from farewing.search.fan_out import wait_for_fan_outs
 from farewing.search.router import router as search_router
@@ -38,8 +40,6 @@ from farewing.trips.router import router as trips_router
 from farewing.trips.shared_router import router as shared_trips_router
 from farewing.web.pages import static_files
 from farewing.web.router import router as app_links_router
-
-MAX_BODY_BYTES = 256 * 1024
 
 ROUTERS = [
     health_router,
@@ -84,12 +84,12 @@ def define_api() -> FastAPI:
         title="Farewing API",
         version=version("farewing"),
         lifespan=manage_lifespan,
-        max_body_size=MAX_BODY_BYTES,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         docs_url=None,
         redoc_url=None,
     )
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
@@ -103,4 +103,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = define_api()
     app.state.context = create_context(settings, adapters)
     app.state.hub = Hub(app.state.context)
+    app.state.socket_counter = SocketCounter()
     return app

@@ -166,3 +166,9 @@ def test_deleted_poll_is_not_found(client, owner, poll):
     client.delete(f"/polls/{poll['token']}", headers=owner)
 
     assert get_poll(client, poll)["code"] == "not_found"
+
+
+def test_poll_past_the_limit_is_refused(client, owner, poll, monkeypatch):
+    monkeypatch.setattr("farewing.polls.service.MAX_OWNED_POLL_COUNT", 1)
+
+    assert post_poll(client, owner, find_offer_ids(client, owner, 500)).json()["code"] == "poll_limit"

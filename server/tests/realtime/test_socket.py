@@ -101,6 +101,31 @@ def test_sign_out_closes_the_socket_of_the_session(client, socket):
     assert receive_close_code(socket) == 4403
 
 
+def test_socket_past_the_limit_of_its_address_is_closed(client, socket, monkeypatch):
+    subscribe_to_topic(socket, "flight", FLIGHT_KEY)
+    monkeypatch.setattr("farewing.realtime.router.MAX_SOCKETS_PER_ADDRESS", 1)
+
+    with client.websocket_connect("/realtime") as second_socket:
+        assert receive_close_code(second_socket) == 1013
+
+
+def test_closed_socket_does_not_count_toward_the_limit(client, monkeypatch):
+    monkeypatch.setattr("farewing.realtime.router.MAX_SOCKETS_PER_ADDRESS", 1)
+
+    for _ in range(2):
+        with client.websocket_connect("/realtime") as socket:
+            assert subscribe_to_topic(socket, "flight", FLIGHT_KEY)["type"] == "subscribed"
+
+
+def test_message_past_the_rate_limit_closes_the_socket(socket, monkeypatch):
+    monkeypatch.setattr("farewing.realtime.connection.MAX_MESSAGES_PER_MINUTE", 1)
+    subscribe_to_topic(socket, "flight", FLIGHT_KEY)
+
+    socket.send_json({"type": "ping"})
+
+    assert receive_close_code(socket) == 1008
+
+
 def test_subscription_past_the_limit_is_rejected(socket):
     for subscription_id in range(MAX_SUBSCRIPTION_COUNT):
         subscribe_to_topic(socket, "flight", FLIGHT_KEY, subscription_id)

@@ -140,3 +140,19 @@ def test_corrected_date_moves_the_booking_to_the_overlapping_trip(owner, add_dra
     put_flights(owner, booking["id"], build_flight_input())
 
     assert [trip["segmentCounts"] for trip in list_trips(owner)] == [{"flight": 1, "hotel": 1, "car": 0}]
+
+
+def test_booking_past_the_limit_is_not_saved(owner, monkeypatch):
+    monkeypatch.setattr("farewing.trips.manual_entry.MAX_MANUAL_BOOKING_COUNT", 1)
+    post_flight(owner)
+
+    response = post_hotel(owner, "2027-06-01", "2027-06-03")
+
+    assert (response.json()["code"], len(list_trips(owner))) == ("booking_limit", 1)
+
+
+def test_repeated_booking_at_the_limit_succeeds(owner, monkeypatch):
+    monkeypatch.setattr("farewing.trips.manual_entry.MAX_MANUAL_BOOKING_COUNT", 1)
+    post_flight(owner)
+
+    assert post_flight(owner).status_code == 200

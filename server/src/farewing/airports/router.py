@@ -26,7 +26,7 @@ def get_terminal_map(context: AppContext, iata: IataCode) -> Response:
     return Response(service.get_map_json(context, iata), media_type="application/json")
 
 
-@router.get("/airports/{iata}/security-waits")
+@router.get("/airports/{iata}/security-waits", dependencies=[Depends(security_waits.enforce_wait_rate_limit)])
 async def list_security_waits(context: AppContext, iata: IataCode) -> list[SecurityWait]:
     return await security_waits.list_security_waits(context, iata)
 

@@ -7,16 +7,23 @@ import structlog
 
 from farewing.airports.schemas import SecurityWait
 from farewing.airports.service import require_airport
-from farewing.context import Context
+from farewing.auth.dependencies import RateLimitSubject
+from farewing.context import AppContext, Context
 from farewing.errors import NotConfiguredError, UnavailableError
 from farewing.providers.http import ProviderError
 from farewing.providers.security_waits import CheckpointWaits
+from farewing.rate_limit import RateLimit, enforce_rate_limit
 
+READ_LIMIT = RateLimit("security-waits", 1200, timedelta(minutes=1))
 REFRESH_INTERVAL = timedelta(minutes=1)
 # While the provider fails, its last answer is served for this long. Each wait carries its own time.
 RETENTION = timedelta(hours=3)
 
 logger = structlog.get_logger()
+
+
+async def enforce_wait_rate_limit(context: AppContext, subject: RateLimitSubject) -> None:
+    await enforce_rate_limit(context, READ_LIMIT, subject)
 
 
 async def load_waits(context: Context, iata: str) -> CheckpointWaits:

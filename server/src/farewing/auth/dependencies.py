@@ -8,6 +8,7 @@ from farewing.auth.models import User
 from farewing.auth.sessions import find_user_by_token
 from farewing.context import AppContext
 from farewing.errors import UnauthorizedError
+from farewing.rate_limit import ClientAddress
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -32,3 +33,10 @@ async def require_user(user: OptionalUser) -> User:
 
 
 CurrentUser = Annotated[User, Depends(require_user)]
+
+
+async def get_rate_limit_subject(user: OptionalUser, client_address: ClientAddress) -> str:
+    return str(user.id) if user else client_address
+
+
+RateLimitSubject = Annotated[str, Depends(get_rate_limit_subject)]

@@ -1,7 +1,8 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
+from farewing.airports.security_waits import enforce_wait_rate_limit
 from farewing.auth.dependencies import CurrentUser
 from farewing.connections import later_flights, service
 from farewing.connections.schemas import (
@@ -23,7 +24,7 @@ async def list_trip_connections(context: AppContext, user: CurrentUser) -> list[
     return await service.list_trip_connections(context, user.id)
 
 
-@router.get("/connections/estimate")
+@router.get("/connections/estimate", dependencies=[Depends(enforce_wait_rate_limit)])
 async def estimate_connection(
     context: AppContext, query: Annotated[ConnectionQuery, Query()]
 ) -> ConnectionEstimate:

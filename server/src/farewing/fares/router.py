@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from farewing.auth.dependencies import OptionalUser
+from farewing.auth.dependencies import OptionalUser, RateLimitSubject
 from farewing.context import AppContext
 from farewing.fares import meet_up, service
 from farewing.fares.schemas import (
@@ -15,25 +15,21 @@ from farewing.fares.schemas import (
     MeetUpRequest,
     MeetUpResult,
 )
-from farewing.rate_limit import ClientAddress, RateLimit, enforce_rate_limit
+from farewing.rate_limit import RateLimit, enforce_rate_limit
 
 # A meet-up search makes dozens of fare queries.
 MEET_UP_RATE_LIMIT_SHARE = 0.1
 
 
-async def enforce_fare_rate_limit(
-    context: AppContext, user: OptionalUser, client_address: ClientAddress
-) -> None:
+async def enforce_fare_rate_limit(context: AppContext, subject: RateLimitSubject) -> None:
     limit = RateLimit("fares", context.settings.searches_per_minute, timedelta(minutes=1))
-    await enforce_rate_limit(context, limit, user.id if user else client_address)
+    await enforce_rate_limit(context, limit, subject)
 
 
-async def enforce_meet_up_rate_limit(
-    context: AppContext, user: OptionalUser, client_address: ClientAddress
-) -> None:
+async def enforce_meet_up_rate_limit(context: AppContext, subject: RateLimitSubject) -> None:
     max_count = math.ceil(context.settings.searches_per_minute * MEET_UP_RATE_LIMIT_SHARE)
     limit = RateLimit("meet-up", max_count, timedelta(minutes=1))
-    await enforce_rate_limit(context, limit, user.id if user else client_address)
+    await enforce_rate_limit(context, limit, subject)
 
 
 router = APIRouter(prefix="/fares", tags=["fares"], dependencies=[Depends(enforce_fare_rate_limit)])

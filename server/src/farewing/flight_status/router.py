@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
-from farewing.auth.dependencies import CurrentUser, OptionalUser
+from farewing.auth.dependencies import CurrentUser, RateLimitSubject
 from farewing.context import AppContext
 from farewing.errors import InvalidInputError
 from farewing.flight_status import search, service, tracking
@@ -19,7 +19,7 @@ from farewing.locations.airlines import get_airlines
 from farewing.locations.flight_numbers import parse_flight_key
 from farewing.locations.schemas import Airline
 from farewing.providers.flight_status import MAX_KEYS_PER_REQUEST
-from farewing.rate_limit import ClientAddress, RateLimit, enforce_rate_limit
+from farewing.rate_limit import RateLimit, enforce_rate_limit
 
 READ_LIMIT = RateLimit("flight-status-reads", 600, timedelta(minutes=1))
 
@@ -37,14 +37,13 @@ async def get_flight_statuses(
         str, Query(alias="flightKeys", max_length=4000, description="Separated by commas.")
     ],
     context: AppContext,
-    user: OptionalUser,
-    client_address: ClientAddress,
+    subject: RateLimitSubject,
 ) -> FlightStatuses:
     """Reading a flight keeps it polled for 30 minutes, even if nobody follows it."""
     keys = {key.strip().upper() for key in flight_keys.split(",")}
     if len(keys) > MAX_KEYS_PER_REQUEST or not all(map(parse_flight_key, keys)):
         raise InvalidInputError({"flightKeys": f"Ask for 1 to {MAX_KEYS_PER_REQUEST} flights by their keys."})
-    await enforce_rate_limit(context, READ_LIMIT, user.id if user else client_address)
+    await enforce_rate_limit(context, READ_LIMIT, subject)
     return FlightStatuses(statuses=await service.get_current_statuses(context, keys))
 
 
@@ -52,12 +51,11 @@ async def get_flight_statuses(
 async def search_flight_statuses(
     parameters: Annotated[FlightSearchParameters, Query()],
     context: AppContext,
-    user: OptionalUser,
-    client_address: ClientAddress,
+    subject: RateLimitSubject,
 ) -> list[FlightMatch]:
     """One match per leg, earliest first."""
     limit = RateLimit("flight-status-searches", context.settings.searches_per_minute, timedelta(minutes=1))
-    await enforce_rate_limit(context, limit, user.id if user else client_address)
+    await enforce_rate_limit(context, limit, subject)
     return await search.search_flights(context, parameters)
 
 
@@ -70,6 +68,7 @@ def list_tracked_flights(context: AppContext, user: CurrentUser) -> list[Tracked
 @router.post("/tracked-flights")
 async def track_flight(request: TrackFlightRequest, context: AppContext, user: CurrentUser) -> TrackedFlight:
     """Follow a flight, or change the label of one that the user follows under any of its numbers."""
+    await enforce_rate_limit(context, READ_LIMIT, user.id)
     return await tracking.track_flight(context, user.id, request)
 
 

@@ -5,7 +5,7 @@ import secrets
 import uuid
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from farewing.auth.models import User
@@ -20,6 +20,7 @@ from farewing.polls.queries import TOKEN_BYTES
 from farewing.polls.schemas import MAX_OPTION_COUNT, PollRequest, PollSelection, poll_item_adapter
 from farewing.rate_limit import RateLimit, enforce_rate_limit
 
+MAX_OWNED_POLL_COUNT = 200
 CAPTURE_LIMIT = RateLimit(
     "poll-captures", 60, timedelta(hours=1), "That's a lot of polls. Try again in an hour."
 )
@@ -35,6 +36,12 @@ async def create_poll(context: Context, owner: User, request: PollRequest) -> st
 def save_poll(context: Context, owner_id: uuid.UUID, title: str, items: list[CapturedItem]) -> str:
     with context.database.begin() as session:
         lock_user(session, owner_id)
+        poll_count = session.scalars(select(func.count()).where(StoredPoll.owner_id == owner_id)).one()
+        if poll_count >= MAX_OWNED_POLL_COUNT:
+            raise ConflictError(
+                f"You can keep up to {MAX_OWNED_POLL_COUNT} polls. Delete an old one first.",
+                code="poll_limit",
+            )
         poll = StoredPoll(owner_id=owner_id, title=title, token=secrets.token_urlsafe(TOKEN_BYTES))
         session.add(poll)
         session.flush()

@@ -11,6 +11,7 @@ from starlette.websockets import WebSocketState
 from farewing.context import Context
 from farewing.realtime.authorization import find_authorized_topic
 from farewing.realtime.hub import ACCESS_REVOKED_CLOSE_CODE, Hub, SendQueue, Subscription
+from farewing.realtime.limits import MAX_MESSAGES_PER_MINUTE, MessageCounter
 from farewing.realtime.schemas import (
     MAX_MESSAGE_BYTES,
     ClientMessage,
@@ -36,6 +37,7 @@ class Connection:
         self._hub = hub
         self._websocket = websocket
         self._queue = SendQueue()
+        self._message_counter = MessageCounter()
         self._subscriptions: dict[int, Subscription] = {}
 
     async def serve(self) -> None:
@@ -73,6 +75,9 @@ class Connection:
     async def _handle_text(self, text: str) -> None:
         if len(text.encode()) > MAX_MESSAGE_BYTES:
             self._queue.request_close(status.WS_1009_MESSAGE_TOO_BIG)
+            return
+        if self._message_counter.count_message() > MAX_MESSAGES_PER_MINUTE:
+            self._queue.request_close(status.WS_1008_POLICY_VIOLATION)
             return
         try:
             await self._handle_message(client_message_adapter.validate_json(text))

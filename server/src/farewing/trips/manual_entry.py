@@ -3,8 +3,11 @@
 import uuid
 from datetime import UTC, datetime
 
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
 from farewing.context import Context
-from farewing.errors import InvalidInputError
+from farewing.errors import ConflictError, InvalidInputError
 from farewing.trips.booking_import import add_booking, update_booking_status
 from farewing.trips.changes import change_trips
 from farewing.trips.drafts import BookingDraft, SegmentDraft, SegmentLocation
@@ -21,6 +24,8 @@ from farewing.trips.models import Booking, Segment
 from farewing.trips.queries import require_booking
 from farewing.trips.responses import build_saved_booking
 from farewing.trips.schemas import SavedBooking
+
+MAX_MANUAL_BOOKING_COUNT = 2000
 
 # What an import knew about one flight, which does not hold for another.
 FLIGHT_SPECIFIC_FIELDS = (
@@ -49,10 +54,21 @@ def build_segment_drafts(request: ManualBooking) -> list[SegmentDraft]:
     return drafts
 
 
+def enforce_booking_limit(session: Session, user_id: uuid.UUID) -> None:
+    statement = select(func.count()).where(Booking.user_id == user_id, Booking.source == "manual")
+    if session.scalars(statement).one() > MAX_MANUAL_BOOKING_COUNT:
+        raise ConflictError(
+            f"You can add up to {MAX_MANUAL_BOOKING_COUNT:,} bookings by hand. Delete an old trip first.",
+            code="booking_limit",
+        )
+
+
 def create_manual_booking(context: Context, user_id: uuid.UUID, request: ManualBooking) -> SavedBooking:
     draft = BookingDraft("manual", build_segment_drafts(request), request.confirmation_code or None)
     with change_trips(context, user_id) as session:
         booking = add_booking(session, user_id, draft).booking
+        # Counted after the insert, so that a repeated request at the limit still succeeds.
+        enforce_booking_limit(session, user_id)
     assert booking, "add_booking returns a booking for every manual draft"
     return build_saved_booking(booking)
 
