@@ -11,6 +11,7 @@ import click
 from farewing.airports.commands import export_airports, import_airport
 from farewing.forecast.commands import backtest_forecast
 from farewing.mail.commands import run_smtp
+from farewing.migration_commands import migrate_database
 
 
 @click.group()
@@ -56,6 +57,7 @@ def print_openapi() -> None:
     click.echo(json.dumps(define_api().openapi(), indent=2))
 
 
+cli.add_command(migrate_database)
 cli.add_command(run_smtp)
 cli.add_command(import_airport)
 cli.add_command(export_airports)
