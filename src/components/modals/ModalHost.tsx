@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { PortalHost } from '@gorhom/portal';
-import { useEffect, type PropsWithChildren } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
@@ -11,9 +12,22 @@ export const POPUP_HOST_NAME = 'popups';
 
 const useOpenModalStore = create(() => ({ openCount: 0 }));
 
-/** While `isOpen`, Android's back action calls `onClose` and screen readers skip the screens underneath. */
+/**
+ * While `isOpen`, screen readers skip the screens underneath, and `onClose` is called on Android's back action
+ * and when the modal's screen loses focus.
+ */
 export function useModalBehavior(isOpen: boolean, onClose: () => void): void {
+  // Undefined inside another modal, because a portal renders outside the navigator.
+  const navigation = useContext(NavigationContext);
+  const handleBlur = useEffectEvent(onClose);
   useBackHandler(isOpen, onClose);
+
+  // A modal would cover the screen that a notification, a link or a 401 opens.
+  useEffect(() => {
+    if (isOpen) {
+      return navigation?.addListener('blur', () => handleBlur());
+    }
+  }, [isOpen, navigation]);
 
   useEffect(() => {
     if (!isOpen) {

@@ -1,6 +1,6 @@
 export * from './CalendarPopup';
 export * from './ConfirmDialog';
-export { ModalHost, useModalBehavior } from './ModalHost';
+export { ModalHost } from './ModalHost';
 export * from './OptionPopup';
 export * from './OptionSearchPopup';
 export * from './Popup';

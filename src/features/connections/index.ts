@@ -3,4 +3,3 @@ export { LaterFlightsBanner } from './components/LaterFlightsBanner';
 export { OfferLayover } from './components/OfferLayover';
 export { formatRequiredTime, formatStepSummary, getOutlook } from './describeEstimate';
 export { LaterFlightsScreen } from './screens/LaterFlightsScreen';
-export { useSheetState } from './useSheetState';

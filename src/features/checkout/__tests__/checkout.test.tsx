@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
+import { navigationRef } from '@/navigation/routes';
 import { CARD_ENTRY_URL, createCheckoutHandlers } from '@dev/api/checkoutHandlers';
 import { failWithTimeout, refuseWith, type Handlers } from '@dev/api/handlers';
 import type { InMemoryApi } from '@dev/api/inMemoryApi';
@@ -180,6 +181,25 @@ it("shows a changed price before it opens the provider's site", async () => {
   await pressButton('Continue', getPriceDialog());
 
   expect(screen.getByText('farefinch.example')).toBeOnTheScreen();
+});
+
+it("asks about the booking on return from the provider's site", async () => {
+  await renderCheckout({ 'post /bookings/quote': () => handOffQuote }, 'tap.farefinch');
+
+  await pressButton('Continue to Farefinch');
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText('Did you book with Farefinch?')).toBeOnTheScreen();
+});
+
+it('closes an open popup when another screen opens', async () => {
+  await renderCheckout();
+  await pressButton(/^Maya Okafor/);
+
+  await openScreen('Inbox');
+  await advanceTime(1000);
+
+  expect(screen.queryByRole('radio', { name: /^Jonah Okafor/ })).toBeNull();
 });
 
 it('returns to a booking that was pending when the app was closed', async () => {

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Tickets from 'lucide-react-native/icons/tickets';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +14,6 @@ import { joinDetails } from '@/i18n/text';
 import { size, type Tone } from '@/theme';
 
 import { formatSpareTime, getOutlook, OUTLOOK_TONES } from '../describeEstimate';
-import { useSheetState } from '../useSheetState';
 import { ConnectionSheet } from './ConnectionSheet';
 
 const LONG_LAYOVER_MINUTES = 6 * 60;
@@ -49,7 +49,7 @@ function getTone(estimate: ConnectionEstimate, layoverMinutes: number, changesAi
 /** Until the estimate has loaded, or if it fails, shows only the length of the layover. */
 export function OfferLayover({ inbound, outbound, city }: OfferLayoverProps) {
   const { t } = useTranslation('connections');
-  const [isSheetOpen, setIsSheetOpen] = useSheetState();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const estimate = useOfferEstimate(inbound, outbound);
   const layoverMinutes = countMinutesBetween(inbound.arrivalAt, outbound.departureAt);
   const changesAirport = inbound.destination !== outbound.origin;

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApiClient } from '@/api/client';
 import { getErrorMessage } from '@/api/errors';
-import { useIsSignedIn } from '@/api/session';
 import { Notice, showToast } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 
@@ -35,8 +34,6 @@ export function MailActionDialog({
     await sendRequest(api);
     showToast(t(`${textKey}.done`));
   });
-  // A 401 opens the sign-in screen, which an open dialog would cover.
-  const isSignedIn = useIsSignedIn();
 
   function closeDialog() {
     mutation.reset();
@@ -45,7 +42,7 @@ export function MailActionDialog({
 
   return (
     <ConfirmDialog
-      isOpen={isOpen && isSignedIn}
+      isOpen={isOpen}
       icon={icon}
       title={t(`${textKey}.title`)}
       message={t(`${textKey}.message`, { email })}

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api/ApiContext';
@@ -36,9 +36,6 @@ export function PollScreen({ route, navigation }: RootScreenProps<'Poll'>) {
     api.post('/polls/{token}/close', { path: { token }, query }),
   );
   const deletion = useMutation({ mutationFn: () => api.delete('/polls/{token}', { path: { token } }) });
-
-  // A 401 opens the sign-in screen, which an open modal would cover.
-  useEffect(() => navigation.addListener('blur', () => setOpenModal(null)), [navigation]);
 
   function openOffer(snapshot: OfferSnapshot) {
     navigation.navigate('OfferDetail', {

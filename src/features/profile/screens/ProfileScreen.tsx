@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api/ApiContext';
@@ -31,9 +31,6 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const [openModal, setOpenModal] = useState<'name' | 'currency' | 'signOut' | 'delete' | null>(null);
   const closeModal = () => setOpenModal(null);
   const pendingCurrency = accountUpdate.isPending ? accountUpdate.variables.currency : null;
-
-  // A 401 opens the sign-in screen, which an open modal would cover.
-  useEffect(() => navigation.addListener('blur', () => setOpenModal(null)), [navigation]);
 
   const deletion = useMutation({
     mutationFn: () => api.delete('/account', {}),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
-import { ConnectionSheet, useSheetState } from '@/features/connections';
+import { ConnectionSheet } from '@/features/connections';
 
 import { useLayoverEstimate } from '../hooks/useTripConnections';
 import { LayoverCardView, type LayoverCardViewProps } from './LayoverCard.view';
@@ -8,7 +9,7 @@ import { LayoverCardView, type LayoverCardViewProps } from './LayoverCard.view';
 export function LayoverCard(props: Pick<LayoverCardViewProps, 'layover' | 'isItemized' | 'onOpenGuide'>) {
   const { inbound, outbound, minuteCount } = props.layover;
   const navigation = useNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useSheetState();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const estimate = useLayoverEstimate(props.layover);
 
   function openLaterFlights() {
