@@ -37,6 +37,10 @@ export function getFieldErrors(error: unknown): Record<string, string> {
   return error instanceof ApiError ? error.fieldErrors : {};
 }
 
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code ?? '');
+}
+
 export function isNotFoundError(error: Error | null): boolean {
-  return error instanceof ApiError && error.code === 'not_found';
+  return hasErrorCode(error, 'not_found');
 }

@@ -1,15 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/api/ApiContext';
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { BookingRequest, QuoteRequest } from '@/api/schema';
 import { useAccountId, useIsSignedIn } from '@/api/session';
 
 const PENDING_POLL_INTERVAL_MS = 1500;
-
-export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof ApiError && codes.includes(error.code ?? '');
-}
 
 export function isOfferGoneError(error: unknown): boolean {
   return hasErrorCode(error, 'offer_expired', 'offer_sold_out');

@@ -1,8 +1,9 @@
-import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/api/ApiContext';
 import type { TravellerInput, TravellerSummary } from '@/api/schema';
 import { useAccountId, useIsSignedIn } from '@/api/session';
+import { useListUpdate } from '@/api/useListUpdate';
 
 function useTravellersKey() {
   return ['travellers', useAccountId()];
@@ -40,19 +41,9 @@ export function useCountries() {
   });
 }
 
-/** Returns a function that shows a change in the list at once, and refetches the list in the background. */
-function useListUpdate() {
-  const queryClient = useQueryClient();
-  const queryKey = useTravellersKey();
-  return (update: (travellers: TravellerSummary[]) => TravellerSummary[]) => {
-    queryClient.setQueryData<TravellerSummary[]>(queryKey, travellers => travellers && update(travellers));
-    queryClient.invalidateQueries({ queryKey });
-  };
-}
-
 export function useSaveTraveller(travellerId?: string) {
   const api = useApi();
-  const updateList = useListUpdate();
+  const updateList = useListUpdate<TravellerSummary>(useTravellersKey());
   return useMutation({
     mutationFn: (body: TravellerInput) =>
       travellerId
@@ -69,7 +60,7 @@ export function useSaveTraveller(travellerId?: string) {
 
 export function useDeleteTraveller() {
   const api = useApi();
-  const updateList = useListUpdate();
+  const updateList = useListUpdate<TravellerSummary>(useTravellersKey());
   return useMutation({
     mutationFn: (travellerId: string) => api.delete('/travellers/{travellerId}', { path: { travellerId } }),
     onSuccess: (_, travellerId) =>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency } from '@/api/currency';
@@ -8,6 +8,7 @@ import { ApiError } from '@/api/errors';
 import type { AlertRequest } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session';
 import { showErrorToast, showToast } from '@/components/common';
+import { useActionAfterSignIn } from '@/navigation/useActionAfterSignIn';
 
 import { findMatchingAlert } from '../alertSearches';
 import { useAlerts, useSaveAlert, useSetAlertActive } from '../api';
@@ -23,7 +24,6 @@ export function useWatchPrice(request: AlertRequest) {
   const creation = useSaveAlert();
   const activation = useSetAlertActive();
   const [limitDialog, setLimitDialog] = useState({ isOpen: false, message: '' });
-  const isAwaitingSignInRef = useRef(false);
   const matchingAlert = findMatchingAlert(alerts.data ?? [], request);
 
   async function startWatching() {
@@ -44,19 +44,11 @@ export function useWatchPrice(request: AlertRequest) {
   }
 
   const watching = useMutation({ mutationFn: startWatching });
-
-  const handleFocus = useEffectEvent(() => {
-    if (isAwaitingSignInRef.current && isSignedIn) {
-      watching.mutate();
-    }
-    isAwaitingSignInRef.current = false;
-  });
-  useEffect(() => navigation.addListener('focus', () => handleFocus()), [navigation]);
+  const watchAfterSignIn = useActionAfterSignIn(() => watching.mutate());
 
   function handlePress() {
     if (!isSignedIn) {
-      isAwaitingSignInRef.current = true;
-      navigation.navigate('SignIn');
+      watchAfterSignIn();
     } else if (matchingAlert?.active) {
       navigation.navigate('AlertDetail', { alertId: matchingAlert.id });
     } else {

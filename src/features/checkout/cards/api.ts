@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { t } from 'i18next';
 
@@ -6,6 +6,7 @@ import { useApi } from '@/api/ApiContext';
 import { ApiError } from '@/api/errors';
 import type { SavedCard } from '@/api/schema';
 import { useAccountId, useIsSignedIn } from '@/api/session';
+import { useListUpdate } from '@/api/useListUpdate';
 
 import type { CardEntry } from './cardEntry';
 
@@ -22,16 +23,6 @@ export function useCards() {
   });
 }
 
-/** Returns a function that shows a change in the list at once, and refetches the list in the background. */
-function useListUpdate() {
-  const queryClient = useQueryClient();
-  const queryKey = useCardsKey();
-  return (update: (cards: SavedCard[]) => SavedCard[]) => {
-    queryClient.setQueryData<SavedCard[]>(queryKey, cards => cards && update(cards));
-    queryClient.invalidateQueries({ queryKey });
-  };
-}
-
 /** Replaces the axios error, which holds the request body and so the card number. */
 function throwProcessorError(error: unknown): never {
   const isRefused = isAxiosError(error) && error.response?.status === 422;
@@ -42,7 +33,7 @@ function throwProcessorError(error: unknown): never {
 /** Not a mutation, because the mutation cache would keep the card number in memory. */
 export function useSaveCard() {
   const api = useApi();
-  const updateList = useListUpdate();
+  const updateList = useListUpdate<SavedCard>(useCardsKey());
   return async (entry: CardEntry) => {
     const session = await api.post('/cards/sessions', {});
     await api.postExternal(session.url, entry).catch(throwProcessorError);
@@ -53,7 +44,7 @@ export function useSaveCard() {
 
 export function useDeleteCard() {
   const api = useApi();
-  const updateList = useListUpdate();
+  const updateList = useListUpdate<SavedCard>(useCardsKey());
   return useMutation({
     mutationFn: (cardId: string) => api.delete('/cards/{cardId}', { path: { cardId } }),
     onSuccess: (_, cardId) => updateList(cards => cards.filter(({ id }) => id !== cardId)),

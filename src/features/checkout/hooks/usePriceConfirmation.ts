@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
 
 import { useApi } from '@/api/ApiContext';
-import { ApiError } from '@/api/errors';
+import { ApiError, hasErrorCode } from '@/api/errors';
 import type { Quote } from '@/api/schema';
 
-import { hasErrorCode } from '../api';
 import { findPriceChange, type PriceChange } from '../priceChange';
 
 export interface PriceConfirmation {

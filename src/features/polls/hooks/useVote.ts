@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api/ApiContext';
 import type { Poll } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session';
 import { showErrorToast, showToast } from '@/components/common';
+import { useActionAfterSignIn } from '@/navigation/useActionAfterSignIn';
 
 import { usePollUpdate } from './pollQueries';
 
@@ -13,9 +12,8 @@ import { usePollUpdate } from './pollQueries';
 export function useVote(token: string, poll: Poll | undefined, onFirstVote: () => void) {
   const { t } = useTranslation('polls');
   const api = useApi();
-  const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
-  const guestOptionIdRef = useRef<string | null>(null);
+  const voteAfterSignIn = useActionAfterSignIn(castVote);
   const update = usePollUpdate(
     ({ optionId, isWithdrawal }: { optionId: string; isWithdrawal: boolean }, query) =>
       isWithdrawal
@@ -35,22 +33,13 @@ export function useVote(token: string, poll: Poll | undefined, onFirstVote: () =
 
   function toggleVote(optionId: string) {
     if (!isSignedIn) {
-      guestOptionIdRef.current = optionId;
-      navigation.navigate('SignIn');
+      voteAfterSignIn(optionId);
     } else if (optionId === poll?.votedOptionId && !update.isPending) {
       withdrawVote(optionId);
     } else {
       castVote(optionId);
     }
   }
-
-  const handleFocus = useEffectEvent(() => {
-    if (guestOptionIdRef.current !== null && isSignedIn) {
-      castVote(guestOptionIdRef.current);
-    }
-    guestOptionIdRef.current = null;
-  });
-  useEffect(() => navigation.addListener('focus', () => handleFocus()), [navigation]);
 
   return { toggleVote, pendingOptionId: update.isPending ? update.variables.optionId : null };
 }
