@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi } from '@/api/ApiContext';
-import { useIsSessionRestored, useIsSignedIn } from '@/api/session';
+import { useIsSignedIn } from '@/api/session';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { buildResultsParams } from '../laterFlights';
@@ -13,7 +14,7 @@ export function LaterFlightsScreen({ route, navigation }: RootScreenProps<'Later
   const { flightKey } = route.params;
   const api = useApi();
   const isSignedIn = useIsSignedIn();
-  const isSessionRestored = useIsSessionRestored();
+  const isFocused = useIsFocused();
   const {
     data: search,
     error,
@@ -27,15 +28,16 @@ export function LaterFlightsScreen({ route, navigation }: RootScreenProps<'Later
   });
 
   useEffect(() => {
-    if (search) {
+    // `replace` acts on the top screen of the stack, whichever screen calls it.
+    if (isFocused && search) {
       navigation.replace('Results', buildResultsParams(search));
     }
-  }, [navigation, search]);
+  }, [navigation, isFocused, search]);
 
   return (
     <LaterFlightsScreenView
       error={error}
-      isSignedOut={isSessionRestored && !isSignedIn}
+      isSignedOut={!isSignedIn}
       onRetry={refetch}
       onSignIn={() => navigation.navigate('SignIn')}
       onBack={navigation.goBack}

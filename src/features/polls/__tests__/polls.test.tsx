@@ -9,7 +9,7 @@ import type { InMemoryApi } from '@dev/api/inMemoryApi';
 import { createPollHandlers } from '@dev/api/pollHandlers';
 import { carSnapshot, flightSnapshot, hotelSnapshot } from '@dev/fixtures/offerSnapshots';
 import { applyVote, buildPoll, flightPoll, meetUpPoll } from '@dev/fixtures/polls';
-import { openScreen, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
 
 import { describeResult } from '../describePoll';
 
@@ -76,6 +76,20 @@ describe('creating', () => {
 
     expect(await screen.findByText(/These prices were out of date/)).toBeOnTheScreen();
     expect(await screen.findByRole('checkbox', { name: /TAP/ })).toBeChecked();
+  });
+
+  it('stays on the previous screen when the user goes back before the poll exists', async () => {
+    const { api } = await renderApp({ isSignedIn: true });
+    api.handlers['post /polls'] = () => new Promise(resolve => setTimeout(() => resolve(flightPoll), 3000));
+    await openScreen('CreatePoll', { source: { meetUp: { origins: ['BOS', 'LON'], month: '2027-04' } } });
+    await screen.findAllByRole('checkbox', { checked: true });
+
+    await pressControl('button', 'Create poll and share');
+    await pressControl('button', 'Back');
+    await advanceTime(3000);
+
+    expect(findRequestBody(api, 'post /polls')).toBeDefined();
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Search');
   });
 
   it('preselects the best three meet-up destinations', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api/ApiContext';
 import { useIsOffline } from '@/api/connectivity';
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { MeetUpRequest, Offer } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session';
 import { applyServerErrors, DiscardDialog, useDiscardGuard } from '@/components/form';
@@ -60,11 +60,14 @@ function PollEditor({
 
   function openPoll(token: string) {
     guard.allowLeaving();
-    navigation.replace('Poll', { token });
+    // The user may have left while the request was in flight.
+    if (navigation.isFocused()) {
+      navigation.replace('Poll', { token });
+    }
   }
 
   function showFailure(error: unknown) {
-    if (error instanceof ApiError && error.code === 'offer_expired') {
+    if (hasErrorCode(error, 'offer_expired')) {
       list.onRefresh();
       form.setError('root.server', { message: t('create.expired') });
     } else {
