@@ -1,7 +1,7 @@
 import { removeAccountQueries } from './api/persistedQueries';
 import type { SignOutStep } from './api/SignOutStepsContext';
 import { clearNotifications } from './features/notifications';
-import { clearSearchHistory } from './features/search';
+import { clearSearchForms, clearSearchHistory } from './features/search';
 import { publishWidgetSnapshot } from './features/widgets';
 
 /**
@@ -12,6 +12,7 @@ export const SIGN_OUT_STEPS: SignOutStep[] = [
   clearNotifications,
   removeAccountQueries,
   ({ services }) => services.fileShare.deleteSharedFiles(),
+  clearSearchForms,
   clearSearchHistory,
   publishWidgetSnapshot,
 ];

@@ -34,5 +34,6 @@ export { formatOccupancy } from './hotels/describeHotelSearch';
 export type { HotelCriteria, Occupancy } from './hotels/hotelForm';
 export { OccupancyPicker } from './hotels/HotelPickers';
 export { SearchScreen } from './screens/SearchScreen';
+export { clearSearchForms } from './searchFormStore';
 export { clearSearchHistory } from './searchHistoryStore';
 export { SEARCH_KIND_ICONS } from './searchKindIcons';

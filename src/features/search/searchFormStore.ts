@@ -12,6 +12,10 @@ export function updateSearchForms(changes: Partial<SearchForms>): void {
   useSearchFormStore.setState(changes);
 }
 
+export function clearSearchForms(): void {
+  updateSearchForms(EMPTY_SEARCH_FORMS);
+}
+
 export function setFlightForm(flightForm: FlightForm): void {
   updateSearchForms({ kind: 'flight', flightForm });
 }

@@ -11,6 +11,7 @@ import { flightCriteria } from '@dev/fixtures/flightResults';
 import { fillField, pressAndSettle, requestSignInCode, signInByEmail } from '@dev/testing/accountActions';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
 
+import { fillSearchForm, useSearchFormStore } from '../../search/searchFormStore';
 import { addRecentSearch, useSearchHistoryStore } from '../../search/searchHistoryStore';
 
 async function renderSignIn(options?: Parameters<typeof renderApp>[0]) {
@@ -126,5 +127,14 @@ describe('after a 401', () => {
 
     expect(getAccountId()).toBe('other-account');
     expect(useSearchHistoryStore.getState().recentSearches).toHaveLength(0);
+  });
+
+  it('empties the search form when another account signs in', async () => {
+    fillSearchForm(flightCriteria);
+    await renderExpiredSession({ ...ACCOUNT, id: 'other-account' });
+
+    await signInByEmail('other@example.com');
+
+    expect(useSearchFormStore.getState().flightForm.origin).toBeNull();
   });
 });
