@@ -28,7 +28,7 @@ export function createAccountHandlers(): Handlers {
   };
 }
 
-export function createTravellerHandlers(initialTravellers = TRAVELLERS): Handlers {
+function createTravellerHandlers(initialTravellers = TRAVELLERS): Handlers {
   const travellers = new Map(initialTravellers.map(traveller => [traveller.id, traveller]));
   let createdCount = 0;
 

@@ -21,7 +21,7 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
 };
 
 /** Opens the screen that a `farewing://` or web URL names, on top of the current one. Ignores other URLs. */
-export function openDeepLink(url: string): void {
+function openDeepLink(url: string): void {
   const state = getStateFromPath(url.replace(URL_PREFIX_PATTERN, ''), LINK_CONFIG);
   const action = state && getActionFromState(state, LINK_CONFIG);
   if (action) {

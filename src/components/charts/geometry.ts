@@ -19,7 +19,7 @@ export interface Scale {
 }
 
 /** Returns epoch milliseconds. A date without a time is midnight in the phone's time zone. */
-export function parseTime(isoValue: string): number {
+function parseTime(isoValue: string): number {
   return moment(isoValue).valueOf();
 }
 
@@ -40,7 +40,7 @@ export function getPriceDomain(points: ChartPoint[]): Interval {
 }
 
 /** Maps `value` linearly. A domain of zero length maps to the end of the range. */
-export function scaleValue(value: number, { domain, range }: Scale): number {
+function scaleValue(value: number, { domain, range }: Scale): number {
   const fraction = domain[0] === domain[1] ? 1 : (value - domain[0]) / (domain[1] - domain[0]);
   return range[0] + fraction * (range[1] - range[0]);
 }

@@ -20,7 +20,7 @@ const MAX_FITTED_WORLD_SHARE = 0.75;
 // Leaves room for the labels, which are above their markers.
 const FIT_PADDING = { top: 48, bottom: 24, horizontal: 36 };
 
-export function clampWorldSize(worldSize: number, viewport: Viewport): number {
+function clampWorldSize(worldSize: number, viewport: Viewport): number {
   'worklet';
   return Math.max(Math.min(worldSize, MAX_WORLD_SIZE), viewport.width, viewport.height);
 }

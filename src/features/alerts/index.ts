@@ -1,4 +1,4 @@
-export { buildAlertListKey, fetchAlerts, useAlerts } from './api';
+export { buildAlertListKey, fetchAlerts } from './api';
 export { AlertSync } from './components/AlertSync';
 export { WatchPriceButton } from './components/WatchPriceButton';
 export { formatAlertTitle, isSoldOut } from './describeAlert';

@@ -16,7 +16,6 @@ export {
   isFlightOver,
   LIVE_WINDOW_MS,
   sortByRelevance,
-  type LiveFlight,
   type StatusFields,
 } from './liveFlight';
 export { FlightDetailScreen } from './screens/FlightDetailScreen';

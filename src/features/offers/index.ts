@@ -1,6 +1,6 @@
 export { DealBadge } from './components/DealBadge';
 export { OfferSummary, OfferThumbnail } from './components/OfferSummary';
-export { describeOffer, type OfferDescription } from './describeOffer';
+export { describeOffer } from './describeOffer';
 export { LegLines } from './flights/LegLines';
 export { useListedOffers } from './hooks/useListedOffers';
 export { SEARCH_RESULTS_KEY } from './hooks/useSearchResults';

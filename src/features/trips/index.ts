@@ -1,11 +1,10 @@
-export { useInvalidateTrips, useTrip, useTripList } from './api';
+export { useInvalidateTrips } from './api';
 export { FlightSync } from './components/FlightSync';
 export { BookingReference } from './components/BookingDetails';
 export { TripSync } from './components/TripSync';
 export { buildLocationValue, type BookingPrefill } from './form/bookingForm';
-export { useUpcomingSegments } from './hooks/useLiveSegments';
 export { useNextFlights } from './hooks/useNextFlights';
-export { applyStatuses, listLiveFlightKeys } from './liveSegments';
+export { applyStatuses } from './liveSegments';
 export { refreshFlightReminders } from './reminders';
 export { BookingFormScreen } from './screens/BookingFormScreen';
 export { FlightScreen } from './screens/FlightScreen';

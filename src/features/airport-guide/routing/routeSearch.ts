@@ -43,7 +43,7 @@ function getOutgoingEdges(graph: WalkwayGraph): Edge[][] {
   return outgoingEdges;
 }
 
-export function getNodePoint(graph: WalkwayGraph, nodeIndex: number): MapPoint {
+function getNodePoint(graph: WalkwayGraph, nodeIndex: number): MapPoint {
   const [x, y, level] = graph.nodes[nodeIndex];
   return { x, y, level };
 }
