@@ -84,3 +84,9 @@ export function addToDate(isoDate: string, amount: number, unit: 'days' | 'month
 export function countDaysBetween(start: string, end: string): number {
   return moment.utc(end.slice(0, 10)).diff(moment.utc(start.slice(0, 10)), 'days');
 }
+
+/** Counts started 24-hour periods by the local clock, so that a change of UTC offset adds none. At least 1. */
+export function countStartedDays(start: string, end: string): number {
+  const startsAnotherDay = end.slice(11, 16) > start.slice(11, 16);
+  return Math.max(countDaysBetween(start, end) + Number(startsAnotherDay), 1);
+}

@@ -1,4 +1,11 @@
-import { countDaysBetween, formatDate, formatDateRange, formatDuration, formatTime } from '../dates';
+import {
+  countStartedDays,
+  countDaysBetween,
+  formatDate,
+  formatDateRange,
+  formatDuration,
+  formatTime,
+} from '../dates';
 import { formatExactPrice, formatPrice } from '../money';
 import { setRegionalSettings } from '../regionalSettings';
 
@@ -49,4 +56,8 @@ it.each([
   ['30.675', 'KWD', 'KWD\u00a030.675'],
 ])('formats %s %s with the decimals of its currency', (amount, currency, expected) => {
   expect(formatExactPrice(amount, currency)).toBe(expected);
+});
+
+it('counts no extra day when daylight saving time ends', () => {
+  expect(countStartedDays('2027-10-29T10:00:00+02:00', '2027-11-02T10:00:00+01:00')).toBe(4);
 });

@@ -1,5 +1,5 @@
 import type { Car, CarQuery, CarRate, Offer } from '@/api/schema';
-import { countDaysBetween } from '@/i18n/dates';
+import { countStartedDays } from '@/i18n/dates';
 
 import { CHEAPEST_SORT, groupOffers, indexBy, type ResultRow, type ResultSort } from '../resultRows';
 import type { SearchResults } from '../searchResults';
@@ -40,10 +40,9 @@ export const CAR_SORTS: ResultSort<CarRow>[] = [
   { id: 'topRated', getScore: ({ car }) => -(car.rating ?? 0) },
 ];
 
-/** Counts started 24-hour periods by the local clock, as suppliers charge. */
+/** Suppliers charge for each started day. */
 export function countRentalDays({ pickupAt, dropOffAt }: Pick<CarQuery, 'pickupAt' | 'dropOffAt'>): number {
-  const startsAnotherDay = dropOffAt.slice(11, 16) > pickupAt.slice(11, 16);
-  return Math.max(countDaysBetween(pickupAt, dropOffAt) + Number(startsAnotherDay), 1);
+  return countStartedDays(pickupAt, dropOffAt);
 }
 
 export function buildCarRows(results: SearchResults): CarRow[] {

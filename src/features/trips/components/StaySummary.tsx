@@ -6,8 +6,7 @@ import { Linking, Platform, StyleSheet } from 'react-native';
 import type { SegmentLocation } from '@/api/schema';
 import { showToast } from '@/components/common';
 import { Badge, Card, Column, Divider, IconTile, LinkRow, Row, Text } from '@/components/ui';
-import { countMinutesBetween, DAY_MINUTES } from '@/i18n/countdown';
-import { countDaysBetween } from '@/i18n/dates';
+import { countDaysBetween, countStartedDays } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
@@ -29,7 +28,7 @@ export function StaySummary({ stay }: { stay: OwnedStay }) {
   const isHotel = stay.kind === 'hotel';
   const duration = isHotel
     ? t('counts.night', { count: countDaysBetween(startAt, endAt) })
-    : t('counts.day', { count: Math.ceil(countMinutesBetween(startAt, endAt) / DAY_MINUTES) });
+    : t('counts.day', { count: countStartedDays(startAt, endAt) });
   return (
     <>
       <Card style={styles.summary}>
