@@ -26,6 +26,7 @@ console.log(`
   Preview  http://127.0.0.1:${PREVIEW_PORT}
   Stories  http://127.0.0.1:${PREVIEW_PORT}/stories
   API      http://${DEV_HOST}:${API_PORT}
+  Fakes    http://${DEV_HOST}:${API_PORT}/dev
   SMTP     127.0.0.1:${SMTP_PORT}
   Metro    http://${DEV_HOST}:${RCT_METRO_PORT}
 `);
