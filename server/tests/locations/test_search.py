@@ -21,6 +21,7 @@ def search_codes(query):
         ("  Rome ", "ROM"),
         ("münchen", "MUC"),
         ("heathrow", "LHR"),
+        ("guatemala city", "GUA"),
         ("newyork", "NYC"),
         ("Portland, Maine", "PWM"),
         ("Boston (BOS)", "BOS"),

@@ -13,7 +13,19 @@ COUNTRIES_WITH_REGIONS = {"US", "CA", "AU"}
 ALIAS_LANGUAGES = {"en", "de", "fr", "es", "pt", "it", "nl", "sv", "da", "no", "fi", "pl", "cs", "tr", "ru"}
 # A city excludes airports below this share of its busiest airport's rank, such as business airfields.
 MIN_CITY_RANK_SHARE = 0.05
-CITY_NAME_OVERRIDES = {"New York City": "New York", "Washington D.C.": "Washington"}
+# By city code, where the data names a suburb or an official form instead of the name that travellers use.
+CITY_NAME_OVERRIDES = {
+    "BAH": "Bahrain",
+    "CHS": "Charleston",
+    "CKG": "Chongqing",
+    "DJJ": "Jayapura",
+    "FOC": "Fuzhou",
+    "GUA": "Guatemala City",
+    "NYC": "New York",
+    "POS": "Port of Spain",
+    "RDU": "Raleigh-Durham",
+    "WAS": "Washington",
+}
 
 Row = dict[str, Any]
 
@@ -44,7 +56,7 @@ def get_rank(row: Row) -> float:
 def build_entry(
     kind: Literal["airport", "city"], row: Row, city_row: Row, airport_rows: list[Row]
 ) -> CatalogEntry:
-    city_name = CITY_NAME_OVERRIDES.get(city_row["city_name_list"][0], city_row["city_name_list"][0])
+    city_name = CITY_NAME_OVERRIDES.get(city_row["iata_code"], city_row["city_name_list"][0])
     location = Location(
         code=row["iata_code"],
         kind=kind,
