@@ -44,11 +44,17 @@ test('acceptance 9: a budget of 100 lists only destinations up to 100, and says 
 
 test('a destination chosen on the map opens flights at its price', async ({ page }) => {
   await searchAnywhere(page, 'Boston', '600');
-  const marker = page.getByRole('button', { name: /^Show / }).last();
-  const markerLabel = (await marker.getAttribute('aria-label')) ?? '';
+  const markerLabel =
+    (await page
+      .getByRole('button', { name: /^Show / })
+      .last()
+      .getAttribute('aria-label')) ?? '';
+  const row = page.getByRole('button', { name: new RegExp(`^${/^Show (.+), /.exec(markerLabel)?.[1]} ·`) });
 
-  await marker.click();
-  await page.getByRole('button', { name: new RegExp(`^${/^Show (.+), /.exec(markerLabel)?.[1]} ·`) }).click();
+  await page.getByRole('button', { name: markerLabel }).click();
+  // The list recycles its rows until it has scrolled to the chosen one.
+  await expect(row).toBeInViewport();
+  await row.click();
 
   await expectCheapestResult(page, parsePrice(markerLabel));
 });
