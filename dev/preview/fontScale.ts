@@ -17,10 +17,13 @@ function scaleTextElements(fontScale: number): void {
   }
 }
 
-/** react-native-web drops the prop, so it is read from the components that rendered `element`. */
+/** react-native-web drops the font scaling props, so they are read from the components that rendered `element`. */
 function readMaxFontSizeMultiplier(element: Element): number {
   let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1].return;
   while (fiber && typeof fiber.type !== 'string') {
+    if (fiber.memoizedProps?.allowFontScaling === false) {
+      return 1;
+    }
     if (fiber.memoizedProps?.maxFontSizeMultiplier) {
       return fiber.memoizedProps.maxFontSizeMultiplier;
     }

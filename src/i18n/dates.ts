@@ -37,7 +37,8 @@ export function formatTime(isoDateTime: string): string {
   const options: Intl.DateTimeFormatOptions = getRegionalSettings().uses24HourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
-  return getFormatter(options).format(parseWallClock(isoDateTime));
+  // A no-break space keeps AM or PM on the same line as the digits.
+  return getFormatter(options).format(parseWallClock(isoDateTime)).replace(/\s/g, '\u00A0');
 }
 
 /** Names the month once when both dates are in it: "Mar 9 – 16" or "9 – 16 Mar". Hermes lacks formatRange. */

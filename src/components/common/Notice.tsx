@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text, TextButton, Touchable } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { radius, size, spacing, useTheme, type Tone } from '@/theme';
 
 interface NoticeProps {
@@ -17,10 +18,11 @@ interface NoticeProps {
 /** A tinted one-line message with an optional action. */
 export function Notice({ icon, message, tone = 'warning', action, dismissal }: NoticeProps) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <Row style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Row fill wrap justify="flex-end" style={styles.content}>
-        <Row gap="sm" style={styles.message}>
+        <Row gap="sm" style={[styles.message, hasLargeText && styles.fullWidth]}>
           <Icon icon={icon} color={tone} />
           <Text weight="semibold" color={tone}>
             {message}
@@ -48,4 +50,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
   },
   message: { flexGrow: 1, flexBasis: '65%', minHeight: size.touchTarget, paddingVertical: spacing.sm },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -23,7 +23,7 @@ export function PriceFooter({ price, caption, action }: PriceFooterProps) {
           </Text>
         </View>
         <View style={styles.half}>
-          <Button {...action} />
+          <Button isCompact {...action} />
         </View>
       </Row>
     </ScreenFooter>

@@ -14,6 +14,7 @@ export * from './PhotoGallery';
 export * from './PhotoViewer';
 export * from './PriceFooter';
 export * from './RemotePhoto';
+export * from './RowCardsSkeleton';
 export * from './Screen';
 export * from './StateCard';
 export * from './TimeText';

@@ -23,6 +23,8 @@ export interface ButtonProps {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   isLoading?: boolean;
+  /** Limits system font scaling, for a button that shares a header or a footer row. */
+  isCompact?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -35,6 +37,7 @@ export function Button({
   icon,
   trailingIcon,
   isLoading,
+  isCompact,
   disabled,
   style,
 }: ButtonProps) {
@@ -53,7 +56,13 @@ export function Button({
       {/* Stays in the layout while loading, so that the button keeps its size. */}
       <Row gap="sm" justify="center" style={isLoading && styles.hidden}>
         {icon && <Icon icon={icon} color={content} />}
-        <Text variant={size === 'large' ? 'title' : 'body'} weight="bold" color={content} align="center">
+        <Text
+          variant={size === 'large' ? 'title' : 'body'}
+          weight="bold"
+          color={content}
+          align="center"
+          isCompact={isCompact}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} color={content} />}

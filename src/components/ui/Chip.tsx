@@ -72,6 +72,8 @@ export function ChipRow({ children }: PropsWithChildren) {
 const useStyles = createStyles(colors => ({
   chip: {
     minHeight: size.chip,
+    // Wraps a label that is wider than its row.
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -3,14 +3,12 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
 import { isNotFoundError } from '@/api/errors';
-import { ErrorCard, StateCard } from '@/components/common';
-import { Column, Skeleton, SkeletonBlock } from '@/components/ui';
+import { ErrorCard, RowCardsSkeleton, StateCard } from '@/components/common';
 import { SignedOutCard } from '@/features/auth';
 import type { LoadState } from '@/hooks/useLoadState';
-import { radius } from '@/theme';
 
 interface AlertsPlaceholderProps extends LoadState {
-  skeletonHeights: number[];
+  skeletonRowCounts: number[];
   onSignIn: () => void;
 }
 
@@ -18,7 +16,7 @@ interface AlertsPlaceholderProps extends LoadState {
 export function AlertsPlaceholder({
   isSignedIn,
   error,
-  skeletonHeights,
+  skeletonRowCounts,
   onRefresh,
   onSignIn,
 }: AlertsPlaceholderProps) {
@@ -41,13 +39,5 @@ export function AlertsPlaceholder({
   if (error) {
     return <ErrorCard error={error} onRetry={onRefresh} />;
   }
-  return (
-    <Skeleton>
-      <Column gap="md">
-        {skeletonHeights.map((height, index) => (
-          <SkeletonBlock key={index} height={height} borderRadius={radius.card} />
-        ))}
-      </Column>
-    </Skeleton>
-  );
+  return <RowCardsSkeleton rowCounts={skeletonRowCounts} />;
 }

@@ -45,7 +45,7 @@ export function AlertDetailScreenView(props: AlertDetailScreenViewProps) {
         <LoadedAlert {...props} alert={alert} />
       ) : (
         <ScreenBody>
-          <AlertsPlaceholder {...props} skeletonHeights={[380, 116]} />
+          <AlertsPlaceholder {...props} skeletonRowCounts={[6, 2]} />
         </ScreenBody>
       )}
     </Screen>

@@ -32,6 +32,7 @@ export function AlertsScreenView(props: AlertsScreenViewProps) {
           isSignedIn && (
             <Button
               size="small"
+              isCompact
               variant="secondary"
               icon={Plus}
               label={t('newAlert')}
@@ -64,7 +65,7 @@ export function AlertsScreenView(props: AlertsScreenViewProps) {
         </ScreenBody>
       ) : (
         <ScreenBody>
-          <AlertsPlaceholder {...props} skeletonHeights={[116, 116, 116]} />
+          <AlertsPlaceholder {...props} skeletonRowCounts={[2, 2, 2]} />
         </ScreenBody>
       )}
     </Screen>

@@ -59,7 +59,7 @@ export function CodeForm({ email, onSubmit, onResend, onChangeEmail }: CodeFormP
         <Text color="secondary" align="center">
           {t('code.message')}
         </Text>
-        <Text variant="value" align="center">
+        <Text variant="value" align="center" isCompact>
           {email}
         </Text>
       </Column>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/form';
 import { Badge, Column, Row, Text } from '@/components/ui';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { COMPACT_FONT_SCALE } from '@/theme';
 
 import {
   detectBrand,
@@ -47,6 +48,7 @@ export function CardFields({
         formatText={formatCardNumber}
         inputMode="numeric"
         autoComplete="cc-number"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         maxLength={30}
       />
       <FieldPair gap="md" align={hasLargeText ? 'stretch' : 'flex-start'}>

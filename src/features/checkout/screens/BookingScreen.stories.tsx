@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
 import { buildInAppBooking, priceDropBooking, watchedBooking } from '@dev/fixtures/checkout';
+import { FIXTURE_NOW } from '@dev/fixtures/clock';
 import { noop } from '@dev/stories/noop';
 
 import { NotificationPrompt } from '../components/NotificationPrompt';
@@ -15,7 +16,7 @@ const meta = {
     error: null,
     isSignedIn: true,
     isOffline: false,
-    cachedAt: Date.now(),
+    cachedAt: FIXTURE_NOW,
     onOpenTrip: noop,
     onRetry: noop,
     onChangeCard: noop,

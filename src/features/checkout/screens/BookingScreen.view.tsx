@@ -3,7 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { InAppBooking } from '@/api/schema';
-import { ErrorCard, OfflineBanner, Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
+import {
+  ErrorCard,
+  OfflineBanner,
+  RowCardsSkeleton,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  StackHeader,
+} from '@/components/common';
 import { Button, type ButtonProps } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 
@@ -13,7 +21,6 @@ import { FactRow } from '../components/FactRow';
 import { OfferCard } from '../components/OfferCard';
 import { PriceBreakdownCard } from '../components/PriceBreakdownCard';
 import { PriceWatchCard } from '../components/PriceWatchCard';
-import { RowCardsSkeleton } from '../components/RowCard';
 
 interface BookingScreenViewProps {
   booking?: InAppBooking;

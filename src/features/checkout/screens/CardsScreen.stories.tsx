@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
 import { CARDS } from '@dev/fixtures/checkout';
+import { FIXTURE_NOW } from '@dev/fixtures/clock';
 import { noop } from '@dev/stories/noop';
 
 import { CardsScreenView } from './CardsScreen.view';
@@ -13,7 +14,7 @@ const meta = {
     cards: CARDS,
     error: null,
     isOffline: false,
-    cachedAt: Date.now(),
+    cachedAt: FIXTURE_NOW,
     onRefresh: noop,
     onAdd: noop,
     onDelete: noop,

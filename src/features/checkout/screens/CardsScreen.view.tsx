@@ -8,6 +8,7 @@ import type { SavedCard } from '@/api/schema';
 import {
   ErrorCard,
   OfflineBanner,
+  RowCardsSkeleton,
   Screen,
   ScreenBody,
   ScreenFooter,
@@ -17,7 +18,7 @@ import {
 import { Button, Divider, IconButton, IconTile, ListRow } from '@/components/ui';
 
 import { describeCard, formatCardName } from '../cards/describeCard';
-import { RowCard, RowCardsSkeleton } from '../components/RowCard';
+import { RowCard } from '../components/RowCard';
 
 interface CardsScreenViewProps {
   cards?: SavedCard[];

@@ -2,11 +2,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorCard, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
+import { ErrorCard, RowCardsSkeleton, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
 import { SignedOutCard } from '@/features/auth';
 
 import { isOfferGoneError } from '../api';
-import { RowCardsSkeleton } from '../components/RowCard';
 
 interface CheckoutUnavailableViewProps {
   error: Error | null;

@@ -1,5 +1,6 @@
 import { AirlineTile, DayOffset, TimeText } from '@/components/common';
 import { Badge, Column, Row, Text, TouchableCard } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDate } from '@/i18n/dates';
 import { formatFlightNumber, joinDetails } from '@/i18n/text';
 import { createStyles, spacing } from '@/theme';
@@ -24,13 +25,14 @@ interface FlightCardProps {
 
 export function FlightCard({ flight, now, onPress }: FlightCardProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { label, status, startAt, endAt, isCancelled } = flight;
   return (
     <TouchableCard label={joinDetails(label, summarizeFlight(flight, now))} onPress={() => onPress()}>
       <Row gap="md">
         <AirlineTile airline={flight.airline} />
         <Row fill wrap gap="xs">
-          <Column style={styles.titles}>
+          <Column style={[styles.titles, hasLargeText && styles.fullWidth]}>
             <Text variant="title">{label || formatFlightRoute(flight)}</Text>
             <Text variant="caption" color="caption">
               {joinDetails(
@@ -102,5 +104,6 @@ export function FlightCard({ flight, now, onPress }: FlightCardProps) {
 
 const useStyles = createStyles(colors => ({
   titles: { flexGrow: 1, flexBasis: '55%' },
+  fullWidth: { flexBasis: '100%' },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.hairline },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AirlineTile } from '@/components/common';
 import { Badge, Column, Row, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDate } from '@/i18n/dates';
 import { formatFlightNumber, joinDetails } from '@/i18n/text';
 
@@ -17,6 +18,7 @@ interface FlightHeadingProps {
 
 export function FlightHeading({ flight, now, isStatusPending }: FlightHeadingProps) {
   const { t } = useTranslation('flightStatus');
+  const hasLargeText = useHasLargeText();
   const { status } = flight;
   const isStale = isStatusStale(flight, now);
   const feet = getFlightPhase(flight, now) === 'enRoute' && !isStale && status?.altitudeFt;
@@ -24,7 +26,7 @@ export function FlightHeading({ flight, now, isStatusPending }: FlightHeadingPro
     <Row gap="md">
       <AirlineTile airline={flight.airline} />
       <Row fill wrap gap="xs">
-        <Column style={styles.titles}>
+        <Column style={[styles.titles, hasLargeText && styles.fullWidth]}>
           <Text variant="title" role="heading">
             {joinDetails(formatFlightNumber(flight), formatDate(flight.startAt, 'withWeekday'))}
           </Text>
@@ -41,4 +43,7 @@ export function FlightHeading({ flight, now, isStatusPending }: FlightHeadingPro
   );
 }
 
-const styles = StyleSheet.create({ titles: { flexGrow: 1, flexBasis: '60%' } });
+const styles = StyleSheet.create({
+  titles: { flexGrow: 1, flexBasis: '60%' },
+  fullWidth: { flexBasis: '100%' },
+});

@@ -37,7 +37,7 @@ function Endpoint({ flight, side }: { flight: LiveFlight; side: 'departure' | 'a
 
   return (
     <Column accessible fill align={alignment}>
-      <Text variant="caption" weight="medium" color="caption" align={textAlignment}>
+      <Text variant="caption" weight="medium" color="caption" align={textAlignment} isCompact>
         {joinDetails(location.city, location.code)}
       </Text>
       <Row gap="xxs">
@@ -50,8 +50,8 @@ function Endpoint({ flight, side }: { flight: LiveFlight; side: 'departure' | 'a
         />
         <DayOffset departureAt={flight.startAt} arrivalAt={at} />
       </Row>
-      <Text variant="caption" color="caption" align={textAlignment}>
-        <ScheduledTime times={times} />
+      <Text variant="caption" color="caption" align={textAlignment} isCompact>
+        <ScheduledTime times={times} isCompact />
         {times && isOffSchedule(times) && DETAIL_SEPARATOR}
         {describeTime()}
       </Text>

@@ -61,6 +61,7 @@ export function FollowFooter({ flight, tracking }: FollowFooterProps) {
           <IconButton icon={Pencil} color="secondary" label={t('follow.editLabel')} onPress={openPopup} />
           <Button
             size="small"
+            isCompact
             variant="neutral"
             label={t('follow.stop')}
             isLoading={untrackFlight.isPending}

@@ -5,11 +5,19 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 
-import { ErrorCard, OfflineBanner, Screen, ScreenBody, StateCard, TabHeader } from '@/components/common';
-import { Column, Row, Skeleton, SkeletonBlock, Text, TextButton } from '@/components/ui';
+import {
+  ErrorCard,
+  OfflineBanner,
+  RowCardsSkeleton,
+  Screen,
+  ScreenBody,
+  StateCard,
+  TabHeader,
+} from '@/components/common';
+import { Column, Row, Text, TextButton } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 import type { LoadState } from '@/hooks/useLoadState';
-import { radius, size, spacing } from '@/theme';
+import { size, spacing } from '@/theme';
 
 import { FlightCard } from '../components/FlightCard';
 import { useFlightClock } from '../hooks/useFlightClock';
@@ -162,11 +170,7 @@ function TrackedPlaceholder({
   if (error) {
     return <ErrorCard error={error} onRetry={onRefresh} />;
   }
-  return (
-    <Skeleton>
-      <SkeletonBlock height={172} borderRadius={radius.card} />
-    </Skeleton>
-  );
+  return <RowCardsSkeleton rowCounts={[3]} />;
 }
 
 const styles = StyleSheet.create({ heading: { minHeight: size.touchTarget, marginBottom: -spacing.sm } });

@@ -67,7 +67,9 @@ export function GmailStatusCard({ gmail }: { gmail: GmailStatus }) {
       <Row gap="md">
         <IconTile icon={Mail} tone={STATE_TONES[state]} />
         <Column fill gap="xs">
-          <Text variant="title">{gmail.email}</Text>
+          <Text variant="title" isCompact>
+            {gmail.email}
+          </Text>
           <Badge label={t(`gmail.states.${state}`)} tone={STATE_TONES[state]} />
         </Column>
       </Row>

@@ -7,17 +7,16 @@ import { isNotFoundError } from '@/api/errors';
 import {
   ErrorCard,
   OfflineBanner,
+  RowCardsSkeleton,
   Screen,
   ScreenBody,
   ScreenFooter,
   StackHeader,
   StateCard,
 } from '@/components/common';
-import { Column, Skeleton, SkeletonBlock } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 import type { LoadState } from '@/hooks/useLoadState';
 import { navigationRef } from '@/navigation/routes';
-import { radius } from '@/theme';
 
 export interface MailScreenProps extends LoadState {
   onBack: () => void;
@@ -69,12 +68,5 @@ function Placeholder({ isSignedIn, error, onRefresh, onBack }: MailScreenProps) 
   if (error) {
     return <ErrorCard error={error} onRetry={onRefresh} />;
   }
-  return (
-    <Skeleton>
-      <Column gap="md">
-        <SkeletonBlock height={180} borderRadius={radius.card} />
-        <SkeletonBlock height={140} borderRadius={radius.card} />
-      </Column>
-    </Skeleton>
-  );
+  return <RowCardsSkeleton rowCounts={[3, 2]} />;
 }

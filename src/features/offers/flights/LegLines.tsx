@@ -1,5 +1,5 @@
 import type { OfferSnapshot } from '@/api/schema';
-import { Column } from '@/components/ui';
+import { Column, Text } from '@/components/ui';
 
 import { indexBy } from '../resultRows';
 import { summarizeLeg } from './flightRows';
@@ -7,11 +7,16 @@ import { LegLine } from './LegLine';
 
 export function LegLines({ snapshot }: { snapshot: OfferSnapshot }) {
   const airlinesByCode = indexBy(snapshot.airlines, airline => airline.code);
+  const legs = snapshot.legs.map(leg => summarizeLeg(leg, airlinesByCode));
+  const airlineNames = new Set(legs.flatMap(leg => leg.airlines.map(airline => airline.name)));
   return (
     <Column gap="sm">
-      {snapshot.legs.map(leg => (
-        <LegLine key={leg.id} leg={summarizeLeg(leg, airlinesByCode)} />
+      {legs.map(leg => (
+        <LegLine key={leg.id} leg={leg} />
       ))}
+      <Text variant="caption" color="caption">
+        {[...airlineNames].join(', ')}
+      </Text>
     </Column>
   );
 }

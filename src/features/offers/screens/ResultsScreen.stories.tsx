@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
+import { WatchPriceButtonView } from '@/features/alerts';
 import { LaterFlightsBanner } from '@/features/connections';
 import { selfTransferResults } from '@dev/fixtures/connections';
 import { ForecastBanner } from '@/features/forecast';
@@ -14,6 +15,7 @@ import { multiCityCriteria, multiCityResults, nearbyCriteria, nearbyResults } fr
 import { noop } from '@dev/stories/noop';
 
 import { FilterSheet } from '../components/FilterSheet';
+import { ShareButton } from '../components/ShareButton';
 import { EMPTY_FLIGHT_FILTERS, type FlightFilters } from '../flights/flightFilters';
 import { flightResultKind } from '../flights/flightResultKind';
 import type { FlightRow } from '../flights/flightRows';
@@ -28,6 +30,12 @@ const meta = {
     results: guestFlightResults,
     error: null,
     banner: <ForecastBanner criteria={flightCriteria} onPress={noop} />,
+    headerActions: (
+      <>
+        <WatchPriceButtonView placement="header" isWatching={false} isPending={false} onPress={noop} />
+        <ShareButton onPress={noop} />
+      </>
+    ),
     selection: { sortId: 'cheapest', filters: EMPTY_FLIGHT_FILTERS },
     isStale: false,
     isRefreshing: false,
@@ -114,7 +122,12 @@ export const TimedOut: Story = { args: { results: undefined, error: new ApiError
 export const Offline: Story = { args: { isOffline: true } };
 
 export const MultiCity: Story = {
-  args: { criteria: multiCityCriteria, results: multiCityResults, banner: null },
+  args: {
+    criteria: multiCityCriteria,
+    headerActions: <ShareButton onPress={noop} />,
+    results: multiCityResults,
+    banner: null,
+  },
 };
 
 export const NearbyAirports: Story = {

@@ -2,13 +2,20 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import type { PollSummary } from '@/api/schema';
-import { ErrorCard, OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
-import { Card, Column, IconTile, LinkRow, Row, Skeleton, SkeletonBlock, Text } from '@/components/ui';
+import {
+  ErrorCard,
+  OfflineBanner,
+  RowCardsSkeleton,
+  Screen,
+  ScreenBody,
+  StackHeader,
+  StateCard,
+} from '@/components/common';
+import { Card, Column, IconTile, LinkRow, Text } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 import { SEARCH_KIND_ICONS } from '@/features/search';
 import type { LoadState } from '@/hooks/useLoadState';
 import { joinDetails } from '@/i18n/text';
-import { size } from '@/theme';
 
 import { formatOwner } from '../describePoll';
 
@@ -108,19 +115,5 @@ function PollGroup({ title, polls, onOpenPoll }: PollGroupProps) {
 }
 
 function ListSkeleton() {
-  return (
-    <Skeleton>
-      <Card>
-        {[0, 1, 2].map(index => (
-          <Row key={index} gap="md">
-            <SkeletonBlock width={size.tile} height={size.tile} />
-            <Column fill gap="sm">
-              <SkeletonBlock width="70%" height={16} />
-              <SkeletonBlock width="40%" height={12} />
-            </Column>
-          </Row>
-        ))}
-      </Card>
-    </Skeleton>
-  );
+  return <RowCardsSkeleton rowCounts={[3]} />;
 }

@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
+import { FIXTURE_NOW } from '@dev/fixtures/clock';
 import { TRAVELLERS } from '@dev/fixtures/travellers';
 import { noop } from '@dev/stories/noop';
 
@@ -25,7 +26,7 @@ const meta = {
     ],
     error: null,
     isOffline: false,
-    cachedAt: Date.now(),
+    cachedAt: FIXTURE_NOW,
     onRefresh: noop,
     onAdd: noop,
     onEdit: noop,

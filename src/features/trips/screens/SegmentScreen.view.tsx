@@ -3,11 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CarSegment, HotelSegment, TripBooking } from '@/api/schema';
-import { OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
-import { Column, Skeleton, SkeletonBlock } from '@/components/ui';
+import {
+  OfflineBanner,
+  RowCardsSkeleton,
+  Screen,
+  ScreenBody,
+  StackHeader,
+  StateCard,
+} from '@/components/common';
 import type { LoadState } from '@/hooks/useLoadState';
 import { formatDateRange } from '@/i18n/dates';
-import { radius } from '@/theme';
 
 import { BookingDetails } from '../components/BookingDetails';
 import { StaySummary } from '../components/StaySummary';
@@ -79,12 +84,7 @@ function Body({
   }
   return (
     <ScreenBody>
-      <Skeleton>
-        <Column gap="md">
-          <SkeletonBlock height={220} borderRadius={radius.card} />
-          <SkeletonBlock height={160} borderRadius={radius.card} />
-        </Column>
-      </Skeleton>
+      <RowCardsSkeleton rowCounts={[4, 3]} />
     </ScreenBody>
   );
 }

@@ -56,6 +56,7 @@ export function TripsScreenView(props: TripsScreenViewProps) {
           isSignedIn && (
             <Button
               size="small"
+              isCompact
               variant="secondary"
               icon={Plus}
               label={t('addBooking')}
