@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Mapping
+from contextlib import suppress
 from typing import TypeVar
 
 import aiohttp
@@ -9,6 +10,7 @@ from pydantic import BaseModel, ValidationError
 
 from farewing.settings import ProviderEndpoint
 
+MAX_CONNECTION_RETRY_COUNT = 2
 MAX_RESPONSE_BYTES = 16 * 1024 * 1024
 # Below the app's 20 s timeout, so that the app receives the error instead of timing out itself.
 REQUEST_TIMEOUT = aiohttp.ClientTimeout(total=15)
@@ -44,6 +46,19 @@ async def close_http_session() -> None:
         await session.close()
 
 
+async def retry_closed_connection(
+    request: aiohttp.ClientRequest, handler: aiohttp.ClientHandlerType
+) -> aiohttp.ClientResponse:
+    """A provider can close an idle connection just as it is reused, and aiohttp does not retry a POST.
+
+    Every request of the provider API is safe to repeat.
+    """
+    for _ in range(MAX_CONNECTION_RETRY_COUNT):
+        with suppress(aiohttp.ServerDisconnectedError, aiohttp.ClientOSError):
+            return await handler(request)
+    return await handler(request)
+
+
 class ProviderClient:
     def __init__(self, endpoint: ProviderEndpoint) -> None:
         self._base_url = str(endpoint.url).rstrip("/")
@@ -62,6 +77,7 @@ class ProviderClient:
                 data=body.model_dump_json() if body else None,
                 headers={**self._headers, **(headers or {})},
                 allow_redirects=False,
+                middlewares=[retry_closed_connection],
             ) as response:
                 if response.status >= 300:
                     raise ProviderError(
