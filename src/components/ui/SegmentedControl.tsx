@@ -48,8 +48,10 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(colors => ({
   track: {
     flexDirection: 'row',
-    padding: spacing.xs,
+    padding: spacing.xs - 1,
     borderRadius: radius.inset,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.page,
   },
   segment: {

@@ -53,7 +53,14 @@ export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowPr
   const time = type !== 'layover' && (
     <>
       <TimeText isoDateTime={at} weight="bold" />
-      <Text variant="caption" color="caption" align="right" numberOfLines={2} adjustsFontSizeToFit>
+      {/* A single word shrinks to fit; with a second line it would break in the middle. */}
+      <Text
+        variant="caption"
+        color="caption"
+        align="right"
+        numberOfLines={/[\s-]/.test(location.city) ? 2 : 1}
+        adjustsFontSizeToFit
+      >
         {location.city}
       </Text>
     </>
