@@ -89,7 +89,7 @@ export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowPr
 });
 
 const useStyles = createStyles(colors => ({
-  time: { width: 60, paddingTop: 14 },
+  time: { width: 66, paddingTop: 14 },
   rail: { width: 24, alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   dot: {
