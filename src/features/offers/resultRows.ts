@@ -36,19 +36,23 @@ export function groupOffers(offers: Offer[], compareOffers = compareOfferPrices)
   });
 }
 
-function compareRows<Row extends ResultRow>(sort: ResultSort<Row>, first: Row, second: Row): number {
-  return sort.getScore(first) - sort.getScore(second) || first.price - second.price;
+/** Scores each row once, into typed arrays, so that a comparison does not read the rows themselves. */
+function createIndexComparator<Row extends ResultRow>(rows: Row[], sort: ResultSort<Row>) {
+  const scores = new Float64Array(rows.map(sort.getScore));
+  const prices = new Float64Array(rows.map(row => row.price));
+  return (first: number, second: number) => scores[first] - scores[second] || prices[first] - prices[second];
 }
 
 export function sortRows<Row extends ResultRow>(rows: Row[], sort: ResultSort<Row>): Row[] {
-  return [...rows].sort((first, second) => compareRows(sort, first, second));
+  return [...rows.keys()].sort(createIndexComparator(rows, sort)).map(index => rows[index]);
 }
 
 /** Returns the row that `sortRows` would put first, without sorting. */
 export function findTopRow<Row extends ResultRow>(rows: Row[], sort: ResultSort<Row>): Row | undefined {
-  return rows.length === 0
-    ? undefined
-    : rows.reduce((topRow, row) => (compareRows(sort, row, topRow) < 0 ? row : topRow));
+  const compareIndexes = createIndexComparator(rows, sort);
+  return rows.at(
+    rows.reduce((topIndex, _, index) => (compareIndexes(index, topIndex) < 0 ? index : topIndex), 0),
+  );
 }
 
 export function indexBy<Item>(items: Item[], getKey: (item: Item) => string): Record<string, Item> {
