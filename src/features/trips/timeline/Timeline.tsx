@@ -92,21 +92,23 @@ export function Timeline({
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {header}
-        {days.map(day => (
+        {/* One flat list, so that a row keeps its open sheet when a delay moves it to another day. */}
+        {days.flatMap(day => [
           <View key={day.key} onLayout={event => recordDayOffset(day.key, event.nativeEvent.layout.y)}>
             <Text variant="title" role="heading" style={styles.dayHeading}>
               {formatDate(day.date, 'dayHeading')}
             </Text>
-            {day.entries.map(entry => (
+          </View>,
+          ...day.entries.map(entry => (
+            <View key={entry.key} style={styles.row}>
               <TimelineRow
-                key={entry.key}
                 entry={entry}
                 onOpenSegment={onOpenSegment}
                 onOpenLayoverGuide={onOpenLayoverGuide}
               />
-            ))}
-          </View>
-        ))}
+            </View>
+          )),
+        ])}
         {footer}
       </ScrollView>
     </>
@@ -132,4 +134,6 @@ export function TimelineSkeleton() {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
   dayHeading: { marginBottom: spacing.sm },
+  // Cancels the gap, so that the line through a day's rows is continuous.
+  row: { marginTop: -spacing.md },
 });
