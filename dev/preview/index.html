@@ -8,20 +8,20 @@
     <title>Farewing preview</title>
     <style>
       @font-face {
-        font-family: Pretendard-Regular;
-        src: url(/assets/assets/fonts/Pretendard-Regular.otf);
+        font-family: FarewingSans-Regular;
+        src: url(/assets/assets/fonts/FarewingSans-Regular.otf);
       }
       @font-face {
-        font-family: Pretendard-Medium;
-        src: url(/assets/assets/fonts/Pretendard-Medium.otf);
+        font-family: FarewingSans-Medium;
+        src: url(/assets/assets/fonts/FarewingSans-Medium.otf);
       }
       @font-face {
-        font-family: Pretendard-SemiBold;
-        src: url(/assets/assets/fonts/Pretendard-SemiBold.otf);
+        font-family: FarewingSans-SemiBold;
+        src: url(/assets/assets/fonts/FarewingSans-SemiBold.otf);
       }
       @font-face {
-        font-family: Pretendard-Bold;
-        src: url(/assets/assets/fonts/Pretendard-Bold.otf);
+        font-family: FarewingSans-Bold;
+        src: url(/assets/assets/fonts/FarewingSans-Bold.otf);
       }
       * {
         scrollbar-width: none;
@@ -29,7 +29,7 @@
       body {
         margin: 0;
         background: light-dark(#d9dce3, #000);
-        font-family: Pretendard-Regular;
+        font-family: FarewingSans-Regular;
         text-rendering: geometricPrecision;
       }
       button {

@@ -19,10 +19,10 @@ export const size = {
 };
 
 export const fontFamilies = {
-  regular: 'Pretendard-Regular',
-  medium: 'Pretendard-Medium',
-  semibold: 'Pretendard-SemiBold',
-  bold: 'Pretendard-Bold',
+  regular: 'FarewingSans-Regular',
+  medium: 'FarewingSans-Medium',
+  semibold: 'FarewingSans-SemiBold',
+  bold: 'FarewingSans-Bold',
 };
 
 export const typography = {
