@@ -1,8 +1,14 @@
 export const DETAIL_SEPARATOR = ' · ';
+const ZERO_WIDTH_SPACE = '\u200B';
 
 /** Joins the parts that are present: "Mar 9 · 1 adult". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(DETAIL_SEPARATOR);
+}
+
+/** Lets a long address wrap before its "@" instead of inside a word. Not for text that can be copied. */
+export function formatEmailAddress(address: string): string {
+  return address.replace('@', `${ZERO_WIDTH_SPACE}@`);
 }
 
 export function formatFlightNumber({ carrier, number }: { carrier: string; number: number }): string {

@@ -8,6 +8,7 @@ import {
 } from '../dates';
 import { formatExactPrice, formatPrice } from '../money';
 import { setRegionalSettings } from '../regionalSettings';
+import { formatEmailAddress } from '../text';
 
 beforeEach(() => setRegionalSettings({ locale: 'en-US', uses24HourClock: true }));
 
@@ -60,4 +61,8 @@ it.each([
 
 it('counts no extra day when daylight saving time ends', () => {
   expect(countStartedDays('2027-10-29T10:00:00+02:00', '2027-11-02T10:00:00+01:00')).toBe(4);
+});
+
+it('allows a line break before the domain of an e-mail address', () => {
+  expect(formatEmailAddress('maya@example.com')).toBe('maya\u200B@example.com');
 });

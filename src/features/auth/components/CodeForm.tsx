@@ -8,6 +8,7 @@ import { showToast } from '@/components/common';
 import { applyServerErrors, FormError, FormTextField } from '@/components/form';
 import { Button, Column, Icon, Text, TextButton } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
+import { formatEmailAddress } from '@/i18n/text';
 import { createStyles, radius, spacing } from '@/theme';
 
 const CODE_LENGTH = 6;
@@ -60,7 +61,7 @@ export function CodeForm({ email, onSubmit, onResend, onChangeEmail }: CodeFormP
           {t('code.message')}
         </Text>
         <Text variant="value" align="center" isCompact>
-          {email}
+          {formatEmailAddress(email)}
         </Text>
       </Column>
       <FormTextField

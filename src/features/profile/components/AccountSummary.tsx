@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { SessionAccount } from '@/api/session';
 import { Avatar, Column, Icon, Text, Touchable } from '@/components/ui';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { joinDetails } from '@/i18n/text';
+import { formatEmailAddress, joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
 export function AccountSummary({ account, onPress }: { account: SessionAccount; onPress: () => void }) {
@@ -19,7 +19,7 @@ export function AccountSummary({ account, onPress }: { account: SessionAccount; 
         <Text variant="heading" color={account.displayName ? 'text' : 'accent'}>
           {title}
         </Text>
-        <Text color="caption">{account.email ?? t('appleAccount')}</Text>
+        <Text color="caption">{account.email ? formatEmailAddress(account.email) : t('appleAccount')}</Text>
       </Column>
       <Icon icon={ChevronRight} color="caption" />
     </Touchable>
