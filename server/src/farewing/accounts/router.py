@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Path, Response
 
-from farewing.accounts import deletion, export, service, travellers
+from farewing.accounts import deletion, export, export_archive, service, travellers
 from farewing.accounts.countries import get_country_names
 from farewing.accounts.schemas import (
     AccountExport,
@@ -17,6 +17,7 @@ from farewing.accounts.schemas import (
 from farewing.auth.dependencies import CurrentUser
 from farewing.auth.schemas import Account
 from farewing.context import AppContext
+from farewing.mail.schemas import TemporaryLink
 from farewing.rate_limit import RateLimit, enforce_rate_limit
 
 EXPORT_LIMIT = RateLimit(
@@ -56,6 +57,17 @@ def delete_account(context: AppContext, user: CurrentUser) -> None:
 @router.get("/account/export", dependencies=[Depends(limit_exports)])
 def export_account(context: AppContext, user: CurrentUser) -> AccountExport:
     return export.export_account(context, user.id)
+
+
+@router.post("/account/export/link", dependencies=[Depends(limit_exports)])
+def create_export_link(context: AppContext, user: CurrentUser) -> TemporaryLink:
+    """A ZIP archive of the export, messages and tickets. The link works once, for two minutes."""
+    return export_archive.create_archive_link(context, user.id)
+
+
+@router.get("/account-archives/{token}", include_in_schema=False)
+def get_export_archive(token: Annotated[str, Path(max_length=64)], context: AppContext) -> Response:
+    return export_archive.build_archive_response(context, token)
 
 
 @router.get("/countries")
