@@ -34,6 +34,10 @@ function readMaxFontSizeMultiplier(element: Element): number {
 
 export function emulateFontScale(fontScale: number): void {
   Dimensions.get('window').fontScale = fontScale;
+  // react-native-web resets the scale whenever the window is resized.
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = fontScale;
+  });
   new MutationObserver(() => scaleTextElements(fontScale)).observe(rootElement, {
     childList: true,
     subtree: true,
