@@ -3,6 +3,7 @@
 import hashlib
 import re
 from collections import defaultdict
+from collections.abc import Hashable
 from functools import lru_cache
 
 from farewing.locations.distance import compute_distance_km
@@ -22,7 +23,8 @@ def normalize_name(name: str) -> str:
     return " ".join(sorted(tokens - GENERIC_WORDS or tokens))
 
 
-def compute_stable_id(*parts: object) -> str:
+@lru_cache(maxsize=10_000, typed=True)
+def compute_stable_id(*parts: Hashable) -> str:
     return hashlib.blake2b(repr(parts).encode(), digest_size=6).hexdigest()
 
 

@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 from farewing.locations.schemas import Location
 
 BOOKING_HORIZON = timedelta(days=365)
+MAX_DEADLINE_DISTANCE = 2 * BOOKING_HORIZON
 
 
 def find_date_error(travel_date: date, location: Location, now: datetime) -> str | None:
@@ -23,6 +24,6 @@ def build_local_datetime(local_date: date, local_time: time, zone: ZoneInfo) -> 
 
 def localize_deadline(deadline: datetime | None, zone_name: str, now: datetime) -> datetime | None:
     """Return `deadline` in the zone, or None when it has passed or is too distant to be valid."""
-    if deadline is None or not now < deadline < now + 2 * BOOKING_HORIZON:
+    if deadline is None or not now < deadline < now + MAX_DEADLINE_DISTANCE:
         return None
     return deadline.astimezone(ZoneInfo(zone_name))

@@ -3,6 +3,8 @@
 import asyncio
 import uuid
 from collections.abc import AsyncIterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from contextvars import copy_context
 from datetime import UTC, datetime, timedelta
 
 import structlog
@@ -23,6 +25,10 @@ PARTIAL_RESULT_REUSE_DURATION = timedelta(seconds=15)
 PROCESSING_ALLOWANCE = timedelta(seconds=5)
 
 logger = structlog.get_logger()
+
+# Keeps a large response from blocking the event loop. With one thread, batches complete in the order of
+# merging, which matters because each omits the records of the earlier ones.
+_merge_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="merge")
 
 # The event loop holds only weak references to tasks.
 _running_fan_outs: dict[uuid.UUID, asyncio.Task[None]] = {}
@@ -83,13 +89,16 @@ async def fetch_batches(
     """Yield exactly one batch per provider, in order of arrival."""
     merger = create_merger(search.query, rates, search.created_at)
 
+    def build_batch(provider_code: str, response_body: bytes) -> OfferBatch:
+        return price_batch(search, provider_code, merger.merge_batch(response_body), rates, datetime.now(UTC))
+
     async def fetch_batch(provider: OfferProvider) -> OfferBatch:
         structlog.contextvars.bind_contextvars(provider=provider.code)
         try:
             async with asyncio.timeout(timeout_seconds):
                 response_body = await provider.fetch_offers(search.query)
-            return price_batch(
-                search, provider.code, merger.merge_batch(response_body), rates, datetime.now(UTC)
+            return await asyncio.wrap_future(
+                _merge_executor.submit(copy_context().run, build_batch, provider.code, response_body)
             )
         except TimeoutError:
             logger.warning("provider_timed_out", timeout_seconds=timeout_seconds)

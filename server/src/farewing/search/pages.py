@@ -1,12 +1,13 @@
 """Builds the gzip-compressed `OfferPage` bodies of `GET /offers`."""
 
-import gzip
+import asyncio
 import uuid
 from collections.abc import Iterable
 from datetime import timedelta
 
 from async_lru import alru_cache
 from pydantic.alias_generators import to_camel
+from zlib_ng import gzip_ng
 
 from farewing.context import Context
 from farewing.errors import NotFoundError
@@ -48,7 +49,7 @@ async def load_compressed_page(
 
     progress = build_progress(search, latest_batch, is_overdue, include_deals)
     body = serialize_page(progress, batches, include_deals)
-    return gzip.compress(body, COMPRESSION_LEVEL), progress.is_complete
+    return await asyncio.to_thread(gzip_ng.compress, body, COMPRESSION_LEVEL), progress.is_complete
 
 
 def build_progress(

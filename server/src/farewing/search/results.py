@@ -23,14 +23,13 @@ def get_offer_rank(offer: Offer) -> tuple[bool, Decimal]:
     return offer.payload.kind == "flight" and offer.payload.bag_fee is None, offer.price
 
 
-def parse_results(
+def serialize_results(
     context: Context, search: Search, batches: list[StoredBatch], include_deals: bool
-) -> SearchResults:
+) -> bytes:
+    """Return the JSON of one `OfferPage` with all of `batches`."""
     latest_batch = batches[-1] if batches else None
     progress = build_progress(search, latest_batch, is_search_overdue(context, search), include_deals)
-    return SearchResults(
-        search, OfferPage.model_validate_json(serialize_page(progress, batches, include_deals))
-    )
+    return serialize_page(progress, batches, include_deals)
 
 
 async def run_search(
@@ -47,4 +46,5 @@ async def collect_results(context: Context, search: Search, *, include_deals: bo
     # The fan-out may be running in another process.
     while len(batches) < len(search.providers) and not is_search_overdue(context, search):
         batches += await store.read_batches(context, search.id, len(batches), LONG_POLL_TIMEOUT)
-    return parse_results(context, search, batches, include_deals)
+    page_json = serialize_results(context, search, batches, include_deals)
+    return SearchResults(search, OfferPage.model_validate_json(page_json))

@@ -4,13 +4,14 @@ import uuid
 from typing import Annotated
 
 from pydantic import Field, StringConstraints
+from pydantic_core import from_json
 
 from farewing.context import Context
 from farewing.errors import NotFoundError
 from farewing.schemas import ApiModel
 from farewing.search import store
-from farewing.search.results import SearchResults, get_offer_rank, parse_results
-from farewing.search.schemas import Offer, OfferCatalog, OfferSnapshot
+from farewing.search.results import SearchResults, get_offer_rank, serialize_results
+from farewing.search.schemas import Offer, OfferCatalog, OfferPage, OfferSnapshot
 
 OfferId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9.-]+$", max_length=100)]
 
@@ -73,18 +74,21 @@ async def capture_offer(context: Context, offer_id: str, *, include_deals: bool)
 async def capture_offers(
     context: Context, offer_ids: list[str], *, include_deals: bool
 ) -> list[CapturedOffer]:
-    """Like `capture_offer` for each of `offer_ids`, but parses each search once."""
+    """Like `capture_offer` for each of `offer_ids`, but reads each search once."""
     results_by_search_id: dict[str, SearchResults] = {}
     offers = []
     for offer_id in offer_ids:
         search_id = offer_id.partition(".")[0]
         if search_id not in results_by_search_id:
-            results_by_search_id[search_id] = await load_results(context, search_id, include_deals)
+            results_by_search_id[search_id] = await load_results(context, search_id, offer_ids, include_deals)
         offers.append(await capture_listed_offer(context, results_by_search_id[search_id], offer_id))
     return offers
 
 
-async def load_results(context: Context, search_id: str, include_deals: bool) -> SearchResults:
+async def load_results(
+    context: Context, search_id: str, offer_ids: list[str], include_deals: bool
+) -> SearchResults:
+    """Return the results of the search, reduced to the items that `offer_ids` sell."""
     try:
         search_uuid = uuid.UUID(search_id)
     except ValueError:
@@ -92,7 +96,22 @@ async def load_results(context: Context, search_id: str, include_deals: bool) ->
     search = await store.find_search(context, search_uuid)
     if search is None:
         raise OfferExpiredError
-    return parse_results(context, search, await store.read_batches(context, search.id, 0), include_deals)
+    batches = await store.read_batches(context, search.id, 0)
+    return SearchResults(
+        search, parse_items(serialize_results(context, search, batches, include_deals), offer_ids)
+    )
+
+
+def parse_items(page_json: bytes, offer_ids: list[str]) -> OfferPage:
+    """Drop the other items before validation, which takes several times as long as parsing."""
+    page = from_json(page_json)
+    item_ids = {offer["itemId"] for offer in page["offers"] if offer["id"] in offer_ids}
+    page["offers"] = [offer for offer in page["offers"] if offer["itemId"] in item_ids]
+    for name in ("itineraries", "hotels", "cars"):
+        page[name] = [item for item in page[name] if item["id"] in item_ids]
+    leg_ids = {leg_id for itinerary in page["itineraries"] for leg_id in itinerary["legIds"]}
+    page["legs"] = [leg for leg in page["legs"] if leg["id"] in leg_ids]
+    return OfferPage.model_validate(page)
 
 
 async def capture_listed_offer(context: Context, results: SearchResults, offer_id: str) -> CapturedOffer:

@@ -2,14 +2,21 @@
 
 import hashlib
 from datetime import datetime, timedelta
+from functools import lru_cache
 from itertools import pairwise
 from zoneinfo import ZoneInfo
 
-from farewing.locations.service import find_airport, get_location
-from farewing.providers.flight_offers import FlightQueryLeg, ProviderFlight, ProviderLeg
+from farewing.locations.service import find_airport
+from farewing.providers.flight_offers import FlightQuery, FlightQueryLeg, ProviderFlight, ProviderLeg
 from farewing.search.flights.schemas import Flight, Leg
 
 MAX_FLIGHT_DURATION = timedelta(hours=26)
+
+
+@lru_cache(maxsize=10_000)
+def find_airport_zone(code: str) -> ZoneInfo | None:
+    airport = find_airport(code)
+    return ZoneInfo(airport.tz) if airport else None
 
 
 def compute_leg_id(leg: ProviderLeg) -> str:
@@ -30,10 +37,14 @@ def is_possible_leg(leg: ProviderLeg) -> bool:
 
 def is_possible_flight(flight: ProviderFlight) -> bool:
     return (
-        find_airport(flight.origin) is not None
-        and find_airport(flight.destination) is not None
+        find_airport_zone(flight.origin) is not None
+        and find_airport_zone(flight.destination) is not None
         and timedelta(0) < flight.arrival_at - flight.departure_at <= MAX_FLIGHT_DURATION
     )
+
+
+def matches_query(legs: list[Leg], query: FlightQuery) -> bool:
+    return len(legs) == len(query.legs) and all(map(matches_query_leg, legs, query.legs))
 
 
 def matches_query_leg(leg: Leg, query_leg: FlightQueryLeg) -> bool:
@@ -66,8 +77,8 @@ def build_flight(flight: ProviderFlight) -> Flight:
         operating_carrier=flight.operating_carrier if flight.operating_carrier != flight.carrier else None,
         origin=flight.origin,
         destination=flight.destination,
-        departure_at=flight.departure_at.astimezone(ZoneInfo(get_location(flight.origin).tz)),
-        arrival_at=flight.arrival_at.astimezone(ZoneInfo(get_location(flight.destination).tz)),
+        departure_at=flight.departure_at.astimezone(find_airport_zone(flight.origin)),
+        arrival_at=flight.arrival_at.astimezone(find_airport_zone(flight.destination)),
         duration_minutes=count_minutes(flight.departure_at, flight.arrival_at),
         aircraft=flight.aircraft,
         amenities=flight.amenities,

@@ -9,7 +9,7 @@ from farewing.search.flights.legs import (
     compute_leg_id,
     is_possible_itinerary,
     is_possible_leg,
-    matches_query_leg,
+    matches_query,
 )
 from farewing.search.flights.schemas import FlightFare, Itinerary, Leg
 from farewing.search.merging import MergedBatch, MergedOffer, parse_batch
@@ -37,18 +37,12 @@ class FlightMerger:
     def merge_batch(self, response_body: bytes) -> MergedBatch:
         batch = parse_batch(FlightOfferBatch, response_body)
         valid_legs = {source.id: leg for source in batch.legs if (leg := self._normalize_leg(source))}
-        # For each leg of the query, the legs that answer it, by the provider's id.
-        candidates = [
-            {leg_id: leg for leg_id, leg in valid_legs.items() if matches_query_leg(leg, query_leg)}
-            for query_leg in self._query.legs
-        ]
         new_records = OfferCatalog()
         offers = []
         for offer in batch.offers:
-            choices = zip(candidates, offer.leg_ids, strict=False)
-            legs = [legs_by_id[leg_id] for legs_by_id, leg_id in choices if leg_id in legs_by_id]
-            if len(legs) == len(offer.leg_ids) == len(candidates) and is_possible_itinerary(legs):
-                offers.append(self._build_offer(offer, self._add_itinerary(legs, new_records)))
+            legs = [valid_legs[source_id] for source_id in offer.leg_ids if source_id in valid_legs]
+            if len(legs) == len(offer.leg_ids) and (itinerary_id := self._add_itinerary(legs, new_records)):
+                offers.append(self._build_offer(offer, itinerary_id))
         return MergedBatch(offers, new_records, received_offer_count=len(batch.offers))
 
     def _normalize_leg(self, leg: ProviderLeg) -> Leg | None:
@@ -58,14 +52,18 @@ class FlightMerger:
             self._legs[leg_id] = build_leg(leg_id, leg)
         return self._legs.get(leg_id)
 
-    def _add_itinerary(self, legs: list[Leg], new_records: OfferCatalog) -> str:
+    def _add_itinerary(self, legs: list[Leg], new_records: OfferCatalog) -> str | None:
+        """Return the id of the itinerary, or None when `legs` do not answer the query."""
         leg_ids = [leg.id for leg in legs]
         itinerary_id = "-".join(leg_ids)
-        if itinerary_id not in self._sent_itinerary_ids:
-            self._sent_itinerary_ids.add(itinerary_id)
-            new_records.itineraries.append(Itinerary(id=itinerary_id, leg_ids=leg_ids))
-            for leg in legs:
-                self._add_leg(leg, new_records)
+        if itinerary_id in self._sent_itinerary_ids:
+            return itinerary_id
+        if not (matches_query(legs, self._query) and is_possible_itinerary(legs)):
+            return None
+        self._sent_itinerary_ids.add(itinerary_id)
+        new_records.itineraries.append(Itinerary(id=itinerary_id, leg_ids=leg_ids))
+        for leg in legs:
+            self._add_leg(leg, new_records)
         return itinerary_id
 
     def _add_leg(self, leg: Leg, new_records: OfferCatalog) -> None:
@@ -74,15 +72,14 @@ class FlightMerger:
         self._sent_leg_ids.add(leg.id)
         new_records.legs.append(leg)
         for flight in leg.flights:
-            airport_codes = {flight.origin, flight.destination} - self._sent_airport_codes
-            airline_codes = {
-                flight.carrier,
-                flight.operating_carrier or flight.carrier,
-            } - self._sent_airline_codes
-            self._sent_airport_codes |= airport_codes
-            self._sent_airline_codes |= airline_codes
-            new_records.airports.extend(map(get_location, airport_codes))
-            new_records.airlines.extend(map(get_airline, airline_codes))
+            for airport_code in (flight.origin, flight.destination):
+                if airport_code not in self._sent_airport_codes:
+                    self._sent_airport_codes.add(airport_code)
+                    new_records.airports.append(get_location(airport_code))
+            for airline_code in (flight.carrier, flight.operating_carrier):
+                if airline_code and airline_code not in self._sent_airline_codes:
+                    self._sent_airline_codes.add(airline_code)
+                    new_records.airlines.append(get_airline(airline_code))
 
     def _build_offer(self, offer: ProviderFlightOffer, itinerary_id: str) -> MergedOffer:
         bag_fee = compute_bag_fee(offer, self._query)
