@@ -7,9 +7,15 @@ from typing import Protocol
 
 import structlog
 from celery import Celery
+from kombu import Queue
 from kombu.exceptions import OperationalError
 
 from farewing.settings import Settings
+
+DEFAULT_QUEUE = "celery"
+# A checkout fails after 120 s, so it must not wait behind a backlog of other tasks.
+CHECKOUT_QUEUE = "checkouts"
+CHECKOUT_TASK_NAMES = ["bookings.process_checkout", "bookings.queue_due_checkouts"]
 
 logger = structlog.get_logger()
 
@@ -38,10 +44,17 @@ class TaskQueue(Protocol):
 def create_celery(settings: Settings) -> Celery:
     celery = Celery("farewing", broker=settings.redis_url, set_as_current=False)
     celery.conf.update(
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            # A worker takes its next task from the first of `task_queues` that is not empty.
+            "queue_order_strategy": "priority",
+        },
         broker_connection_max_retries=None,
         task_acks_late=True,
         task_ignore_result=True,
+        task_default_queue=DEFAULT_QUEUE,
+        task_queues=[Queue(CHECKOUT_QUEUE, routing_key=CHECKOUT_QUEUE), Queue(DEFAULT_QUEUE)],
+        task_routes={name: {"queue": CHECKOUT_QUEUE} for name in CHECKOUT_TASK_NAMES},
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,

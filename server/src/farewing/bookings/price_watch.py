@@ -28,7 +28,7 @@ WATCH_TASK_NAME = "bookings.check_price_watch"
 CHECK_INTERVAL = timedelta(days=1)
 # A check that was lost, or that no provider answered, is repeated after this.
 CHECK_LEASE = timedelta(hours=1)
-# Bounds the searches that can be ahead of a checkout in the task queue.
+# Bounds the searches that can be ahead of other tasks in the queue.
 MAX_QUEUED_CHECK_COUNT = 10
 
 
