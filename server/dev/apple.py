@@ -51,21 +51,23 @@ class FakeAppleIdProvider:
         self._redis.setnx(f"{self._prefix}:key", generate_private_jwk())
         return cast(rsa.RSAPrivateKey, RSAAlgorithm.from_jwk(str(self._redis.get(f"{self._prefix}:key"))))
 
+    def sign_token(self, claims: dict[str, object]) -> str:
+        common_claims = {"iss": APPLE_ISSUER, "aud": CLIENT_ID, "iat": datetime.now(UTC)}
+        key = jwt.Key.load(self._private_key, "RS256")
+        return jwt.encode(common_claims | claims, key, headers={"kid": KEY_ID})
+
     def issue_credential(self, email: str, **claim_overrides: object) -> AppleCredential:
         """Return what the phone receives when the Apple ID `email` authorizes the app."""
         nonce, code = secrets.token_hex(), secrets.token_hex()
         claims = {
-            "iss": APPLE_ISSUER,
-            "aud": CLIENT_ID,
             "sub": hashlib.sha256(email.encode()).hexdigest(),
-            "iat": datetime.now(UTC),
             "exp": datetime.now(UTC) + TOKEN_LIFETIME,
             "nonce": hashlib.sha256(nonce.encode()).hexdigest(),
             "email": email,
             "email_verified": True,
             **claim_overrides,
         }
-        token = jwt.encode(claims, jwt.Key.load(self._private_key, "RS256"), headers={"kid": KEY_ID})
+        token = self.sign_token(claims)
         self._redis.set(f"{self._prefix}:code:{code}", token, ex=CODE_LIFETIME)
         return AppleCredential(identity_token=token, authorization_code=code, nonce=nonce)
 

@@ -1,1 +1,6 @@
-PUBLIC_ROUTES = ["POST /auth/apple", "POST /auth/email", "POST /auth/email/code"]
+PUBLIC_ROUTES = [
+    "POST /auth/apple",
+    "POST /auth/apple/notifications",
+    "POST /auth/email",
+    "POST /auth/email/code",
+]

@@ -1,4 +1,6 @@
 import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import jwt
 import structlog
@@ -19,21 +21,31 @@ from farewing.providers.http import ProviderError
 logger = structlog.get_logger()
 
 
-async def sign_in_with_apple(context: Context, request: AppleSignInRequest) -> AccountSession:
-    provider = context.adapters.apple_id_provider
-    if provider is None:
+def get_apple_provider(context: Context) -> AppleIdProvider:
+    if context.adapters.apple_id_provider is None:
         raise NotConfiguredError(
             "Sign in with Apple isn't available on this server. Use your e-mail instead."
         )
+    return context.adapters.apple_id_provider
+
+
+@contextmanager
+def translate_apple_errors() -> Iterator[None]:
     try:
-        identity = await verify_identity_token(provider, request.identity_token, request.nonce)
-        refresh_token = await fetch_refresh_token(provider, identity, request.authorization_code)
+        yield
     except (jwt.InvalidTokenError, InvalidGrantError) as error:
         logger.info("apple_credential_rejected", error_type=type(error).__name__)
         raise UnauthorizedError("Apple couldn't confirm this sign-in. Please try again.") from error
     except ProviderError as error:
         logger.warning("apple_unavailable", reason=str(error))
         raise UnavailableError("We can't reach Apple right now. Please try again.") from error
+
+
+async def sign_in_with_apple(context: Context, request: AppleSignInRequest) -> AccountSession:
+    provider = get_apple_provider(context)
+    with translate_apple_errors():
+        identity = await verify_identity_token(provider, request.identity_token, request.nonce)
+        refresh_token = await fetch_refresh_token(provider, identity, request.authorization_code)
     return await asyncio.to_thread(start_apple_session, context, request, identity, refresh_token)
 
 

@@ -1,8 +1,9 @@
-"""Verification of Apple's identity token."""
+"""Verification of the tokens that Apple signs."""
 
 import hashlib
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Any
 
 import jwt
 
@@ -18,20 +19,27 @@ class AppleIdentity:
     verified_email: str | None
 
 
-async def verify_identity_token(provider: AppleIdProvider, token: str, nonce: str) -> AppleIdentity:
-    """Raise jwt.InvalidTokenError unless Apple issued `token` for one of our client ids and for `nonce`."""
+async def decode_apple_token(
+    provider: AppleIdProvider, token: str, required_claims: list[str]
+) -> dict[str, Any]:
+    """Raise jwt.InvalidTokenError unless Apple issued `token` for one of our client ids."""
     key = await provider.fetch_signing_key(jwt.get_unverified_header(token).get("kid", ""))
     if key is None:
         raise jwt.InvalidTokenError("Unknown kid")
-    claims = jwt.decode(
+    return jwt.decode(
         token,
         key,
         algorithms=["RS256"],
         issuer=APPLE_ISSUER,
         audience=provider.client_ids,
         leeway=MAX_CLOCK_SKEW,
-        options={"require": ["exp", "sub", "nonce"]},
+        options={"require": required_claims},
     )
+
+
+async def verify_identity_token(provider: AppleIdProvider, token: str, nonce: str) -> AppleIdentity:
+    """Raise jwt.InvalidTokenError unless `token` is valid and was issued for `nonce`."""
+    claims = await decode_apple_token(provider, token, ["exp", "sub", "nonce"])
     if claims["nonce"] != hashlib.sha256(nonce.encode()).hexdigest():
         raise jwt.InvalidTokenError("The nonce claim is not the SHA-256 of nonce")
     # Apple sends this claim as a Boolean or as a string.

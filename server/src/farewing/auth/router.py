@@ -2,9 +2,15 @@ from datetime import timedelta
 
 from fastapi import APIRouter, Depends
 
-from farewing.auth import apple_sign_in, email_sign_in, sessions
+from farewing.auth import apple_notifications, apple_sign_in, email_sign_in, sessions
 from farewing.auth.dependencies import BearerCredentials, CurrentUser
-from farewing.auth.schemas import AccountSession, AppleSignInRequest, EmailSignInRequest, SignInCodeRequest
+from farewing.auth.schemas import (
+    AccountSession,
+    AppleNotification,
+    AppleSignInRequest,
+    EmailSignInRequest,
+    SignInCodeRequest,
+)
 from farewing.context import AppContext
 from farewing.rate_limit import ClientAddress, RateLimit, enforce_rate_limit
 
@@ -20,6 +26,12 @@ async def limit_sign_ins(context: AppContext, client_address: ClientAddress) -> 
 @router.post("/apple", dependencies=[Depends(limit_sign_ins)])
 async def sign_in_with_apple(request: AppleSignInRequest, context: AppContext) -> AccountSession:
     return await apple_sign_in.sign_in_with_apple(context, request)
+
+
+@router.post("/apple/notifications", dependencies=[Depends(limit_sign_ins)])
+async def receive_apple_notification(notification: AppleNotification, context: AppContext) -> None:
+    """For Apple. Ends the sessions of a user who has revoked the app or deleted their Apple ID."""
+    await apple_notifications.apply_apple_notification(context, notification.payload)
 
 
 @router.post("/email/code", status_code=204)

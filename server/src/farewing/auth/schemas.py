@@ -42,3 +42,7 @@ class AppleSignInRequest(SignInRequest):
     authorization_code: str = Field(min_length=1, max_length=1024)
     nonce: str = Field(min_length=1, max_length=256, description="The value whose SHA-256 the token holds.")
     display_name: UserText = Field("", description="Apple gives the name only at the first authorization.")
+
+
+class AppleNotification(ApiModel):
+    payload: str = Field(min_length=1, max_length=8192, description="A JWT that Apple has signed.")

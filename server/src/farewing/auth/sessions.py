@@ -47,6 +47,13 @@ def end_session(context: Context, user_id: uuid.UUID, token: str) -> None:
     close_topic(context, build_topic("user", user_id))
 
 
+def end_earlier_sessions(context: Context, user_id: uuid.UUID, started_before: datetime) -> None:
+    is_earlier = UserSession.expires_at < started_before + SESSION_LIFETIME
+    with context.database.begin() as session:
+        session.execute(delete(UserSession).where(UserSession.user_id == user_id, is_earlier))
+    close_topic(context, build_topic("user", user_id))
+
+
 def delete_expired_sessions(context: Context) -> None:
     with context.database.begin() as session:
         session.execute(delete(UserSession).where(UserSession.expires_at <= datetime.now(UTC)))
