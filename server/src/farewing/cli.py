@@ -49,21 +49,29 @@ def run_celery(arguments: tuple[str, ...]) -> None:
     create_worker(settings, build_adapters(settings)).start(list(arguments))
 
 
+@cli.command("rotate-encryption-key")
+def rotate_encryption_key() -> None:
+    """Encrypt the stored values again with ENCRYPTION_KEY."""
+    from farewing.database import create_database_engine
+    from farewing.key_rotation import rotate_stored_values
+    from farewing.settings import load_settings
+
+    settings = load_settings()
+    engine = create_database_engine(settings.database_url)
+    unreadable_counts = rotate_stored_values(settings, engine)
+    engine.dispose()
+    if unreadable_counts:
+        counts = ", ".join(f"{count} in {column}" for column, count in unreadable_counts.items())
+        raise click.ClickException(f"ENCRYPTION_KEY_FALLBACKS lacks the key of some values: {counts}")
+    click.echo("Every value is encrypted with ENCRYPTION_KEY.")
+
+
 @cli.command("openapi")
 def print_openapi() -> None:
     """Print the API's OpenAPI document."""
     from farewing.app import define_api
 
     click.echo(json.dumps(define_api().openapi(), indent=2))
-
-
-cli.add_command(migrate_database)
-cli.add_command(run_smtp)
-cli.add_command(import_airport)
-cli.add_command(export_airports)
-
-
-cli.add_command(backtest_forecast)
 
 
 @cli.command("parse-mail")
@@ -76,3 +84,10 @@ def parse_mail(files: tuple[Path, ...]) -> None:
 
     for file in files:
         click.echo(json.dumps(build_report(file.read_bytes())))
+
+
+cli.add_command(migrate_database)
+cli.add_command(run_smtp)
+cli.add_command(import_airport)
+cli.add_command(export_airports)
+cli.add_command(backtest_forecast)

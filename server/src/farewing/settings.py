@@ -78,6 +78,7 @@ class Settings(BaseSettings):
     redis_url: str
     redis_key_prefix: str = "farewing"
     encryption_key: Secret
+    encryption_key_fallbacks: list[Secret] = []
     operator_key: Secret | None = None
     public_url: HttpUrl
     android_certificate_fingerprints: list[str] = []

@@ -12,9 +12,8 @@ from sqlalchemy.orm import Session
 from farewing.accounts.ownership import build_owner_condition, list_owned_tables
 from farewing.accounts.schemas import AccountExport
 from farewing.context import Context
-from farewing.encryption import decrypt_text
+from farewing.encryption import ENCRYPTED_COLUMN_PREFIX, decrypt_text
 
-ENCRYPTED_PREFIX = "encrypted_"
 CREDENTIAL_NAME_PATTERN = re.compile("encrypted|token|secret|password|hash")
 
 
@@ -38,7 +37,7 @@ def export_table(
     context: Context, session: Session, table: Table, user_id: uuid.UUID
 ) -> list[dict[str, Any]]:
     columns = [column for column in table.columns if is_exported_column(column)]
-    field_names = [to_camel(column.name.removeprefix(ENCRYPTED_PREFIX)) for column in columns]
+    field_names = [to_camel(column.name.removeprefix(ENCRYPTED_COLUMN_PREFIX)) for column in columns]
     return [
         {
             field_name: export_value(context, column, value)
@@ -49,6 +48,6 @@ def export_table(
 
 
 def export_value(context: Context, column: Column[Any], value: object) -> object:
-    if isinstance(value, str) and column.name.startswith(ENCRYPTED_PREFIX):
+    if isinstance(value, str) and column.name.startswith(ENCRYPTED_COLUMN_PREFIX):
         return decrypt_text(context.settings, value)
     return value

@@ -12,7 +12,7 @@ import structlog
 from pydantic import AfterValidator, StringConstraints
 
 from farewing.context import Context
-from farewing.encryption import derive_key
+from farewing.encryption import compute_digest
 from farewing.errors import InvalidInputError, NotConfiguredError, UnavailableError
 from farewing.providers.http import ProviderError
 from farewing.providers.mailer import OutgoingMail
@@ -51,12 +51,12 @@ def normalize_code(text: str) -> str:
 VerificationCode = Annotated[str, StringConstraints(max_length=32), AfterValidator(normalize_code)]
 
 
-def compute_digest(context: Context, text: str) -> str:
-    return hmac.new(derive_key(context.settings, "verification-codes"), text.encode(), "sha256").hexdigest()
+def hash_text(context: Context, text: str) -> str:
+    return compute_digest(context.settings, "verification-codes", text)
 
 
 def build_code_key(context: Context, purpose: CodePurpose, email: str, scope: str) -> str:
-    return context.build_redis_key("verification-code", purpose.name, scope, compute_digest(context, email))
+    return context.build_redis_key("verification-code", purpose.name, scope, hash_text(context, email))
 
 
 def build_code_mail(purpose: CodePurpose, email: str, code: str) -> OutgoingMail:
@@ -80,7 +80,7 @@ async def send_verification_code(
         raise NotConfiguredError("E-mail codes aren't available on this server.")
     await enforce_rate_limit(context, CLIENT_LIMIT, client_address)
     for limit in RECIPIENT_LIMITS:
-        await enforce_rate_limit(context, limit, compute_digest(context, email))
+        await enforce_rate_limit(context, limit, hash_text(context, email))
 
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     try:
@@ -91,7 +91,7 @@ async def send_verification_code(
 
     key = build_code_key(context, purpose, email, scope)
     pipeline = context.async_redis.pipeline()
-    pipeline.hset(key, mapping={"digest": compute_digest(context, key + code), "attempt_count": 0})
+    pipeline.hset(key, mapping={"digest": hash_text(context, key + code), "attempt_count": 0})
     pipeline.expire(key, timedelta(minutes=CODE_LIFETIME_MINUTES))
     await pipeline.execute()
 
@@ -113,7 +113,7 @@ async def consume_verification_code(
         raise expired_error
     if attempt_count > MAX_ATTEMPTS:
         raise InvalidInputError({"code": "Too many wrong tries. Ask for a new code."})
-    if not hmac.compare_digest(stored_digest.decode(), compute_digest(context, key + code)):
+    if not hmac.compare_digest(stored_digest.decode(), hash_text(context, key + code)):
         raise InvalidInputError({"code": "That code isn't right. Check the latest e-mail."})
     # Of concurrent requests with the correct code, only one deletes the key.
     if not await context.async_redis.delete(key):

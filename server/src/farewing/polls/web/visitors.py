@@ -14,7 +14,7 @@ from fastapi import Depends, Form, Request, Response
 from farewing.auth.models import User
 from farewing.auth.sessions import SESSION_LIFETIME, find_user_by_token
 from farewing.context import AppContext, Context
-from farewing.encryption import derive_key
+from farewing.encryption import compute_digest
 from farewing.errors import ApiError
 from farewing.settings import Settings
 
@@ -58,7 +58,7 @@ def set_visitor_cookie(response: Response, settings: Settings, value: str) -> No
 
 
 def load_visitor(context: Context, cookie_value: str) -> Visitor:
-    csrf_token = hmac.new(derive_key(context.settings, "csrf"), cookie_value.encode(), "sha256").hexdigest()
+    csrf_token = compute_digest(context.settings, "csrf", cookie_value)
     return Visitor(cookie_value, csrf_token, find_user_by_token(context, cookie_value))
 
 
