@@ -8,10 +8,12 @@ from babel.numbers import get_currency_name
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from farewing.auth.models import User
 from farewing.context import Context
 from farewing.currency.models import ExchangeRate
-from farewing.currency.money import KNOWN_CURRENCIES, Rates
+from farewing.currency.money import DEFAULT_CURRENCY, KNOWN_CURRENCIES, Rates
 from farewing.currency.schemas import Currency
+from farewing.errors import UnavailableError
 from farewing.providers.exchange_rates import DailyRates
 from farewing.providers.http import ProviderError
 
@@ -33,6 +35,18 @@ async def get_rates(context: Context) -> Rates:
     except (ProviderError, TimeoutError) as error:
         logger.warning("exchange_rates_unavailable", reason=repr(error))
     return await asyncio.to_thread(load_rates, context)
+
+
+async def require_rates(context: Context, currency: str) -> Rates:
+    """Return the current rates, or raise UnavailableError when they lack `currency`."""
+    rates = await get_rates(context)
+    if currency not in rates:
+        raise UnavailableError(f"We can't show fares in {currency} right now.", code="no_exchange_rate")
+    return rates
+
+
+def select_currency(requested_currency: str | None, user: User | None) -> str:
+    return requested_currency or (user.currency if user else DEFAULT_CURRENCY)
 
 
 def load_rates(context: Context) -> Rates:

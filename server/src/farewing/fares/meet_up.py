@@ -10,10 +10,11 @@ from datetime import UTC, datetime
 
 from farewing.auth.models import User
 from farewing.context import Context
+from farewing.currency.service import select_currency
 from farewing.fares.meet_up_rules import find_cheapest_common_dates, list_candidates
 from farewing.fares.query import add_destination, build_origin_query, resolve_location
 from farewing.fares.schemas import DestinationFare, FareResponse, MeetUpFare, MeetUpRequest, MeetUpResult
-from farewing.fares.service import read_fresh_fares, reject_uncertain_emptiness, select_currency
+from farewing.fares.service import read_fresh_fares, reject_uncertain_emptiness
 from farewing.locations.schemas import Location
 from farewing.providers.fares import FareQuery
 
@@ -25,7 +26,7 @@ MAX_CANDIDATE_COUNT = 30
 async def search_meet_up(context: Context, request: MeetUpRequest, user: User | None = None) -> MeetUpResult:
     origins = [resolve_location(code, f"origins.{index}") for index, code in enumerate(request.origins)]
     origin_queries = [build_origin_query(origin, request, datetime.now(UTC)) for origin in origins]
-    currency = select_currency(request, user)
+    currency = select_currency(request.currency, user)
     summaries: list[FareResponse] = []
 
     async def read_fares(queries: Sequence[FareQuery]) -> list[list[DestinationFare]]:

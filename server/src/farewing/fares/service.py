@@ -10,9 +10,8 @@ from sqlalchemy.dialects.postgresql import distinct_on
 
 from farewing.auth.models import User
 from farewing.context import Context
-from farewing.currency.money import DEFAULT_CURRENCY, Rates, convert_amount
-from farewing.currency.service import get_rates
-from farewing.errors import UnavailableError
+from farewing.currency.money import Rates, convert_amount
+from farewing.currency.service import require_rates, select_currency
 from farewing.fares.fetching import FaresUnavailableError, ensure_fresh_fares
 from farewing.fares.history import get_return_date
 from farewing.fares.models import ONE_WAY_TRIP_DAYS, DailyFare
@@ -24,7 +23,6 @@ from farewing.fares.schemas import (
     FareCalendar,
     FareCalendarRequest,
     FareResponse,
-    MonthRequest,
 )
 from farewing.locations.catalog import get_catalog
 from farewing.locations.service import get_location
@@ -35,7 +33,7 @@ async def get_fare_calendar(
     context: Context, request: FareCalendarRequest, user: User | None = None
 ) -> FareCalendar:
     query = build_calendar_query(request, datetime.now(UTC))
-    summary, fares = await read_fresh_fares(context, query, select_currency(request, user))
+    summary, fares = await read_fresh_fares(context, query, select_currency(request.currency, user))
     reject_uncertain_emptiness(summary, fares)
     return FareCalendar(**dict(summary), fares=sorted(fares, key=lambda fare: fare.departure_date))
 
@@ -44,7 +42,7 @@ async def search_within_budget(
     context: Context, request: BudgetSearchRequest, user: User | None = None
 ) -> BudgetSearchResult:
     query = build_month_query(request, datetime.now(UTC))
-    summary, all_fares = await read_fresh_fares(context, query, select_currency(request, user))
+    summary, all_fares = await read_fresh_fares(context, query, select_currency(request.currency, user))
     fares = [
         fare
         for fare in select_lowest_city_fares(all_fares)
@@ -52,10 +50,6 @@ async def search_within_budget(
     ]
     reject_uncertain_emptiness(summary, fares)
     return BudgetSearchResult(**dict(summary), fares=fares)
-
-
-def select_currency(request: MonthRequest, user: User | None) -> str:
-    return request.currency or (user.currency if user else DEFAULT_CURRENCY)
 
 
 def reject_uncertain_emptiness(summary: FareResponse, fares: Sequence[DestinationFare]) -> None:
@@ -86,9 +80,7 @@ def select_lowest_city_fares(fares: list[DestinationFare]) -> list[DestinationFa
 async def read_fresh_fares(
     context: Context, query: FareQuery, currency: str
 ) -> tuple[FareResponse, list[DestinationFare]]:
-    rates = await get_rates(context)
-    if currency not in rates:
-        raise UnavailableError(f"We can't show fares in {currency} right now.", code="no_exchange_rate")
+    rates = await require_rates(context, currency)
     fetch = await ensure_fresh_fares(context, query)
     fares = await asyncio.to_thread(load_latest_fares, context, query, fetch.started_at, currency, rates)
     summary = FareResponse(

@@ -7,8 +7,7 @@ from sqlalchemy.orm import Session
 from farewing.auth.models import User
 from farewing.context import Context
 from farewing.currency.money import DEFAULT_CURRENCY, Rates, convert_amount
-from farewing.currency.service import get_rates
-from farewing.errors import UnavailableError
+from farewing.currency.service import require_rates, select_currency
 from farewing.fares.history import FareKey, load_daily_prices, load_neighbor_observations
 from farewing.forecast.fare_table import FareDates, build_fare_table
 from farewing.forecast.features import (
@@ -40,10 +39,8 @@ def build_fare_key(request: ForecastRequest) -> FareKey:
 
 async def get_forecast(context: Context, request: ForecastRequest, user: User | None) -> PriceForecast:
     key = build_fare_key(request)
-    currency = request.currency or (user.currency if user else DEFAULT_CURRENCY)
-    rates = await get_rates(context)
-    if currency not in rates:
-        raise UnavailableError(f"We can't show fares in {currency} right now.")
+    currency = select_currency(request.currency, user)
+    rates = await require_rates(context, currency)
     return await asyncio.to_thread(build_forecast, context, key, currency, rates)
 
 

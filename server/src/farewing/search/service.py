@@ -4,8 +4,7 @@ from datetime import UTC, datetime, timedelta
 
 from farewing.auth.models import User
 from farewing.context import Context
-from farewing.currency.money import DEFAULT_CURRENCY
-from farewing.currency.service import get_rates
+from farewing.currency.service import get_rates, select_currency
 from farewing.errors import NotConfiguredError
 from farewing.fares.flexible_search import resolve_flexible_month
 from farewing.providers.offers import OfferProvider
@@ -20,7 +19,7 @@ OFFER_FRESHNESS = timedelta(minutes=15)
 
 async def start_search(context: Context, request: SearchRequest, user: User | None) -> Search:
     """Return a running or recent identical search, or start a new one in the background."""
-    currency = request.currency or (user.currency if user else DEFAULT_CURRENCY)
+    currency = select_currency(request.currency, user)
     if request.kind == "flight":
         request = await resolve_flexible_month(context, request, currency)
     return await start_query_search(context, build_query(request, currency, datetime.now(UTC)))
