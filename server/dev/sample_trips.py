@@ -24,6 +24,8 @@ from farewing.trips.models import Booking, DeletedBooking
 
 RAW_REF_PREFIX = "sample:"
 MIN_TIME_SINCE_DEPARTURE = timedelta(minutes=40)
+SINGAPORE_DAY_OFFSET = 102
+SINGAPORE_NIGHT_COUNT = 13
 
 
 def build_flight_draft(flight: ScheduledFlight) -> FlightDraft:
@@ -137,7 +139,7 @@ def list_sample_bookings(now: datetime) -> list[BookingDraft]:
         *list_rome_bookings(get_date(4)),
         build_round_trip("R5VB3Y", "BER", get_date(45), 4),
         build_hotel_booking("77120458", "Hotel Lindenhof", "BER", "Auguststraße 18", get_date(46), 3),
-        build_round_trip("Z9GF4S", "SIN", get_date(102), 13),
+        build_round_trip("Z9GF4S", "SIN", get_date(SINGAPORE_DAY_OFFSET), SINGAPORE_NIGHT_COUNT),
     ]
     return [
         replace(draft, raw_ref=f"{RAW_REF_PREFIX}{draft.confirmation_code}:{draft.segments[-1].start_at}")

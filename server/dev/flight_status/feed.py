@@ -6,6 +6,7 @@ from fastapi import APIRouter
 from redis import Redis
 
 from dev.flight_status.simulation import FlightOverride, simulate_status
+from dev.flight_status.stages import FlightStage, compute_stage_shift_minutes
 from dev.flight_status.timetable import FlightPlan, find_timetable_plan, search_timetable
 from farewing.context import AppContext, Context
 from farewing.locations.flight_numbers import parse_flight_key
@@ -57,6 +58,12 @@ class FakeFlightStatusProvider:
             values["diverted_at"] = datetime.now(UTC)
         override = self._load_override(operating_key).model_copy(update=values)
         self._redis.hset(self._overrides_key, operating_key, override.model_dump_json())
+
+    def move_to_stage(self, plan: FlightPlan, stage: FlightStage) -> None:
+        operating_key = plan.list_flight_keys()[0]
+        shift_minutes = self._load_override(operating_key).schedule_shift_min or 0
+        shift_minutes += compute_stage_shift_minutes(self._simulate_status(plan), stage, datetime.now(UTC))
+        self.inject_change(operating_key, FlightOverride(schedule_shift_min=shift_minutes))
 
     def _load_override(self, operating_key: str) -> FlightOverride:
         return FlightOverride.model_validate_json(

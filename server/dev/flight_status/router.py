@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from dev.flight_status.feed import get_feed
 from dev.flight_status.simulation import FlightOverride
+from dev.flight_status.stages import FlightStage
 from dev.flight_status.timetable import FlightPlan
 from farewing.context import AppContext, Context
 from farewing.errors import NotFoundError
@@ -18,6 +19,7 @@ router = APIRouter()
 
 class FlightChangeRequest(FlightOverride):
     flight_key: FlightKeyText
+    stage: FlightStage | None = None
 
 
 async def poll_flight(context: Context, flight_key: str) -> FlightStatus:
@@ -49,5 +51,8 @@ async def add_flight(plan: FlightPlan, context: AppContext) -> FlightStatus:
 async def inject_flight_change(request: FlightChangeRequest, context: AppContext) -> FlightStatus:
     """Poll before and after the change, so that the server always sees it as a change."""
     operating_key = (await poll_flight(context, request.flight_key)).flight_key
-    get_feed(context).inject_change(operating_key, request)
+    feed = get_feed(context)
+    feed.inject_change(operating_key, request)
+    if request.stage and (plan := feed.find_plan(operating_key)):
+        feed.move_to_stage(plan, request.stage)
     return await poll_flight(context, operating_key)

@@ -33,6 +33,7 @@ TAXI_DURATION = timedelta(minutes=12)
 CLIMB_DURATION = timedelta(minutes=25)
 CRUISE_ALTITUDE_FT = 37_000
 KM_PER_NAUTICAL_MILE = 1.852
+MAX_SHIFT_MINUTES = 400 * 24 * 60
 
 
 class FlightOverride(ApiModel):
@@ -42,7 +43,7 @@ class FlightOverride(ApiModel):
     arr_gate: OptionalLabel = None
     baggage_belt: OptionalLabel = None
     delay_min: int | None = Field(default=None, ge=0, le=1440)
-    schedule_shift_min: int | None = Field(default=None, ge=-1440, le=1440)
+    schedule_shift_min: int | None = Field(default=None, ge=-MAX_SHIFT_MINUTES, le=MAX_SHIFT_MINUTES)
     is_cancelled: bool | None = None
     diverted_to: AirportCode | None = None
     diverted_at: datetime | None = None

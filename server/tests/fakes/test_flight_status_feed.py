@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
@@ -45,3 +45,22 @@ def test_flight_from_san_francisco_to_hong_kong_crosses_the_pacific():
     assert 45 < status.lat < 55
     assert 160 < status.lon < 180
     assert 240 < status.heading < 280
+
+
+@pytest.mark.parametrize("stage", ["scheduled", "boarding", "departed", "airborne", "landed"])
+def test_delayed_flight_of_next_month_moves_to_the_injected_stage(client, stage):
+    departure_at = datetime.now(UTC) + timedelta(days=30)
+    plan = {
+        "carrier": "TP",
+        "number": 9218,
+        "origin": "BOS",
+        "destination": "LIS",
+        "departureAt": departure_at.isoformat(),
+        "arrivalAt": (departure_at + timedelta(hours=6)).isoformat(),
+    }
+    flight_key = client.post("/dev/flights", json=plan).json()["flightKey"]
+    client.post("/dev/flights/changes", json={"flightKey": flight_key, "stage": "boarding", "delayMin": 50})
+
+    status = client.post("/dev/flights/changes", json={"flightKey": flight_key, "stage": stage}).json()
+
+    assert (status["state"], status["delayMin"]) == (stage, 50)

@@ -1,13 +1,26 @@
 <section>
   <h2>Flight status</h2>
-  <p>Changes the fake feed and polls the flight at once. Empty fields stay as they are.</p>
+  <p>
+    Changes the fake feed and polls the flight at once. Empty fields stay as they are. A stage moves the flight's
+    schedule, so that the flight is at that stage now.
+  </p>
   <form data-action="/dev/flights/changes">
     <label>Flight <select name="flightKey" required data-source="/dev/flights" data-value="flightKey" data-label="flightKey"></select></label>
+    <label>Stage
+      <select name="stage">
+        <option value="">Unchanged</option>
+        <option value="scheduled">Leaves in three hours</option>
+        <option value="boarding">Boarding</option>
+        <option value="departed">Left the gate</option>
+        <option value="airborne">Halfway</option>
+        <option value="landed">Landed</option>
+      </select>
+    </label>
     <label>Departure gate <input name="depGate" placeholder="C17" /></label>
     <label>Arrival gate <input name="arrGate" placeholder="N43" /></label>
     <label>Baggage belt <input name="baggageBelt" placeholder="7" /></label>
     <label>Delay in minutes <input name="delayMin" type="number" min="0" max="1440" /></label>
-    <label>Schedule change in minutes <input name="scheduleShiftMin" type="number" min="-1440" max="1440" placeholder="-120" /></label>
+    <label>Schedule change in minutes <input name="scheduleShiftMin" type="number" placeholder="-120" /></label>
     <label>Divert to <input name="divertedTo" placeholder="DTW" maxlength="3" /></label>
     <label>Cancellation
       <select name="isCancelled">
