@@ -19,6 +19,10 @@ class BodyLimitMiddleware:
         self._app = RequestBodyLimitMiddleware(app, MAX_BODY_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+
         is_refused = False
 
         async def send_unless_refused(message: Message) -> None:

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from farewing.auth.models import UserSession
 from farewing.auth.sessions import create_session_token, find_user_by_token
@@ -54,3 +54,13 @@ def test_periodic_task_deletes_only_expired_sessions(context, worker, token, age
 
     with context.database() as session:
         assert len(session.scalars(select(UserSession)).all()) == expected_count
+
+
+def test_connection_of_a_lookup_is_transactional_when_it_is_reused(context, token):
+    find_user_by_token(context, token)
+
+    with context.database() as session:
+        session.execute(delete(UserSession))
+        session.rollback()
+
+    assert find_user_by_token(context, token) is not None

@@ -1,11 +1,12 @@
 """Reads a user's alerts with their prices and history."""
 
 import uuid
+from collections import defaultdict
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.orm import Session
 
 from farewing.alerts.models import AlertSearch, PriceAlert, StoredPricePoint
@@ -34,25 +35,33 @@ def list_alerts(context: Context, user_id: uuid.UUID) -> list[Alert]:
             .where(PriceAlert.user_id == user_id)
             .order_by(PriceAlert.created_at.desc())
         ).all()
-        return [
-            build_alert(row, search, load_history(session, row.id, LIST_POINT_COUNT)) for row, search in rows
-        ]
+        histories = load_histories(session, PriceAlert.user_id == user_id, LIST_POINT_COUNT)
+    return [build_alert(row, search, histories[row.id]) for row, search in rows]
 
 
 def load_alert(context: Context, user_id: uuid.UUID, alert_id: uuid.UUID) -> Alert:
     with context.database() as session:
         row = require_alert(session, user_id, alert_id)
-        return build_alert(row, session.get_one(AlertSearch, row.search_key), load_history(session, row.id))
+        histories = load_histories(session, PriceAlert.id == alert_id)
+        return build_alert(row, session.get_one(AlertSearch, row.search_key), histories[row.id])
 
 
-def load_history(session: Session, alert_id: uuid.UUID, max_count: int | None = None) -> list[PricePoint]:
-    rows = session.execute(
+def load_histories(
+    session: Session, alert_condition: ColumnElement[bool], max_count: int | None = None
+) -> defaultdict[uuid.UUID, list[PricePoint]]:
+    """Return the latest `max_count` points of each matching alert, oldest first."""
+    points = (
         select(StoredPricePoint.price, StoredPricePoint.observed_at)
-        .where(StoredPricePoint.alert_id == alert_id)
+        .where(StoredPricePoint.alert_id == PriceAlert.id)
         .order_by(StoredPricePoint.observed_at.desc())
         .limit(max_count)
-    ).all()
-    return [PricePoint(price=price, observed_at=observed_at) for price, observed_at in reversed(rows)]
+        .lateral()
+    )
+    statement = select(PriceAlert.id, points).join_from(PriceAlert, points, true()).where(alert_condition)
+    histories = defaultdict(list)
+    for alert_id, price, observed_at in session.execute(statement.order_by(points.c.observed_at)):
+        histories[alert_id].append(PricePoint(price=price, observed_at=observed_at))
+    return histories
 
 
 def read_price(stored_quote: dict[str, Any] | None) -> Decimal | None:

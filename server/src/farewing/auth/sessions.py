@@ -5,7 +5,7 @@ import secrets
 import uuid
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from farewing.auth.models import User, UserSession
@@ -15,6 +15,13 @@ from farewing.realtime.publishing import close_topic
 from farewing.realtime.topics import build_topic
 
 SESSION_LIFETIME = timedelta(days=180)
+
+# Every authenticated request runs this, so it is built once.
+SESSION_USER_QUERY = (
+    select(User)
+    .join(UserSession)
+    .where(UserSession.token_hash == bindparam("token_hash"), UserSession.expires_at > bindparam("now"))
+)
 
 
 def hash_token(token: str) -> str:
@@ -34,11 +41,9 @@ def start_account_session(session: Session, user: User) -> AccountSession:
 
 def find_user_by_token(context: Context, token: str) -> User | None:
     with context.database() as session:
-        return session.scalar(
-            select(User)
-            .join(UserSession)
-            .where(UserSession.token_hash == hash_token(token), UserSession.expires_at > datetime.now(UTC))
-        )
+        # Saves the round trips of BEGIN and ROLLBACK.
+        session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        return session.scalar(SESSION_USER_QUERY, {"token_hash": hash_token(token), "now": datetime.now(UTC)})
 
 
 def end_session(context: Context, user_id: uuid.UUID, token: str) -> None:

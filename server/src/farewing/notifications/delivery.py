@@ -16,7 +16,7 @@ from farewing.notifications.schemas import Notification, PushDevice
 from farewing.providers.http import ProviderError
 from farewing.providers.push import Push
 from farewing.realtime.events import NotificationCreatedEvent
-from farewing.realtime.publishing import publish_event_async
+from farewing.realtime.publishing import publish_events
 from farewing.realtime.topics import build_topic
 
 BATCH_SIZE = 100
@@ -35,12 +35,7 @@ class PushAttempt(NamedTuple):
 
 async def deliver_due_notifications(context: Context) -> None:
     while rows := await asyncio.to_thread(claim_due_notifications, context):
-        for row in rows:
-            event = NotificationCreatedEvent(
-                notification=Notification.model_validate(row, from_attributes=True)
-            )
-            await publish_event_async(context, build_topic("user", row.user_id), event)
-
+        await asyncio.to_thread(publish_notifications, context, rows)
         devices_by_user = await asyncio.to_thread(
             load_devices_by_user, context, {row.user_id for row in rows}
         )
@@ -68,15 +63,27 @@ def claim_due_notifications(context: Context) -> Sequence[StoredNotification]:
         return rows
 
 
+def publish_notifications(context: Context, rows: Sequence[StoredNotification]) -> None:
+    events = [
+        (
+            build_topic("user", row.user_id),
+            NotificationCreatedEvent(notification=Notification.model_validate(row)),
+        )
+        for row in rows
+    ]
+    publish_events(context, events)
+
+
 async def push_notification(
     context: Context, row: StoredNotification, devices: list[PushDevice]
 ) -> PushAttempt:
     gateway = context.adapters.push_gateway
     if gateway is None or not devices or row.is_muted or row.is_read:
         return PushAttempt(row.id, "skipped")
-    notification = Notification.model_validate(row, from_attributes=True)
     try:
-        receipt = await gateway.deliver_push(Push(devices=devices, notification=notification))
+        receipt = await gateway.deliver_push(
+            Push(devices=devices, notification=Notification.model_validate(row))
+        )
     except ProviderError as error:
         logger.warning("push_failed", attempt_count=row.attempt_count, reason=str(error))
         return PushAttempt(row.id, "failed")

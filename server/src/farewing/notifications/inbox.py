@@ -26,7 +26,7 @@ def load_inbox_page(context: Context, user_id: uuid.UUID, cursor: int | None) ->
             select(func.count()).where(is_owned, ~StoredNotification.is_read)
         ).one()
     return InboxPage(
-        notifications=[Notification.model_validate(row, from_attributes=True) for row in rows[:PAGE_SIZE]],
+        notifications=[Notification.model_validate(row) for row in rows[:PAGE_SIZE]],
         unread_count=unread_count,
         next_cursor=rows[PAGE_SIZE].sequence_number if len(rows) > PAGE_SIZE else None,
     )

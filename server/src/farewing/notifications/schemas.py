@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from typing import Literal
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from farewing.notifications.kinds import NotificationCategory, NotificationKind, NotificationTargetType
 from farewing.schemas import ApiModel
@@ -14,6 +14,8 @@ class NotificationTarget(ApiModel):
 
 
 class Notification(ApiModel):
+    model_config = ConfigDict(from_attributes=True)
+
     id: uuid.UUID
     kind: NotificationKind
     category: NotificationCategory

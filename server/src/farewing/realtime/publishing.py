@@ -45,11 +45,6 @@ def publish_event(context: Context, topic: str, event: RealtimeEvent) -> None:
     publish_events(context, [(topic, event)])
 
 
-async def publish_event_async(context: Context, topic: str, event: RealtimeEvent) -> None:
-    with log_redis_error():
-        await context.async_redis.publish(get_channel(context), f"{topic} {event.model_dump_json()}")
-
-
 def publish_after_commit(context: Context, session: Session, topic: str, event: RealtimeEvent) -> None:
     run_after_commit(session, lambda: publish_event(context, topic, event))
 
