@@ -16,6 +16,7 @@ from farewing.alerts.queries import load_alert, require_alert
 from farewing.alerts.schemas import Alert, AlertRequest
 from farewing.alerts.tasks import CHECK_ALERTS_TASK
 from farewing.auth.models import User
+from farewing.auth.users import serialize_user_changes
 from farewing.context import Context
 from farewing.errors import ConflictError, UnauthorizedError
 from farewing.realtime.events import AlertsChangedEvent
@@ -31,8 +32,8 @@ MAX_STORED_COUNT = 100
 def change_alerts(context: Context, user_id: uuid.UUID) -> Iterator[Session]:
     """Yield a transaction that is serialized per user, and roll it back if it exceeds a limit."""
     with context.database.begin() as session:
-        # Weaker than `lock_user`, so that a check that holds a search can still notify this user.
-        if session.get(User, user_id, with_for_update={"key_share": True}) is None:
+        # A check that has locked a search must still be able to notify this user.
+        if serialize_user_changes(session, user_id) is None:
             raise UnauthorizedError("This account has been deleted.")
         yield session
         enforce_limits(session, user_id)

@@ -35,6 +35,14 @@ async def require_user(user: OptionalUser) -> User:
 CurrentUser = Annotated[User, Depends(require_user)]
 
 
+async def get_session_token(_: CurrentUser, credentials: BearerCredentials) -> str:
+    assert credentials is not None
+    return credentials.credentials
+
+
+SessionToken = Annotated[str, Depends(get_session_token)]
+
+
 async def get_rate_limit_subject(user: OptionalUser, client_address: ClientAddress) -> str:
     return str(user.id) if user else client_address
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 from fastapi import APIRouter, Depends
 
 from farewing.auth import apple_notifications, apple_sign_in, email_sign_in, sessions
-from farewing.auth.dependencies import BearerCredentials, CurrentUser
+from farewing.auth.dependencies import CurrentUser, SessionToken
 from farewing.auth.schemas import (
     AccountSession,
     AppleNotification,
@@ -48,7 +48,6 @@ async def sign_in_with_email(request: EmailSignInRequest, context: AppContext) -
 
 
 @router.delete("/session", status_code=204)
-def sign_out(context: AppContext, user: CurrentUser, credentials: BearerCredentials) -> None:
+def sign_out(context: AppContext, user: CurrentUser, token: SessionToken) -> None:
     """End the calling session. The user's other sessions continue."""
-    assert credentials is not None
-    sessions.end_session(context, user.id, credentials.credentials)
+    sessions.end_session(context, user.id, token)

@@ -21,3 +21,11 @@ def lock_user(session: Session, user_id: uuid.UUID) -> User:
     if user is None:
         raise UnauthorizedError("This account has been deleted.")
     return user
+
+
+def serialize_user_changes(session: Session, user_id: uuid.UUID) -> User | None:
+    """Lock the user's row like `lock_user`, but allow inserts that reference it, such as notifications.
+
+    Return None if the account has been deleted.
+    """
+    return session.get(User, user_id, with_for_update={"key_share": True})

@@ -7,7 +7,7 @@ from datetime import UTC, datetime, timedelta
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from farewing.auth.models import User
+from farewing.auth.users import serialize_user_changes
 from farewing.bookings.messages import build_price_drop_notification
 from farewing.bookings.models import Checkout, PriceWatch
 from farewing.bookings.price_drops import find_price_drop
@@ -17,11 +17,7 @@ from farewing.context import Context
 from farewing.notifications.service import create_notification
 from farewing.search.results import collect_results
 from farewing.search.service import start_query_search
-from farewing.search.snapshots import (
-    OfferExpiredError,
-    ReferencedOffer,
-    load_referenced_offer,
-)
+from farewing.search.snapshots import OfferExpiredError, ReferencedOffer, load_referenced_offer
 from farewing.trips.models import Booking
 
 WATCH_TASK_NAME = "bookings.check_price_watch"
@@ -87,7 +83,7 @@ def schedule_next_check(context: Context, booking_id: uuid.UUID) -> None:
 def record_price_drop(context: Context, checkout: Checkout, cheaper_offer: ReferencedOffer) -> None:
     with context.database.begin() as session:
         # The booking may have been cancelled or removed during the search. Both lock the user's row.
-        session.get(User, checkout.user_id, with_for_update=True)
+        serialize_user_changes(session, checkout.user_id)
         if not is_watching(session, checkout):
             return
         watch = session.get_one(PriceWatch, checkout.id)

@@ -10,7 +10,7 @@ from datetime import UTC, datetime, timedelta
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from farewing.auth.models import User
+from farewing.auth.users import serialize_user_changes
 from farewing.bookings.messages import build_status_notification
 from farewing.bookings.models import Checkout, CheckoutStep
 from farewing.bookings.price_watch import start_price_watch
@@ -54,7 +54,7 @@ def claim_checkout(context: Context, checkout_id: uuid.UUID) -> Checkout | None:
 
 def lock_unchanged_checkout(session: Session, checkout: Checkout) -> Checkout | None:
     # Account deletion locks the user before the checkout. The same order here prevents a deadlock.
-    session.execute(select(User.id).filter_by(id=checkout.user_id).with_for_update(key_share=True))
+    serialize_user_changes(session, checkout.user_id)
     return session.scalar(select(Checkout).filter_by(id=checkout.id, step=checkout.step).with_for_update())
 
 

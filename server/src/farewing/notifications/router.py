@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
-from farewing.auth.dependencies import BearerCredentials, CurrentUser
+from farewing.auth.dependencies import CurrentUser, SessionToken
 from farewing.context import AppContext
 from farewing.notifications import inbox, preferences, push_tokens
 from farewing.notifications.kinds import NotificationCategory
@@ -48,8 +48,7 @@ def update_notification_category(
 
 @router.put("/push-token", status_code=204)
 async def register_push_token(
-    device: PushDevice, context: AppContext, user: CurrentUser, credentials: BearerCredentials
+    device: PushDevice, context: AppContext, user: CurrentUser, token: SessionToken
 ) -> None:
     """Send the user's pushes to this device until the calling session ends."""
-    assert credentials is not None
-    await push_tokens.register_device(context, user.id, credentials.credentials, device)
+    await push_tokens.register_device(context, user.id, token, device)

@@ -109,7 +109,7 @@ def get_poll_page(context: AppContext, visitor: PageVisitor, poll: PublicPoll) -
 
 
 @router.get("/{form_name}")
-def leave_form_page(context: AppContext, visitor: PageVisitor, poll: PublicPoll) -> Response:
+def redirect_form_url(context: AppContext, visitor: PageVisitor, poll: PublicPoll) -> Response:
     """A restored tab or a copied address requests the address of a form with GET."""
     return redirect_to_poll(context, poll, visitor.cookie_value)
 
