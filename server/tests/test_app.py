@@ -1,7 +1,9 @@
 import asyncio
+from functools import partial
 
 import aiohttp
 from fastapi.testclient import TestClient
+from sqlalchemy import create_engine
 
 from dev.app import create_dev_app
 from farewing.app import create_app
@@ -24,6 +26,15 @@ def test_health_is_503_without_postgresql(create_client, refusing_port):
     client = create_client({"database_url": f"postgresql://127.0.0.1:{refusing_port}/farewing"})
 
     assert client.get("/health").status_code == 503
+
+
+def test_request_that_times_out_waiting_for_a_connection_is_503(create_client, monkeypatch):
+    create_small_engine = partial(create_engine, pool_size=1, max_overflow=0, pool_timeout=0.01)
+    monkeypatch.setattr("farewing.context.create_database_engine", create_small_engine)
+    client = create_client()
+
+    with client.app.state.context.engine.connect():
+        assert client.get("/health").status_code == 503
 
 
 def test_unknown_route_returns_the_common_error_shape(client):

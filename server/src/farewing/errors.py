@@ -10,9 +10,12 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from farewing.schemas import ApiModel
+
+DATA_STORE_ERRORS = (OperationalError, PoolTimeoutError, RedisError)
 
 logger = structlog.get_logger()
 
@@ -113,11 +116,12 @@ def add_error_handlers(app: FastAPI) -> None:
         error.headers = dict(exception.headers or {})
         return build_error_response(error)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(RedisError)
     async def handle_data_store_error(_: Request, error: Exception) -> Response:
         logger.error("data_store_unavailable", error_type=type(error).__name__)
         return build_error_response(UnavailableError("Farewing is briefly unavailable. Please try again."))
+
+    for error_type in DATA_STORE_ERRORS:
+        app.add_exception_handler(error_type, handle_data_store_error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> Response:

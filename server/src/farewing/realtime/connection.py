@@ -4,11 +4,10 @@ from contextlib import suppress
 from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import TypeAdapter, ValidationError
-from redis import RedisError
-from sqlalchemy.exc import OperationalError
 from starlette.websockets import WebSocketState
 
 from farewing.context import Context
+from farewing.errors import DATA_STORE_ERRORS
 from farewing.realtime.authorization import find_authorized_topic
 from farewing.realtime.hub import ACCESS_REVOKED_CLOSE_CODE, Hub, SendQueue, Subscription
 from farewing.realtime.limits import MAX_MESSAGES_PER_MINUTE, MessageCounter
@@ -83,7 +82,7 @@ class Connection:
             await self._handle_message(client_message_adapter.validate_json(text))
         except ValidationError:
             self._queue.request_close(status.WS_1008_POLICY_VIOLATION)
-        except (RedisError, OperationalError):
+        except DATA_STORE_ERRORS:
             self._queue.request_close(status.WS_1013_TRY_AGAIN_LATER)
 
     async def _handle_message(self, message: ClientMessage) -> None:
