@@ -57,6 +57,8 @@ body {
   background: var(--page);
   color: var(--text);
   font: 14px/1.45 Pretendard, system-ui, sans-serif;
+  /* Pretendard would otherwise draw "7x2" with a multiplication sign. */
+  font-variant-ligatures: none;
   overflow-wrap: anywhere;
 }
 

@@ -3,7 +3,7 @@
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const REFRESH_DEBOUNCE_MS = 100;
-// Moves countdowns on, and covers a socket that has died silently.
+// Updates relative times, and covers a socket that has failed without closing.
 const REFRESH_INTERVAL_MS = 60_000;
 
 let socket;
@@ -19,7 +19,8 @@ async function refreshContent() {
   const requestId = ++latestRequestId;
   const response = await fetch(location.href);
   if (response.status === 404) {
-    location.reload();
+    // A reload would send the form again if this page is the response to one.
+    location.replace(location.pathname);
     return;
   }
   if (!response.ok) {
@@ -30,7 +31,9 @@ async function refreshContent() {
     return;
   }
   const haveSubscriptionsChanged = content.dataset.subscriptions !== getContent().dataset.subscriptions;
+  const focusedId = document.activeElement.id;
   getContent().replaceWith(content);
+  document.getElementById(focusedId)?.focus({ preventScroll: true });
   if (haveSubscriptionsChanged) {
     socket.close();
   }

@@ -11,12 +11,13 @@
 <meta property="og:image:height" content="630">
 <meta name="twitter:card" content="summary_large_image">
 <link rel="stylesheet" href="/static/poll.css">
-<script type="module" src="/static/poll.js"></script>
+<script type="module" src="/static/live-page.js"></script>
 {% endblock %}
 
 {% block content %}
 {% if error %}<p class="notice danger" role="alert">{{ error.message }}</p>{% endif %}
-<div id="poll" class="stack" data-token="{{ poll.token }}">
+<p id="offline-notice" class="notice warning" role="alert" hidden>Offline — showing last known data</p>
+<div id="live-content" class="stack" data-subscriptions='{{ [["poll", poll.token]] | tojson }}'>
   <section>
     <div class="poll-heading">
       <h1>{{ poll.title }}</h1>
