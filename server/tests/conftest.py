@@ -2,7 +2,7 @@
 
 import socket
 import uuid
-from contextlib import ExitStack
+from contextlib import ExitStack, closing
 from dataclasses import replace
 
 import pytest
@@ -53,11 +53,22 @@ def adapters(settings):
 
 
 @pytest.fixture
-def worker(settings, adapters):
-    context = create_context(settings, adapters)
-    runner = TaskRunner(context)
-    yield FakeWorker(context, runner)
-    runner.close()
+def create_worker(settings, adapters):
+    """Return a function that starts one more worker, with some adapters or settings replaced."""
+    with ExitStack() as stack:
+
+        def start_worker(settings_overrides=None, **adapter_overrides):
+            context = create_context(
+                settings.model_copy(update=settings_overrides), replace(adapters, **adapter_overrides)
+            )
+            return FakeWorker(context, stack.enter_context(closing(TaskRunner(context))))
+
+        yield start_worker
+
+
+@pytest.fixture
+def worker(create_worker):
+    return create_worker()
 
 
 @pytest.fixture

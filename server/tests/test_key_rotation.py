@@ -7,10 +7,8 @@ from sqlalchemy import select
 
 from dev.settings import ENCRYPTION_KEY as OLD_KEY
 from farewing import key_rotation
-from farewing.accounts.deletion import run_cleanup_jobs
 from farewing.accounts.external_cleanup import schedule_cleanup
 from farewing.accounts.models import CleanupJob
-from farewing.bookings.processing import process_checkout
 from farewing.cli import cli
 from farewing.encryption import decrypt_text, encrypt_text
 from farewing.mail.cleanup import GMAIL_GRANT_CLEANUP
@@ -58,24 +56,22 @@ def test_passport_number_needs_only_the_new_key(create_client, settings, headers
     assert response.json()["passportNo"] == "A12344417"
 
 
-def test_pending_booking_needs_only_the_new_key(client, create_client, settings, headers):
+def test_pending_booking_needs_only_the_new_key(client, create_worker, settings, headers):
     customer = Customer(client, headers)
     booking = customer.submit_booking()
 
     run_rotation(settings)
 
-    new_client = create_client(NEW_KEY_SETTINGS)
-    new_client.portal.call(process_checkout, new_client.app.state.context, booking["id"])
+    create_worker(NEW_KEY_SETTINGS).run_queued_tasks()
     assert customer.reload_booking(booking)["status"] == "confirmed"
 
 
-def test_pending_apple_revocation_needs_only_the_new_key(client, create_client, settings, adapters):
+def test_pending_apple_revocation_needs_only_the_new_key(client, create_worker, settings, adapters):
     client.delete("/account", headers=build_headers(post_apple_sign_in(client, adapters)))
 
     run_rotation(settings)
 
-    new_client = create_client(NEW_KEY_SETTINGS)
-    new_client.portal.call(run_cleanup_jobs, new_client.app.state.context)
+    create_worker(NEW_KEY_SETTINGS).run_queued_tasks()
     assert adapters.apple_id_provider.list_authorized_emails() == []
 
 

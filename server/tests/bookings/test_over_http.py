@@ -1,23 +1,17 @@
-"""The production adapters against the fake provider API, and what a whole booking leaves behind."""
+"""The production adapters against the fake provider API, and the data that a booking stores and logs."""
 
 import logging
-from dataclasses import replace
 
 import httpx2
 import pytest
-from fastapi.testclient import TestClient
 
-from dev.app import create_dev_app
 from dev.bookings.payments import APPROVED_CARD_NUMBER, CAPTURE_REFUSED_CARD_NUMBER
 from dev.provider_api import PROVIDER_KEY
-from farewing.context import create_context
 from farewing.models import load_metadata
 from farewing.providers.bookings import HttpBookingProvider
 from farewing.providers.payments import HttpPaymentProcessor
 from farewing.settings import OfferProviderEndpoint, ProviderEndpoint
-from farewing.worker import TaskRunner
 from tests.bookings.factories import Customer, build_card_entry, get_reservation_state, list_captures
-from tests.fake_worker import FakeWorker
 from tests.sign_in import sign_in
 
 PASSPORT_NO = "X98765432"
@@ -33,7 +27,7 @@ class HttpCustomer(Customer):
 
 
 @pytest.fixture
-def http_adapters(adapters, provider_api_url):
+def http_adapters(provider_api_url):
     provider = OfferProviderEndpoint(
         code="aerobook",
         name="Aerobook",
@@ -42,25 +36,21 @@ def http_adapters(adapters, provider_api_url):
         key=PROVIDER_KEY,
     )
     processor = ProviderEndpoint(url=f"{provider_api_url}/payments", key=PROVIDER_KEY)
-    return replace(
-        adapters,
-        booking_providers=[HttpBookingProvider(provider)],
-        payment_processor=HttpPaymentProcessor(processor),
-    )
+    return {
+        "booking_providers": [HttpBookingProvider(provider)],
+        "payment_processor": HttpPaymentProcessor(processor),
+    }
 
 
 @pytest.fixture
-def customer(settings, http_adapters):
-    with TestClient(create_dev_app(settings, http_adapters)) as client:
-        yield HttpCustomer(client, sign_in(client))
+def customer(create_client, http_adapters):
+    client = create_client(**http_adapters)
+    return HttpCustomer(client, sign_in(client))
 
 
 @pytest.fixture
-def http_worker(settings, http_adapters):
-    context = create_context(settings, http_adapters)
-    runner = TaskRunner(context)
-    yield FakeWorker(context, runner)
-    runner.close()
+def http_worker(create_worker, http_adapters):
+    return create_worker(**http_adapters)
 
 
 def test_booking_is_captured_once(customer, http_worker, context):

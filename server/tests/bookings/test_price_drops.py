@@ -105,11 +105,11 @@ def test_better_terms_count():
         (RENTAL, {"free_cancellation_until": None}),
     ],
 )
-def test_cheaper_offer_on_worse_terms_is_silent(payload, change):
+def test_cheaper_offer_on_worse_terms_is_not_a_drop(payload, change):
     assert not is_price_drop(build_offer(400, payload), build_offer(300, replace(payload, **change)))
 
 
-def test_cheaper_offer_for_another_item_is_silent():
+def test_cheaper_offer_for_another_item_is_not_a_drop():
     assert not is_price_drop(build_offer(400), build_offer(300, item_id="other"))
 
 

@@ -51,7 +51,7 @@ def test_drop_is_pushed_with_both_prices(customer, worker, run_watches):
     assert push.body.startswith(f"You booked at ${paid_total:,}. It's now ${lower_total:,} on Staywell")
 
 
-def test_second_drop_is_silent(customer, worker, run_watches):
+def test_second_drop_is_not_pushed(customer, worker, run_watches):
     book_room(customer, worker)
     lower_room_prices(customer)
     run_watches(days=1)
@@ -103,7 +103,7 @@ def test_non_refundable_booking_is_not_watched(customer, worker, run_watches):
     assert (booking["priceWatch"], run_watches(days=1)) == (None, [])
 
 
-def test_watch_ends_silently_at_the_cancellation_deadline(customer, worker, context, run_watches):
+def test_watch_ends_without_a_push_at_the_cancellation_deadline(customer, worker, context, run_watches):
     book_room(customer, worker)
     lower_room_prices(customer)
 
@@ -112,14 +112,14 @@ def test_watch_ends_silently_at_the_cancellation_deadline(customer, worker, cont
         assert session.execute(select(PriceWatch.due_at, PriceWatch.cheaper_offer)).one() == (None, None)
 
 
-def test_cancelled_booking_is_silent(customer, worker, run_watches):
+def test_drop_for_a_cancelled_booking_is_not_pushed(customer, worker, run_watches):
     customer.post("/dev/bookings/cancellations", {"bookingId": book_room(customer, worker)["id"]})
     lower_room_prices(customer)
 
     assert run_watches(days=1) == []
 
 
-def test_booking_that_was_removed_from_its_trip_is_silent(customer, worker, run_watches):
+def test_drop_for_a_removed_booking_is_not_pushed(customer, worker, run_watches):
     customer.delete(f"/bookings/{book_room(customer, worker)['id']}")
     lower_room_prices(customer)
 
@@ -131,7 +131,7 @@ def test_watch_is_not_an_alert(customer, worker):
     assert customer.get("/alerts") == []
 
 
-def test_fall_of_the_exchange_rate_is_silent(customer, worker, context):
+def test_fall_of_the_exchange_rate_is_not_pushed(customer, worker, context):
     offer = customer.find_offer(build_flight_search(cabin="business"), "maplewing")
     booking = customer.complete_booking(worker, offer)
     with context.database.begin() as session:

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -6,24 +5,18 @@ import time_machine
 from sqlalchemy import select
 
 from dev.provider_api import PROVIDER_KEY
-from farewing.context import create_context
 from farewing.notifications.models import PushToken, StoredNotification
 from farewing.providers.push import RelayPushGateway
 from farewing.settings import ProviderEndpoint
-from farewing.worker import TaskRunner
-from tests.fake_worker import FakeWorker
 from tests.pushes import deliver_pushes, sign_in_with_device
 from tests.sockets import get_session_token, subscribe_to_topic
 
 
 @pytest.fixture
-def deliver_through_relay(settings, adapters):
+def deliver_through_relay(create_worker, adapters):
     def run_delivery(url):
         gateway = RelayPushGateway(ProviderEndpoint(url=url, key=PROVIDER_KEY))
-        context = create_context(settings, replace(adapters, push_gateway=gateway))
-        runner = TaskRunner(context)
-        FakeWorker(context, runner).run_task("notifications.deliver")
-        runner.close()
+        create_worker(push_gateway=gateway).run_task("notifications.deliver")
         adapters.task_queue.queued_calls.clear()
 
     return run_delivery

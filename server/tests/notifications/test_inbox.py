@@ -47,13 +47,17 @@ def test_reading_the_inbox_clears_the_unread_count(client, headers, notify_user)
     assert get_inbox(client, headers)["unreadCount"] == 0
 
 
-def test_another_user_cannot_see_or_read_a_notification(client, headers, notify_user):
+def test_inbox_omits_the_notifications_of_another_user(client, notify_user):
     notify_user()
-    notification_id = get_inbox(client, headers)["notifications"][0]["id"]
-    other_headers = sign_in(client, "other@example.com")
 
-    assert get_inbox(client, other_headers)["notifications"] == []
-    assert client.post(f"/notifications/{notification_id}/read", headers=other_headers).status_code == 404
+    assert get_inbox(client, sign_in(client, "other@example.com"))["notifications"] == []
+
+
+def test_another_user_cannot_mark_a_notification_read(client, headers, notify_user):
+    notify_user()
+    url = f"/notifications/{get_inbox(client, headers)['notifications'][0]['id']}/read"
+
+    assert client.post(url, headers=sign_in(client, "other@example.com")).status_code == 404
 
 
 def test_notification_is_deleted_after_90_days(client, worker, headers, notify_user):

@@ -58,19 +58,31 @@ def test_option_of_another_poll_is_refused(client, owner, poll):
     assert response.json()["code"] == "option_not_found"
 
 
-def test_full_poll_refuses_a_new_voter_and_still_moves_a_vote(client, owner, poll, monkeypatch):
+def test_full_poll_refuses_a_new_voter(client, owner, poll, monkeypatch):
     monkeypatch.setattr(voting, "MAX_VOTER_COUNT", 1)
     put_vote(client, owner, poll, 0)
 
     assert put_vote(client, sign_in_as(client, "Jon"), poll, 0).json()["code"] == "voter_limit"
+
+
+def test_full_poll_still_moves_a_vote(client, owner, poll, monkeypatch):
+    monkeypatch.setattr(voting, "MAX_VOTER_COUNT", 1)
+    put_vote(client, owner, poll, 0)
+
     assert put_vote(client, owner, poll, 1).status_code == 200
 
 
-def test_closed_poll_refuses_changes_to_votes(client, owner, poll):
+def test_closed_poll_refuses_a_vote(client, owner, poll):
     put_vote(client, owner, poll, 0)
     close_poll(client, owner, poll)
 
     assert put_vote(client, owner, poll, 1).json()["code"] == "poll_closed"
+
+
+def test_closed_poll_refuses_the_withdrawal_of_a_vote(client, owner, poll):
+    put_vote(client, owner, poll, 0)
+    close_poll(client, owner, poll)
+
     assert client.delete(f"/polls/{poll['token']}/vote", headers=owner).json()["code"] == "poll_closed"
 
 
