@@ -125,3 +125,24 @@ def test_pier_whose_checkpoint_is_not_mapped_does_not_turn_the_hall_airside():
 
     assert data.venues[0].airside is False
     assert len(data.report.unrouted_gate_names) == 8
+
+
+def test_hall_behind_an_unmapped_checkpoint_has_an_unknown_side():
+    drawing = draw_terminal()
+    # One corridor leads from check-in to the hall, and two lanes lead from the hall to the gates.
+    drawing.add_walkway((60, 0), (60, 100), (200, 100), (260, 100))
+    drawing.add_walkway((200, 100), (200, 0))
+    drawing.add_walkway((260, 100), (260, 0))
+    draw_cafe(drawing, 230, 105)
+
+    assert build_data(drawing).venues[0].airside is None
+
+
+@pytest.mark.parametrize(("x", "expected"), [(60, False), (160, True)])
+def test_side_corridor_keeps_its_side_in_a_terminal_with_an_exit_lane(x, expected):
+    drawing = draw_terminal()
+    drawing.add_walkway((160, 0), (160, 40), (60, 40), (60, 0))
+    drawing.add_walkway((x, 0), (x, -80))
+    draw_cafe(drawing, x, -85)
+
+    assert build_data(drawing).venues[0].airside is expected

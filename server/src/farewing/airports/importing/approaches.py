@@ -51,6 +51,8 @@ def find_approaches(
     walkways: Walkways, sites: list[CheckpointSite], gate_nodes: list[Node], landside_nodes: list[Node]
 ) -> Approaches:
     checkpoint_nodes = {node for site in sites for node in site.nodes}
+    if not checkpoint_nodes:
+        return Approaches(airside=[], landside=[])
     gate_paths = find_paths(walkways, checkpoint_nodes, gate_nodes, landside_nodes)
     landside_paths = find_paths(walkways, checkpoint_nodes, landside_nodes, gate_nodes)
     landmark_ends = {path[0] for path in landside_paths}

@@ -9,6 +9,7 @@ import shapely
 
 from farewing.airports.gate_names import build_gate_sort_key
 from farewing.airports.importing import tags
+from farewing.airports.importing.approaches import find_approaches
 from farewing.airports.importing.attachments import (
     Attachment,
     attach_feature,
@@ -22,7 +23,12 @@ from farewing.airports.importing.floors import build_surface, draw_floor, format
 from farewing.airports.importing.inferred_links import add_inferred_link, add_inferred_links
 from farewing.airports.importing.report import ImportReport, build_report
 from farewing.airports.importing.routes import build_walkway_graph, measure_seconds_from_security
-from farewing.airports.importing.security_zones import Zone, derive_zones, link_uncrossed_checkpoints
+from farewing.airports.importing.security_zones import (
+    Zone,
+    derive_zones,
+    link_uncrossed_checkpoints,
+    mask_uncertain_zones,
+)
 from farewing.airports.importing.spatial_index import SpatialIndex
 from farewing.airports.importing.venues import build_venues
 from farewing.airports.importing.walkways import Node, Walkways, build_walkways
@@ -125,13 +131,15 @@ def build_airport_data(airport: Location, document: object) -> AirportData:
         for landmark in landmarks
         if landmark.node and tags.get_landmark_kind(landmark.feature) in LANDSIDE_LANDMARK_KINDS
     ]
-    zones = derive_zones(walkways, sites, [gate.node for gate in gates if gate.node], landside_nodes)
+    approaches = find_approaches(walkways, sites, [gate.node for gate in gates if gate.node], landside_nodes)
+    zones = derive_zones(walkways, approaches)
+    venue_zones = mask_uncertain_zones(walkways, zones, approaches)
     link_uncrossed_checkpoints(walkways, zones, sites, index)
     add_gate_links(walkways, zones, gates)
     node_indexes = index_nodes(walkways, gates)
     graph = build_walkway_graph(walkways, zones, node_indexes)
     seconds_from_security = measure_seconds_from_security(graph)
-    venues = build_venues(airport.code, features, index, zones, node_indexes)
+    venues = build_venues(airport.code, features, index, venue_zones, node_indexes)
 
     points = [*(gate.point for gate in gates), *(Node(**venue.point) for venue in venues)]
     levels = sorted({node.level for node in [*node_indexes, *points]})

@@ -8,12 +8,12 @@ are nearly free to cut. A node that changes side between equally small cuts has 
 from collections import Counter
 from enum import IntEnum
 from functools import partial
-from itertools import pairwise
+from itertools import chain, pairwise
 
 import networkx as nx
 from networkx.algorithms.flow import boykov_kolmogorov
 
-from farewing.airports.importing.approaches import find_approaches
+from farewing.airports.importing.approaches import Approaches
 from farewing.airports.importing.checkpoints import CheckpointSite
 from farewing.airports.importing.spatial_index import SpatialIndex
 from farewing.airports.importing.walkways import Link, Node, Walkways, iterate_links, measure_distance
@@ -51,14 +51,11 @@ def get_link_capacity(link: Link) -> int:
     return ONE_WAY_LINK_CAPACITY if link.entry_node and link.kind == "walk" else MAPPED_LINK_CAPACITY
 
 
-def build_capacities(
-    walkways: Walkways, sites: list[CheckpointSite], gate_nodes: list[Node], landside_nodes: list[Node]
-) -> Capacities:
+def build_capacities(walkways: Walkways, approaches: Approaches) -> Capacities:
     capacities: Capacities = Counter()
     for start, end, link in iterate_links(walkways):
         capacities[start, end] = capacities[end, start] = get_link_capacity(link)
 
-    approaches = find_approaches(walkways, sites, gate_nodes, landside_nodes)
     for path in approaches.airside:
         capacities[SOURCE, path[0]] += APPROACH_CAPACITY
         capacities[SOURCE, path[-1]] += GATE_CAPACITY
@@ -71,13 +68,9 @@ def build_capacities(
     return capacities
 
 
-def derive_zones(
-    walkways: Walkways, sites: list[CheckpointSite], gate_nodes: list[Node], landside_nodes: list[Node]
-) -> dict[Node, Zone]:
+def derive_zones(walkways: Walkways, approaches: Approaches) -> dict[Node, Zone]:
     """Return the zone of every node. It is unknown throughout a network that has no checkpoint."""
-    if not any(site.nodes for site in sites):
-        return dict.fromkeys(walkways, Zone.UNKNOWN)
-    capacities = build_capacities(walkways, sites, gate_nodes, landside_nodes)
+    capacities = build_capacities(walkways, approaches)
     network: nx.DiGraph[Node | str] = nx.DiGraph()
     network.add_nodes_from([SOURCE, SINK])
     network.add_edges_from((*edge, {"capacity": capacity}) for edge, capacity in capacities.items())
@@ -90,6 +83,31 @@ def derive_zones(
         | dict.fromkeys(nx.descendants(residual, SOURCE), Zone.AIRSIDE)
         | dict.fromkeys(nx.ancestors(residual, SINK), Zone.LANDSIDE)
     )
+
+
+def mask_uncertain_zones(
+    walkways: Walkways, zones: dict[Node, Zone], approaches: Approaches
+) -> dict[Node, Zone]:
+    """Return `zones`, with UNKNOWN for each area that joins approaches of both sides without a checkpoint.
+
+    Such an area contains an exit lane or an unmapped checkpoint, whose position the cut can only estimate.
+    """
+    approach_nodes = {
+        node
+        for zone, paths in ((Zone.AIRSIDE, approaches.airside), (Zone.LANDSIDE, approaches.landside))
+        for node in chain.from_iterable(paths)
+        if zones[node] == zone
+    }
+    unscreened_walkways: Walkways = nx.Graph(
+        (start, end) for start, end, link in iterate_links(walkways) if link.checkpoint_index is None
+    )
+    uncertain_nodes = [
+        node
+        for area in nx.connected_components(nx.restricted_view(unscreened_walkways, approach_nodes, []))
+        if len({zones[neighbor] for neighbor in nx.node_boundary(unscreened_walkways, area)}) > 1
+        for node in area
+    ]
+    return zones | dict.fromkeys(uncertain_nodes, Zone.UNKNOWN)
 
 
 def link_uncrossed_checkpoints(
