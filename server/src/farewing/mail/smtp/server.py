@@ -10,13 +10,13 @@ from farewing.adapters import Adapters
 from farewing.context import Context, create_context
 from farewing.mail.forwarding import find_recipient
 from farewing.mail.smtp.authentication import Delivery
+from farewing.mail.smtp.connection_limits import AdmissionProtocol, OpenConnections
 from farewing.mail.smtp.receiving import UNKNOWN_RECIPIENT_REPLY, MailRefusedError, receive_mail
 from farewing.settings import Settings
 
 # Gmail's 25 MB of attachments, in base64.
 MAX_MESSAGE_BYTES = 36 * 1024 * 1024
 MAX_CALLS_PER_COMMAND = 100
-MAX_CONNECTION_COUNT = 500
 
 logger = structlog.get_logger()
 
@@ -25,13 +25,6 @@ class LongLineSmtp(SMTP):
     """Real confirmations have HTML lines past the 1,000 octets of RFC 5321."""
 
     line_length_limit = 1024 * 1024
-
-
-class RefusingProtocol(asyncio.Protocol):
-    def connection_made(self, transport: asyncio.BaseTransport) -> None:
-        assert isinstance(transport, asyncio.Transport)
-        transport.write(b"421 4.3.2 Too many connections. Try again later.\r\n")
-        transport.close()
 
 
 class MailHandler:
@@ -82,17 +75,10 @@ async def start_smtp_server(
 ) -> asyncio.Server:
     loop = asyncio.get_running_loop()
     handler = MailHandler(context)
-    open_connections: set[SMTP] = set()
+    open_connections = OpenConnections()
 
-    class CountedSmtp(LongLineSmtp):
-        def connection_lost(self, error: Exception | None) -> None:
-            open_connections.discard(self)
-            super().connection_lost(error)
-
-    def create_protocol() -> asyncio.BaseProtocol:
-        if len(open_connections) >= MAX_CONNECTION_COUNT:
-            return RefusingProtocol()
-        connection = CountedSmtp(
+    def create_smtp_protocol() -> SMTP:
+        return LongLineSmtp(
             handler,
             hostname=context.settings.inbound_mail_domain,
             ident="Farewing",
@@ -102,10 +88,10 @@ async def start_smtp_server(
             tls_context=tls_context,
             loop=loop,
         )
-        open_connections.add(connection)
-        return connection
 
-    return await loop.create_server(create_protocol, host, port)
+    return await loop.create_server(
+        lambda: AdmissionProtocol(open_connections, create_smtp_protocol), host, port
+    )
 
 
 def serve_smtp(
