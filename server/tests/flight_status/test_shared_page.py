@@ -67,9 +67,12 @@ def test_airborne_flight_shows_its_progress(client, clock, read_page):
     assert '<progress max="100" value="50"' in read_page()
 
 
-def test_outdated_status_is_not_called_on_time(client, clock, read_page):
-    add_flight(client)
+@pytest.mark.parametrize(("minutes_later", "expected_label"), [(179, "On time"), (180, "No recent update")])
+def test_old_status_is_outdated_once_the_flight_is_due(
+    client, clock, read_page, minutes_later, expected_label
+):
+    add_flight(client, departs_in=timedelta(minutes=180))
 
-    clock.shift(timedelta(hours=4))
+    clock.shift(timedelta(minutes=minutes_later))
 
-    assert "No recent update" in read_page()
+    assert expected_label in read_page()

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Literal, NamedTuple
 
-from farewing.providers.flight_status import ProviderFlightStatus
+from farewing.providers.flight_status import FlightStatusFields, ProviderFlightStatus
 
 DELAY_THRESHOLD_MINUTES = 15
 ARRIVAL_SCHEDULE_THRESHOLD = timedelta(minutes=15)
@@ -26,7 +26,7 @@ class DetectedChanges(NamedTuple):
     notified_delay_minutes: int
 
 
-def has_departed(status: ProviderFlightStatus) -> bool:
+def has_departed(status: FlightStatusFields) -> bool:
     return status.state in ("departed", "airborne", "landed", "diverted")
 
 

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from farewing.flight_status.changes import has_departed
 from farewing.flight_status.schemas import FlightStatus
 from farewing.trips.drafts import build_segment_location
 from farewing.trips.schemas import SharedFlightSegment
@@ -18,8 +19,8 @@ class StatusSummary:
 
     label: str
     tone: str
+    # None while the flight is expected on schedule.
     scheduled_arrival_at: datetime | None
-    """None while the flight is expected on schedule."""
     progress_percent: int | None
     details: list[str]
 
@@ -50,19 +51,24 @@ def has_arrived(status: FlightStatus) -> bool:
     return status.state == "landed" or status.arrival.actual_at is not None
 
 
+def is_outdated(status: FlightStatus, now: datetime) -> bool:
+    """Return whether updates have stopped and the flight was due to depart or land in the meantime."""
+    next_times = status.arrival if has_departed(status) else status.departure
+    return next_times.expected_at <= now and now - status.updated_at > MAX_STATUS_AGE
+
+
 def describe_state(status: FlightStatus, now: datetime) -> tuple[str, str]:
-    """Return the label of the flight's badge and its CSS class."""
+    """Return the label and CSS class of the badge, by the rules of the app's `describeStatus`."""
     delay = timedelta(minutes=status.delay_min)
-    live_window_start = status.departure.expected_at - LIVE_WINDOW
     if status.diverted_to or status.state == "diverted":
         return "Diverted", "danger"
     if has_arrived(status):
         return "Landed", "success"
-    if now - max(status.updated_at, live_window_start) > MAX_STATUS_AGE:
+    if is_outdated(status, now):
         return "No recent update", ""
     if status.state == "boarding":
         return "Boarding", "accent"
-    if now < live_window_start and delay < MIN_DELAY:
+    if status.departure.expected_at - now > LIVE_WINDOW and delay < MIN_DELAY:
         return "Scheduled", ""
     return describe_delay(delay)
 
@@ -75,9 +81,8 @@ def describe_delay(delay: timedelta) -> tuple[str, str]:
 
 def summarize_status(status: FlightStatus, now: datetime) -> StatusSummary:
     departure_at, arrival_at = status.departure.expected_at, status.arrival.expected_at
-    has_departed = status.state not in ("scheduled", "boarding")
     progress_percent = None
-    if has_departed and not has_arrived(status) and arrival_at > departure_at:
+    if has_departed(status) and not has_arrived(status) and arrival_at > departure_at:
         progress_percent = min(max(round(100 * (now - departure_at) / (arrival_at - departure_at)), 0), 99)
 
     locations = (
@@ -86,7 +91,7 @@ def summarize_status(status: FlightStatus, now: datetime) -> StatusSummary:
             "Gate": status.arr_gate,
             "Baggage belt": status.baggage_belt,
         }
-        if has_departed
+        if has_departed(status)
         else {"Gate": status.dep_gate}
     )
     age = now - status.updated_at

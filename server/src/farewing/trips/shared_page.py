@@ -1,13 +1,14 @@
 """The values that the shared trip's web page displays."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from itertools import groupby
 
 from babel.dates import format_interval
 
 from farewing.flight_status.schemas import FlightStatus
+from farewing.trips.layovers import Layover
 from farewing.trips.live_flights import (
     StatusSummary,
     apply_status,
@@ -19,12 +20,42 @@ from farewing.trips.schemas import SharedSegment, SharedTrip
 
 # Within the subscription limit of one socket.
 MAX_LIVE_FLIGHT_COUNT = 100
+TIGHT_CONNECTION_TIME = timedelta(minutes=45)
+
+
+@dataclass(frozen=True)
+class LayoverSummary:
+    """All that the page shows of a layover."""
+
+    city: str
+    arrival_airport: str | None
+    departure_airport: str | None
+    # Negative when the inbound flight lands after the outbound flight leaves.
+    duration: timedelta
+
+    @property
+    def is_tight(self) -> bool:
+        return self.duration < TIGHT_CONNECTION_TIME
+
+    @property
+    def is_missed(self) -> bool:
+        return self.duration < timedelta(0)
 
 
 @dataclass(frozen=True)
 class PageEntry:
     segment: SharedSegment
     status: StatusSummary | None = None
+
+
+def summarize_layover(layover: Layover) -> LayoverSummary:
+    inbound, outbound = layover.inbound.current, layover.outbound.current
+    return LayoverSummary(
+        city=inbound.end_location.city,
+        arrival_airport=inbound.end_location.code,
+        departure_airport=outbound.start_location.code,
+        duration=outbound.start_at - inbound.end_at,
+    )
 
 
 def list_flight_keys(trip: SharedTrip) -> list[str]:
@@ -54,11 +85,12 @@ def group_by_day(entries: list[PageEntry]) -> list[tuple[date, list[PageEntry]]]
 
 
 def build_page_values(
-    trip: SharedTrip, statuses: Mapping[str, FlightStatus], now: datetime
+    trip: SharedTrip, statuses: Mapping[str, FlightStatus], layovers: Sequence[Layover], now: datetime
 ) -> dict[str, object]:
     return {
         "title": trip.title,
         "dates": format_interval(trip.start_date, trip.end_date, "yMMMd", locale="en"),
         "days": group_by_day([build_entry(segment, statuses, now) for segment in trip.segments]),
+        "layovers_by_inbound_id": {layover.inbound.id: summarize_layover(layover) for layover in layovers},
         "format_duration": format_duration,
     }

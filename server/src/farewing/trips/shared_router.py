@@ -32,6 +32,7 @@ def get_shared_trip_page(context: AppContext, token: str) -> Response:
         return render_message_page("This trip is no longer shared", error.message, status_code=404)
     feed_url = f"{build_share_url(context.settings, token)}/calendar.ics"
     flight_keys = list_flight_keys(trip)
+    statuses, layovers = load_statuses(context, flight_keys), sharing.list_shared_layovers(context, token)
     return render_page(
         "trip.html",
         status_code=200,
@@ -39,7 +40,7 @@ def get_shared_trip_page(context: AppContext, token: str) -> Response:
         feed_url=feed_url,
         subscription_url=re.sub(r"^https?", "webcal", feed_url),
         subscriptions=[("trip", token), *(("flight", key) for key in flight_keys)],
-        **build_page_values(trip, load_statuses(context, flight_keys), datetime.now(UTC)),
+        **build_page_values(trip, statuses, layovers, datetime.now(UTC)),
     )
 
 

@@ -10,6 +10,8 @@ from sqlalchemy.orm import Session
 from farewing.context import Context
 from farewing.errors import NotFoundError
 from farewing.trips.changes import change_trips
+from farewing.trips.layovers import Layover, find_layovers
+from farewing.trips.live_trips import load_live_trips
 from farewing.trips.models import Segment, Trip
 from farewing.trips.queries import get_trip, require_trip
 from farewing.trips.responses import build_shared_trip
@@ -45,3 +47,9 @@ def get_shared_trip(context: Context, token: str) -> SharedTrip:
             raise NotFoundError("Ask the traveller for a new link.")
         segments = select(Segment).where(Segment.trip_id == trip.id).order_by(Segment.start_at, Segment.id)
         return build_shared_trip(trip, session.scalars(segments).all())
+
+
+def list_shared_layovers(context: Context, token: str) -> list[Layover]:
+    with context.database() as session:
+        trips = load_live_trips(session, Trip.share_token == token)
+    return [layover for trip in trips for layover in find_layovers(trip.flights)]

@@ -16,3 +16,9 @@
 .timeline progress::-moz-progress-bar { background: var(--accent-fill); }
 .timeline .status-details { margin-top: 6px; color: var(--secondary); font-weight: 700; }
 .timeline .duration { white-space: nowrap; }
+.rail.continued { grid-column: 2; }
+.rail.continued::before { content: none; }
+.layover { margin-bottom: 8px; padding-block: 10px; }
+.layover.secondary { border: 1px solid var(--border); background: none; }
+.layover .row { row-gap: 0; }
+.layover p { margin-top: 2px; font-size: 12px; }

@@ -31,6 +31,19 @@
 </p>
 {% endmacro %}
 
+{% macro layover_card(layover) %}
+<div class="layover inset {{ 'danger' if layover.is_tight else 'secondary' }}">
+  <div class="row spread">
+    <strong>{{ "Tight connection" if layover.is_tight else "Layover in " ~ layover.city }}</strong>
+    {% if not layover.is_missed %}<strong class="duration tabular">{{ format_duration(layover.duration) }}</strong>{% endif %}
+  </div>
+  {% if layover.is_missed %}<p>The next flight leaves before this one lands</p>{% endif %}
+  {% if layover.arrival_airport != layover.departure_airport %}
+  <p>Change airports from {{ layover.arrival_airport }} to {{ layover.departure_airport }}</p>
+  {% endif %}
+</div>
+{% endmacro %}
+
 {% block head %}
 <link rel="stylesheet" href="/static/trip.css">
 <script type="module" src="/static/live-page.js"></script>
@@ -80,6 +93,12 @@
         {% endif %}
       </article>
     </li>
+    {% if segment.id in layovers_by_inbound_id %}
+    <li>
+      <div class="rail continued"></div>
+      {{ layover_card(layovers_by_inbound_id[segment.id]) }}
+    </li>
+    {% endif %}
     {% endfor %}
   </ol>
   {% endfor %}
