@@ -78,6 +78,21 @@ def test_cancellation_cancels_the_booking_with_its_reference(owner, import_mail,
     assert [segment["isCancelled"] for segment in list_segments(owner)] == [True]
 
 
+@pytest.mark.parametrize("order", [list, reversed])
+def test_agency_and_airline_mail_for_one_flight_give_one_booking(owner, import_mail, order):
+    agency_text = FLIGHT_TEXT.replace("Booking reference: K7PQ2M", "Order number: 72910345518")
+
+    outcomes = [import_mail(build_mail(text))["outcome"] for text in order([agency_text, FLIGHT_TEXT])]
+
+    assert (outcomes.count("created"), len(list_segments(owner))) == (1, 1)
+
+
+def test_second_airline_reference_for_one_flight_gives_a_new_booking(import_mail):
+    import_mail(build_mail())
+
+    assert import_mail(build_mail(FLIGHT_TEXT.replace("K7PQ2M", "ZZ9PLR")))["outcome"] == "created"
+
+
 def test_cancellation_that_lists_one_flight_keeps_the_other(owner, import_segments):
     import_segments(OUTBOUND, INBOUND)
 

@@ -107,6 +107,15 @@ def test_rerouted_outbound_journey_leaves_the_return_flight(add_draft, order):
     assert [segment.read_draft().number for segment in results[-1].booking.segments] == [6166, 3100, 217]
 
 
+@pytest.mark.parametrize(("flight_number", "expected"), [("TP218", ("C", "30C")), ("DL124", (None, None))])
+def test_terminal_and_seat_are_kept_only_for_the_same_flight(add_draft, flight_number, expected):
+    add_draft(build_draft(build_flight("TP218", departure_terminal="C", seat="30C")))
+
+    (segment,) = add_draft(build_draft(build_flight(flight_number), issue_day=2)).booking.segments
+
+    assert (segment.read_draft().departure_terminal, segment.read_draft().seat) == expected
+
+
 def test_each_leg_keeps_its_own_confirmation_code(add_draft):
     result = add_draft(build_draft(build_flight(), build_return_flight(confirmation_code="ZZ9PLR")))
 

@@ -1,6 +1,8 @@
 """Finds the stored or deleted booking that a draft describes."""
 
+import re
 import uuid
+from collections.abc import Iterable
 from datetime import timedelta
 
 from sqlalchemy import Select, select
@@ -19,20 +21,30 @@ from farewing.trips.models import Booking, DeletedBooking, Segment
 REFERENCE_LIFETIME = timedelta(days=330)
 # Two times on one local date are less than this apart, even if one of them has the wrong time zone.
 SAME_DATE_MARGIN = timedelta(days=2)
+# An airline's code, such as K7QX2M. An agency's order number is longer or has only digits.
+RECORD_LOCATOR_PATTERN = re.compile(r"(?!\d+$)[A-Z\d]{5,8}")
+
+
+def has_record_locator(reference_keys: Iterable[str]) -> bool:
+    return any(map(RECORD_LOCATOR_PATTERN.fullmatch, reference_keys))
+
+
+def can_be_one_ticket(booking: Booking, draft: BookingDraft) -> bool:
+    """An agency and an airline use different codes for one ticket. Any other new code is a new booking."""
+    is_imported_flight = booking.kind == "flight" and draft.source in ("email", "gmail")
+    # The provider of an imported flight is its airline, even if an agency sent the message.
+    has_other_issuer = booking.provider_name != draft.provider_name or (
+        has_record_locator(booking.reference_keys) != has_record_locator(list_reference_keys(draft))
+    )
+    return (
+        is_imported_flight and has_other_issuer and not draft.is_cancelled and booking.status != "cancelled"
+    )
 
 
 def has_same_segment(booking: Booking, draft: BookingDraft) -> bool:
     """Compare a booking and a draft that have no confirmation code in common."""
-    if booking.reference_keys and list_reference_keys(draft):
-        # An agency and an airline use different codes for one ticket. Any other new code is a new booking.
-        is_imported_flight = booking.kind == "flight" and draft.source in ("email", "gmail")
-        is_other_provider = booking.provider_name != draft.provider_name
-        if (
-            not (is_imported_flight and is_other_provider)
-            or draft.is_cancelled
-            or booking.status == "cancelled"
-        ):
-            return False
+    if booking.reference_keys and list_reference_keys(draft) and not can_be_one_ticket(booking, draft):
+        return False
     stored_segments = [segment.read_draft() for segment in booking.segments]
     return any(
         is_same_segment(stored, incoming) and not have_different_travellers(stored, incoming)

@@ -15,6 +15,7 @@ from farewing.trips.grouping import get_booking_dates, regroup_booking
 from farewing.trips.manual_schemas import ManualBooking
 from farewing.trips.manual_segments import build_segment_draft
 from farewing.trips.matching import (
+    FLIGHT_SPECIFIC_FIELDS,
     is_same_segment,
     list_edited_fields,
     list_segment_keys,
@@ -26,15 +27,6 @@ from farewing.trips.responses import build_saved_booking
 from farewing.trips.schemas import SavedBooking
 
 MAX_MANUAL_BOOKING_COUNT = 2000
-
-# What an import knew about one flight, which does not hold for another.
-FLIGHT_SPECIFIC_FIELDS = (
-    "operating_carrier",
-    "operating_number",
-    "departure_terminal",
-    "arrival_terminal",
-    "aircraft",
-)
 
 
 def build_segment_drafts(request: ManualBooking) -> list[SegmentDraft]:

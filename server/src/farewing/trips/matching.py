@@ -12,6 +12,14 @@ from farewing.trips.drafts import BookingDraft, SegmentDraft, segment_draft_adap
 MAX_LAYOVER = timedelta(hours=24)
 MIN_NAME_SIMILARITY = 88
 LINKED_FIELD_GROUPS = [{"start_at", "end_at"}, {"carrier", "number"}]
+# What is known about one flight does not hold for another.
+FLIGHT_SPECIFIC_FIELDS = (
+    "operating_carrier",
+    "operating_number",
+    "departure_terminal",
+    "arrival_terminal",
+    "aircraft",
+)
 PLACEHOLDER_REFERENCES = {"NA", "NONE", "PENDING", "TBA", "TBC", "TBD", "UNKNOWN"}
 NAME_TITLES = {"mr", "mrs", "ms", "miss", "mx", "mstr", "dr", "prof", "herr", "frau", "mme"}
 
@@ -161,12 +169,14 @@ def combine_segments(
         if not any(is_same_traveller(name, known_name) for known_name in older.traveller_names)
     ]
 
-    if older.kind == "flight" and newer.kind == "flight" and not newer.operating_number:
-        # A codeshare keeps both of its numbers, and a different flight inherits neither.
-        source = older if is_same_segment(older, newer) else newer
-        values |= source.model_dump(
-            include={"carrier", "number", "operating_carrier", "operating_number"}, by_alias=False
-        )
+    if older.kind == "flight" and newer.kind == "flight":
+        if not is_same_segment(older, newer):
+            values |= {name: getattr(newer, name) for name in (*FLIGHT_SPECIFIC_FIELDS, "seat")}
+        elif not newer.operating_number:
+            # A codeshare keeps both of its numbers.
+            values |= older.model_dump(
+                include={"carrier", "number", "operating_carrier", "operating_number"}, by_alias=False
+            )
 
     values |= {name: getattr(stored, name) for name in edited_fields}
     return segment_draft_adapter.validate_python(values)
