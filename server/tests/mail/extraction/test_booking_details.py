@@ -96,6 +96,9 @@ def test_cancellation_names_its_reference_and_segments(announcement):
         ("Your trip cancellation insurance", ""),
         ("Your trip", "If your flight has been cancelled, we will refund you."),
         ("Your flight has been cancelled", "New itinerary"),
+        ("What to do if your flight is cancelled", ""),
+        ("Your upgrade was cancelled", ""),
+        ("Your trip", "Your seat reservation has been cancelled."),
         ("Pay today or your booking will be cancelled", ""),
     ],
 )

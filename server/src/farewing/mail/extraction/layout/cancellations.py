@@ -2,7 +2,7 @@ from farewing.mail.extraction.tokens.document import Document, select_between
 
 # A message announces a cancellation at its top. Further down, the same words are terms and conditions.
 MAX_ANNOUNCEMENT_OFFSET = 1500
-MAX_CONDITION_DISTANCE = 120
+MAX_QUALIFIER_DISTANCE = 120
 
 
 def detect_cancellation(document: Document) -> bool:
@@ -12,14 +12,16 @@ def detect_cancellation(document: Document) -> bool:
         for token in document.get_keywords("current")
     ):
         return False
-    conditions = document.get_keywords("condition")
+    # "If your flight is cancelled" and "Your upgrade was cancelled" leave the booking as it is.
+    qualifiers = document.get_keywords("condition", "add_on")
     for token in document.get_keywords("cancellation", "cancelled"):
-        if token.line_index == 0:
-            return True
-        sentence_length = len(document.get_cell_prefix(token.start).rpartition(". ")[2])
-        is_conditional = select_between(
-            conditions, token.position - min(sentence_length, MAX_CONDITION_DISTANCE), token.position
+        is_announcement = token.line_index == 0 or (
+            "cancelled" in token.kinds and token.start < MAX_ANNOUNCEMENT_OFFSET
         )
-        if "cancelled" in token.kinds and token.start < MAX_ANNOUNCEMENT_OFFSET and not is_conditional:
+        sentence_length = len(document.get_cell_prefix(token.start).rpartition(". ")[2])
+        is_qualified = select_between(
+            qualifiers, token.position - min(sentence_length, MAX_QUALIFIER_DISTANCE), token.position
+        )
+        if is_announcement and not is_qualified:
             return True
     return False
