@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 
 from farewing.trip_checks.nights import get_night_end
 from farewing.trip_checks.schemas import EarlyCarPickupCheck, UnusedHotelNightCheck
+from farewing.trips.drafts import SegmentLocation
 from farewing.trips.layovers import is_same_area
 from farewing.trips.live_trips import LiveFlight, LiveTrip, Stay
 from farewing.trips.matching import have_different_travellers
@@ -13,20 +14,29 @@ from farewing.trips.matching import have_different_travellers
 MAX_TIME_AFTER_STAY = timedelta(days=1)
 
 
+def has_arrived(location: SegmentLocation, past_flights: Sequence[LiveFlight]) -> bool:
+    """Return whether the last of `past_flights` that leaves or reaches the area of `location` reaches it."""
+    for flight in reversed(past_flights):
+        if is_same_area(flight.current.start_location, location):
+            return False
+        if is_same_area(flight.current.end_location, location):
+            return True
+    return False
+
+
 def find_late_arrival(stay: Stay, flights: Sequence[LiveFlight], due_at: datetime) -> LiveFlight | None:
     """Return the flight that brings the traveller to `stay`, if they are not in its area at `due_at`."""
-    location = stay.booked.start_location
-    has_arrived = False
-    for flight in flights:
-        if is_same_area(flight.current.start_location, location):
-            if flight.current.start_at > stay.booked.start_at:
+    location, stay_start_at = stay.booked.start_location, stay.booked.start_at
+    for index, flight in enumerate(flights):
+        current = flight.current
+        if current.end_at <= stay_start_at:
+            continue
+        if is_same_area(current.start_location, location):
+            if current.start_at > stay_start_at:
                 return None
-            has_arrived = False
-        elif is_same_area(flight.current.end_location, location):
-            if flight.current.end_at > due_at:
-                is_same_visit = flight.current.end_at <= stay.booked.end_at + MAX_TIME_AFTER_STAY
-                return flight if is_same_visit and not has_arrived else None
-            has_arrived = True
+        elif current.end_at > due_at and is_same_area(current.end_location, location):
+            is_same_visit = current.end_at <= stay.booked.end_at + MAX_TIME_AFTER_STAY
+            return flight if is_same_visit and not has_arrived(location, flights[:index]) else None
     return None
 
 
