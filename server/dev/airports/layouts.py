@@ -34,7 +34,7 @@ VENUE_OFFSET = 19
 class Concourse:
     bearing: float
 
-    def locate(self, distance: float, offset: float = 0) -> Position:
+    def compute_position(self, distance: float, offset: float = 0) -> Position:
         """Return the position `distance` metres from the hub and `offset` metres right of the centre line."""
         east, north = math.sin(math.radians(self.bearing)), math.cos(math.radians(self.bearing))
         return HUB[0] + east * distance + north * offset, HUB[1] + north * distance - east * offset
@@ -43,7 +43,10 @@ class Concourse:
         corners = [(-15, -8), (15, -8), (15, 8), (-15, 8)]
         return round_corners(
             Polygon(
-                [self.locate(distance + along, side * VENUE_OFFSET + across) for along, across in corners]
+                [
+                    self.compute_position(distance + along, side * VENUE_OFFSET + across)
+                    for along, across in corners
+                ]
             ),
             3,
         )
@@ -100,16 +103,16 @@ def draw_pier(drawing: Drawing, pier: Concourse, gate_names: Sequence[str]) -> B
     distances = [FIRST_GATE_DISTANCE + GATE_SPACING * index for index in range(len(gate_names) // 2)]
     length = distances[-1] + 20
     doors = [
-        (distance, pier.locate(distance, side * CONCOURSE_HALF_WIDTH))
+        (distance, pier.compute_position(distance, side * CONCOURSE_HALF_WIDTH))
         for distance in distances
         for side in (-1, 1)
     ]
-    doors.append((length, pier.locate(length + CONCOURSE_HALF_WIDTH)))
-    drawing.add_walkway(*map(pier.locate, [0, *distances, length]))
+    doors.append((length, pier.compute_position(length + CONCOURSE_HALF_WIDTH)))
+    drawing.add_walkway(*map(pier.compute_position, [0, *distances, length]))
     for name, (distance, door) in zip(gate_names, doors, strict=False):
-        drawing.add_walkway(pier.locate(distance), door)
+        drawing.add_walkway(pier.compute_position(distance), door)
         drawing.add_feature(Point(door), aeroway="gate", ref=name)
-    return LineString([HUB, pier.locate(length)]).buffer(CONCOURSE_HALF_WIDTH)
+    return LineString([HUB, pier.compute_position(length)]).buffer(CONCOURSE_HALF_WIDTH)
 
 
 def build_sample_document(airport: Location) -> dict[str, Any]:

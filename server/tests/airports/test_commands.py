@@ -44,11 +44,16 @@ def serialize_lone_cafe():
     return serialize_drawing(drawing)
 
 
-def test_import_stores_the_map_and_prints_a_report(import_text, context):
+def test_import_stores_the_map(import_text, context):
+    import_text(serialize_drawing(draw_terminal()))
+
+    assert get_guide(context, "OSL").map_version is not None
+
+
+def test_import_prints_a_report(import_text):
     result = import_text(serialize_drawing(draw_terminal()))
 
     assert "Gate features with a route from a checkpoint: 2 of 2" in result.output
-    assert get_guide(context, "OSL").map_version is not None
 
 
 def test_file_with_a_byte_order_mark_is_imported(import_text):

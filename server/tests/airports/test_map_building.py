@@ -133,12 +133,22 @@ def test_self_intersecting_room_is_repaired():
     assert "room" in [layer.kind for layer in build_data(drawing).terminal_map.floors[0].layers]
 
 
-@pytest.mark.parametrize("iata", SAMPLE_TERMINALS)
-def test_sample_layout_has_a_route_to_each_listed_gate(iata):
-    airport = get_location(iata)
+@pytest.fixture(scope="module", params=SAMPLE_TERMINALS)
+def sample_airport(request):
+    return get_location(request.param)
 
-    data = build_airport_data(airport, build_sample_document(airport))
 
-    assert {gate.name for gate in data.terminal_map.gates} == set(SAMPLE_TERMINALS[iata].gates)
-    assert data.report.unrouted_gate_names == []
-    assert data.report.unknown_side_venue_names == []
+@pytest.fixture(scope="module")
+def sample_data(sample_airport):
+    return build_airport_data(sample_airport, build_sample_document(sample_airport))
+
+
+def test_sample_layout_has_a_route_to_each_listed_gate(sample_airport, sample_data):
+    expected_names = set(SAMPLE_TERMINALS[sample_airport.code].gates)
+
+    assert {gate.name for gate in sample_data.terminal_map.gates} == expected_names
+    assert sample_data.report.unrouted_gate_names == []
+
+
+def test_each_venue_of_a_sample_layout_has_a_side(sample_data):
+    assert sample_data.report.unknown_side_venue_names == []

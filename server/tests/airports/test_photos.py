@@ -38,13 +38,19 @@ def test_large_photo_is_served_as_a_smaller_jpeg(client, venue_id):
     assert (photo.format, photo.size) == ("JPEG", (1600, 800))
 
 
-def test_photo_is_turned_upright_and_loses_its_metadata(client, venue_id):
+def convert_photo_with_tag(client, venue_id, tag, value):
     exif = Image.Exif()
-    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "Photographer"})
+    exif[tag] = value
+    return download_photo(client, upload_photo(client, venue_id, encode_image((40, 20), exif=exif)))
 
-    photo = download_photo(client, upload_photo(client, venue_id, encode_image(exif=exif)))
 
-    assert (photo.size, dict(photo.getexif())) == ((20, 40), {})
+def test_photo_is_rotated_by_its_orientation_tag(client, venue_id):
+    assert convert_photo_with_tag(client, venue_id, ExifTags.Base.Orientation, 6).size == (20, 40)
+
+
+@pytest.mark.parametrize(("tag", "value"), [(ExifTags.Base.Orientation, 6), (ExifTags.Base.Artist, "Robin")])
+def test_photo_loses_its_metadata(client, venue_id, tag, value):
+    assert dict(convert_photo_with_tag(client, venue_id, tag, value).getexif()) == {}
 
 
 @pytest.mark.parametrize("headers", [{}, {"X-Operator-Key": "wrong"}])

@@ -134,18 +134,27 @@ def test_cancelled_booking_is_not_notified(client, worker, headers):
     assert deliver_pushes(worker) == []
 
 
-def test_diversion_shows_and_pushes_the_new_airport_in_its_local_time(client, worker, headers):
-    flight_key = add_flight(client, timedelta(hours=-5), origin="LHR", destination="ORD")["flightKey"]
-    track_flight(client, headers, flight_key)
+def add_airborne_flight_to_chicago(client):
+    return add_flight(client, timedelta(hours=-5), origin="LHR", destination="ORD")["flightKey"]
 
-    status = inject_change(client, flight_key, divertedTo="DTW")
 
-    [push] = deliver_pushes(worker)
+def test_diverted_status_has_the_new_airport_and_its_utc_offset(client, clock):
+    status = inject_change(client, add_airborne_flight_to_chicago(client), divertedTo="DTW")
+
     arrival = status["arrival"]
     assert (status["state"], status["divertedTo"]["code"]) == ("diverted", "DTW")
     assert (arrival["scheduledAt"][-6:], arrival["estimatedAt"][-6:]) == ("-06:00", "-05:00")
+
+
+def test_diversion_is_pushed_with_the_local_time_of_the_new_airport(client, worker, headers):
+    flight_key = add_airborne_flight_to_chicago(client)
+    track_flight(client, headers, flight_key)
+
+    arrival_at = inject_change(client, flight_key, divertedTo="DTW")["arrival"]["estimatedAt"]
+
+    [push] = deliver_pushes(worker)
     assert push.title == "Diverted to Detroit (DTW)"
-    assert push.body == f"TP 218 to Chicago lands at DTW at {arrival['estimatedAt'][11:16]} local time."
+    assert push.body == f"TP 218 to Chicago lands at DTW at {arrival_at[11:16]} local time."
 
 
 def test_socket_of_a_codeshare_receives_the_new_and_the_previous_gate(client, clock):

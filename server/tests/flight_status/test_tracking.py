@@ -36,11 +36,16 @@ def test_unfollowed_flight_is_not_pushed(client, worker, headers):
     assert deliver_pushes(worker) == []
 
 
-def test_another_user_cannot_see_or_delete_a_tracked_flight(client, headers):
+def test_another_user_cannot_see_a_tracked_flight(client, headers):
+    track_flight(client, headers, add_flight(client)["flightKey"])
+
+    assert list_labels(client, sign_in(client, "other@example.com")) == []
+
+
+def test_another_user_cannot_delete_a_tracked_flight(client, headers):
     tracked = track_flight(client, headers, add_flight(client)["flightKey"]).json()
     other_headers = sign_in(client, "other@example.com")
 
-    assert list_labels(client, other_headers) == []
     assert client.delete(f"/tracked-flights/{tracked['id']}", headers=other_headers).status_code == 404
 
 

@@ -36,10 +36,10 @@ def send_mail(owner, smtp_port):
     """Return a function that sends a message to the owner's forwarding address and returns the reply code."""
     address = get_mail_import(owner)["forwarding"]["address"]
 
-    def send(message, envelope_sender=EMAIL, recipient=address):
+    def send_message(message, envelope_sender=EMAIL, recipient=address):
         return send_over_smtp(smtp_port, envelope_sender, recipient, message)
 
-    return send
+    return send_message
 
 
 @pytest.fixture

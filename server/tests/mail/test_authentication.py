@@ -18,7 +18,7 @@ SIGNING_KEY = SigningKey(bytes(32))
 def sign_mail(owner, adapters):
     verify_sender(owner, REMOTE_EMAIL)
 
-    def sign(message, domain="example.net", **options):
+    def sign_message(message, domain="example.net", **options):
         public_key = base64.b64encode(bytes(SIGNING_KEY.verify_key)).decode()
         adapters.dns_resolver.records[f"mail._domainkey.{domain}", "TXT"] = [
             f"v=DKIM1; k=ed25519; p={public_key}"
@@ -35,7 +35,7 @@ def sign_mail(owner, adapters):
         )
         return signature + raw_message
 
-    return sign
+    return sign_message
 
 
 def build_confirmation(

@@ -23,11 +23,11 @@ def skip_retry_delays():
 
 @pytest.fixture
 def add_sample(google):
-    def add(name, age=timedelta(0)):
+    def add_message(name, age=timedelta(0)):
         now = datetime.now(UTC)
         google.add_message(MAILBOX, build_sample_message(name, now), now - age)
 
-    return add
+    return add_message
 
 
 def authorize(client, decision="allow", rewrite_url=str):
@@ -179,13 +179,22 @@ def test_reconnecting_the_same_mailbox_keeps_the_new_grant(owner, worker, google
     assert (get_gmail(owner)["state"], google.has_grant(MAILBOX)) == ("connected", True)
 
 
-def test_disconnecting_revokes_the_grant_and_keeps_the_bookings(owner, worker, google):
+def test_disconnecting_revokes_the_grant(owner, worker, google):
     connect_gmail(owner, worker)
 
     owner.delete("/gmail/connection")
     worker.run_queued_tasks()
 
-    assert (get_gmail(owner), google.has_grant(MAILBOX), len(list_segments(owner))) == (None, False, 4)
+    assert (get_gmail(owner), google.has_grant(MAILBOX)) == (None, False)
+
+
+def test_disconnecting_keeps_the_bookings(owner, worker):
+    connect_gmail(owner, worker)
+
+    owner.delete("/gmail/connection")
+    worker.run_queued_tasks()
+
+    assert len(list_segments(owner)) == 4
 
 
 def test_disconnecting_stops_a_running_import(owner, worker):

@@ -23,11 +23,11 @@ def owner(create_client):
 
 @pytest.fixture
 def add_draft(context, user_id):
-    def add(draft):
+    def add_in_transaction(draft):
         with change_trips(context, user_id) as session:
             return add_booking(session, user_id, draft)
 
-    return add
+    return add_in_transaction
 
 
 @pytest.fixture

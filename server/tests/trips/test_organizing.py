@@ -104,15 +104,15 @@ def test_moving_the_last_booking_deletes_its_trip(owner):
     assert [trip["id"] for trip in list_trips(owner)] == [trip_id]
 
 
-def test_trip_of_another_user_cannot_be_merged_or_moved_into(owner, client):
+@pytest.mark.parametrize(
+    ("path", "field"), [("/trips/{tripId}/merge", "otherTripId"), ("/bookings/{id}/move", "tripId")]
+)
+def test_trip_of_another_user_is_not_found(owner, client, path, field):
     client.headers.update(sign_in(client, "other@example.com"))
     other_trip_id = post_flight(client).json()["tripId"]
     booking = post_flight(owner).json()
 
-    merge_response = owner.post(f"/trips/{booking['tripId']}/merge", json={"otherTripId": other_trip_id})
-    move_response = owner.post(f"/bookings/{booking['id']}/move", json={"tripId": other_trip_id})
-
-    assert (merge_response.status_code, move_response.status_code) == (404, 404)
+    assert owner.post(path.format(**booking), json={field: other_trip_id}).status_code == 404
 
 
 @pytest.mark.parametrize("path", ["/bookings/{0.id}", "/trips/{0.trip_id}"])

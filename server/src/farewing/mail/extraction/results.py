@@ -1,4 +1,4 @@
-"""What `extract_mail` returns. Dates and times are local to the place where they apply."""
+"""What `extract_mail` returns. Dates and times are local to their locations."""
 
 import datetime as dt
 from dataclasses import dataclass

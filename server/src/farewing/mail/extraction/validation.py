@@ -6,9 +6,8 @@ from datetime import date, datetime, time, timedelta
 from functools import lru_cache
 from zoneinfo import ZoneInfo
 
-from neobase import NeoBase
-
 from farewing.locations.catalog import get_catalog
+from farewing.locations.distance import compute_distance_km
 from farewing.mail.extraction.results import FlightSegment, HotelSegment, LocalTime, Segment
 
 CRUISE_KM_PER_MINUTE = 13.8
@@ -38,7 +37,7 @@ class DurationRange:
 def get_duration_range(origin: str, destination: str) -> DurationRange | None:
     """Return None if the airports are too close for a flight."""
     first, second = get_catalog()[origin].location, get_catalog()[destination].location
-    distance_km = NeoBase.distance_between_locations((first.lat, first.lon), (second.lat, second.lon)) or 0
+    distance_km = compute_distance_km(first, second)
     if distance_km < MIN_FLIGHT_KM:
         return None
     longitude_change = (second.lon - first.lon + 180) % 360 - 180

@@ -52,7 +52,7 @@ def is_proper_name(text: str) -> bool:
     )
 
 
-def cut_name(document: Document, start: int, anchor: Token) -> str:
+def slice_name(document: Document, start: int, anchor: Token) -> str:
     """Return the text from offset `start` to the first punctuation, date or closing phrase after `anchor`."""
     end = anchor.end + len(NAME_SEPARATOR_PATTERN.split(document.get_cell_suffix(anchor.end))[0])
     for token in select_between(document.tokens, anchor.position + 1, anchor.position + end - anchor.start):
@@ -67,11 +67,11 @@ def find_hotel_name(document: Document, anchor: Token) -> str | None:
     """Return the candidate with the most support: labelled, repeated or near `anchor`."""
     candidates = [(value, 1.2) for value in find_field_values(document, anchor, "hotel_name")[:1]]
     prefixes = get_nearest_keywords(document, anchor, "hotel_name_prefix")
-    candidates += [(cut_name(document, prefix.end, prefix), 1.1) for prefix in prefixes]
+    candidates += [(slice_name(document, prefix.end, prefix), 1.1) for prefix in prefixes]
     for keyword in get_nearest_keywords(document, anchor, "lodging"):
         start = keyword.start - len(NAME_SEPARATOR_PATTERN.split(document.get_cell_prefix(keyword.start))[-1])
         distance = abs(keyword.position - anchor.position) * (1 if keyword.start < anchor.start else 2)
-        candidates.append((cut_name(document, start, keyword), 1 / (1 + distance / 500)))
+        candidates.append((slice_name(document, start, keyword), 1 / (1 + distance / 500)))
 
     scores: dict[str, float] = defaultdict(float)
     spellings: dict[str, str] = {}

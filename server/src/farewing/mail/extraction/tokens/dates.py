@@ -60,7 +60,7 @@ class WrittenDate:
     # Whether `day` and `month` can be the other way round.
     is_ambiguous: bool
 
-    def swap(self) -> "WrittenDate":
+    def swap_day_and_month(self) -> "WrittenDate":
         return replace(self, day=self.month, month=self.day) if self.is_ambiguous else self
 
 
@@ -189,7 +189,9 @@ def is_month_first(
         return False
     has_us_conventions = US_CONVENTION_PATTERN.search(text) and not OTHER_CONVENTION_PATTERN.search(text)
     day_first_cost = compute_order_cost(ambiguous_dates, sent_date, full_dates)
-    month_first_cost = compute_order_cost([value.swap() for value in ambiguous_dates], sent_date, full_dates)
+    month_first_cost = compute_order_cost(
+        [value.swap_day_and_month() for value in ambiguous_dates], sent_date, full_dates
+    )
     return month_first_cost + (-1 if has_us_conventions else 1.6) < day_first_cost
 
 
@@ -199,14 +201,14 @@ def find_dates(text: str, sent_date: date) -> list[DateToken]:
     complete_dates = (value for value in written_dates if value.year and not value.is_ambiguous)
     full_dates = set(filter(None, (resolve_date(value, sent_date, set()) for value in complete_dates)))
     if is_month_first(text, written_dates, sent_date, full_dates):
-        written_dates = [written_date.swap() for written_date in written_dates]
+        written_dates = [written_date.swap_day_and_month() for written_date in written_dates]
 
     tokens = [
         DateToken(start=written_date.start, end=written_date.end, date=value)
         for written_date in written_dates
         if (
             value := resolve_date(written_date, sent_date, full_dates)
-            or resolve_date(written_date.swap(), sent_date, full_dates)
+            or resolve_date(written_date.swap_day_and_month(), sent_date, full_dates)
         )
     ]
     for first, second in pairwise(tokens):
