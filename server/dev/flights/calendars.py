@@ -6,7 +6,7 @@ from functools import cache, lru_cache
 
 from dev.exchange_rates import convert_from_usd
 from dev.flights.fares import MarketLeg, compute_market_fare_usd, get_provider_markup
-from dev.flights.itineraries import LegRequest, list_market_itineraries
+from dev.flights.itineraries import LegRequest, MarketItinerary, list_market_itineraries
 from dev.flights.network import (
     MAX_SHORT_HAUL_KM,
     MIN_TRUNK_AIRPORT_RANK,
@@ -15,14 +15,17 @@ from dev.flights.network import (
     get_rank,
     select_destinations,
 )
+from dev.flights.routing import get_leg_duration
 from dev.provider_profiles import ProviderProfile
 from farewing.locations.catalog import get_catalog
 from farewing.locations.service import get_location
-from farewing.providers.fares import FareBatch, FareCalendarQuery, FareQuery, ProviderFare
+from farewing.providers.fares import FareBatch, FareCalendarQuery, FareQuery, LegSummary, ProviderFare
 from farewing.schemas import Cabin
 
 WORLDWIDE_DESTINATION_COUNT = 120
 REGIONAL_DESTINATION_COUNT = 90
+# Routing every destination would take several seconds, so only the cheapest fares describe their flights.
+DESCRIBED_FARE_COUNT = 12
 # On a shorter trip, the last return flight can leave before the first outbound one arrives.
 MIN_ALWAYS_POSSIBLE_NIGHTS = 3
 SHORT_TRIP_KM_PER_NIGHT = 3000
@@ -47,9 +50,7 @@ def build_fare(profile: ProviderProfile, legs: list[MarketLeg], cabin: Cabin, to
     )
 
 
-def has_itineraries(legs: list[MarketLeg]) -> bool:
-    if len(legs) == 1 or (legs[1].date - legs[0].date).days >= MIN_ALWAYS_POSSIBLE_NIGHTS:
-        return True
+def list_itineraries(legs: list[MarketLeg]) -> list[MarketItinerary]:
     leg_requests = tuple(
         LegRequest(
             tuple(get_location(leg.origin).airport_codes),
@@ -58,7 +59,23 @@ def has_itineraries(legs: list[MarketLeg]) -> bool:
         )
         for leg in legs
     )
-    return bool(list_market_itineraries(leg_requests))
+    return list_market_itineraries(leg_requests)
+
+
+def has_itineraries(legs: list[MarketLeg]) -> bool:
+    if len(legs) == 1 or (legs[1].date - legs[0].date).days >= MIN_ALWAYS_POSSIBLE_NIGHTS:
+        return True
+    return bool(list_itineraries(legs))
+
+
+def summarize_cheapest_outbound(legs: list[MarketLeg]) -> LegSummary | None:
+    itineraries = list_itineraries(legs)
+    if not itineraries:
+        return None
+    flights = itineraries[0].legs[0].flights
+    return LegSummary(
+        stop_count=len(flights) - 1, duration_minutes=get_leg_duration(flights) // timedelta(minutes=1)
+    )
 
 
 def generate_fare_calendar(profile: ProviderProfile, query: FareCalendarQuery, today: date) -> FareBatch:
@@ -107,4 +124,8 @@ def list_cheapest_trips(
 
 def generate_destination_fares(profile: ProviderProfile, query: FareQuery, today: date) -> FareBatch:
     trips = list_cheapest_trips(query.origin, tuple(query.list_departure_dates()), query.nights, today)
-    return FareBatch(fares=[build_fare(profile, legs, query.cabin, today) for legs in trips])
+    trips = sorted(trips, key=lambda legs: compute_market_fare_usd(legs, "economy", today))
+    fares = [build_fare(profile, legs, query.cabin, today) for legs in trips]
+    for fare, legs in zip(fares, trips[:DESCRIBED_FARE_COUNT], strict=False):
+        fare.outbound = summarize_cheapest_outbound(legs)
+    return FareBatch(fares=fares)

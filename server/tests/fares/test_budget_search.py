@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from farewing.auth.models import User
+from farewing.search.fan_out import wait_for_fan_outs
 from tests.fares.factories import (
     StubFareProvider,
     build_failing_provider,
@@ -97,3 +98,37 @@ def test_fake_destination_fare_agrees_with_the_search(client, index):
     )
 
     assert min(list_prices(run_search(client, request)), key=Decimal) == fare["price"]
+
+
+def test_fare_has_the_outbound_flights_of_the_cheapest_provider(create_client):
+    providers = [
+        StubFareProvider("alpha", [build_fare("500", outbound={"stopCount": 0, "durationMinutes": 480})]),
+        StubFareProvider("beta", [build_fare("450", outbound={"stopCount": 1, "durationMinutes": 685})]),
+    ]
+
+    [fare] = get_destinations(create_client(fare_providers=providers)).json()["fares"]
+
+    assert fare["outbound"] == {"stopCount": 1, "durationMinutes": 685}
+
+
+def test_cheapest_fare_does_not_take_the_flights_of_a_dearer_one(create_client):
+    providers = [
+        StubFareProvider("alpha", [build_fare("500", outbound={"stopCount": 0, "durationMinutes": 480})]),
+        StubFareProvider("beta", [build_fare("450")]),
+    ]
+
+    [fare] = get_destinations(create_client(fare_providers=providers)).json()["fares"]
+
+    assert "outbound" not in fare
+
+
+def test_search_leaves_a_fake_fare_with_the_same_outbound_flights(client):
+    fare = get_destinations(client, nights=3).json()["fares"][0]
+    request = build_search_request(
+        destination=fare["destination"]["code"], startDate=fare["departureDate"], endDate=fare["returnDate"]
+    )
+
+    run_search(client, request)
+    client.portal.call(wait_for_fan_outs)
+
+    assert get_destinations(client, nights=3).json()["fares"][0]["outbound"] == fare["outbound"]

@@ -70,7 +70,7 @@ async def fetch_provider_quotes(
         response_body = await provider.fetch_destination_fares(query)
     fares = parse_batch(FareBatch, response_body).fares
     quotes = [
-        FareQuote(key, fare.price, fare.currency, now)
+        FareQuote(key, fare.price, fare.currency, now, fare.outbound)
         for fare in fares
         if fare.currency in rates and (key := find_fare_key(fare, query))
     ]

@@ -11,7 +11,16 @@ from sqlalchemy.orm import Session
 
 from farewing.currency.money import Rates, convert_amount
 from farewing.fares.models import ONE_WAY_TRIP_DAYS, DailyFare
+from farewing.providers.fares import LegSummary
 from farewing.schemas import Cabin
+
+LATEST_QUOTE_COLUMNS = (
+    DailyFare.latest_price,
+    DailyFare.latest_currency,
+    DailyFare.latest_observed_at,
+    DailyFare.latest_stop_count,
+    DailyFare.latest_duration_minutes,
+)
 
 
 class FareKey(NamedTuple):
@@ -39,6 +48,7 @@ class FareQuote(NamedTuple):
     price: Decimal
     currency: str
     observed_at: datetime
+    outbound: LegSummary | None = None
 
 
 class FareObservation(NamedTuple):
@@ -76,6 +86,8 @@ def record_fares(session: Session, quotes: Iterable[FareQuote], rates: Rates) ->
             "latest_price": quote.price,
             "latest_currency": quote.currency,
             "latest_observed_at": quote.observed_at,
+            "latest_stop_count": quote.outbound.stop_count if quote.outbound else None,
+            "latest_duration_minutes": quote.outbound.duration_minutes if quote.outbound else None,
         }
         for quote in sorted(quotes, key=lambda quote: (get_lock_order(quote.key), quote.observed_at))
         if (price_usd := convert_amount(quote.price, quote.currency, "USD", rates))
@@ -86,7 +98,7 @@ def record_fares(session: Session, quotes: Iterable[FareQuote], rates: Rates) ->
     is_newer = statement.excluded.latest_observed_at >= DailyFare.latest_observed_at
     latest_values = {
         column.key: case((is_newer, statement.excluded[column.key]), else_=column)
-        for column in (DailyFare.latest_price, DailyFare.latest_currency, DailyFare.latest_observed_at)
+        for column in LATEST_QUOTE_COLUMNS
     }
     lowest_price_usd = func.least(DailyFare.lowest_price_usd, statement.excluded.lowest_price_usd)
     session.connection().execute(

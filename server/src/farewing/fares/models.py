@@ -30,6 +30,9 @@ class DailyFare(Base):
     latest_price: Mapped[Decimal]
     latest_currency: Mapped[str]
     latest_observed_at: Mapped[datetime]
+    # Of that quote's outbound leg. Both are null when the provider did not describe it.
+    latest_stop_count: Mapped[int | None] = mapped_column(SmallInteger)
+    latest_duration_minutes: Mapped[int | None]
 
 
 class SearchedFare(Base):

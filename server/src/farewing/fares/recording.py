@@ -14,6 +14,7 @@ from farewing.fares.history import FareKey, FareQuote, build_key_values, record_
 from farewing.fares.models import SearchedFare
 from farewing.fares.tasks import REFRESH_FARES_TASK
 from farewing.locations.service import get_location
+from farewing.providers.fares import LegSummary
 from farewing.providers.flight_offers import FlightQuery
 from farewing.search.batches import OfferBatch
 from farewing.search.schemas import Search
@@ -48,7 +49,17 @@ def find_lowest_quote(key: FareKey, query: FlightQuery, batches: Sequence[OfferB
         return None
     public_offers = (offer for batch in batches for offer in batch.offers if offer.deal_type == "none")
     offer = min(public_offers, key=lambda offer: offer.price, default=None)
-    return FareQuote(key, offer.charge_price, offer.charge_currency, offer.fetched_at) if offer else None
+    if offer is None:
+        return None
+    outbound = summarize_outbound_leg(offer.item_id, batches)
+    return FareQuote(key, offer.charge_price, offer.charge_currency, offer.fetched_at, outbound)
+
+
+def summarize_outbound_leg(itinerary_id: str, batches: Sequence[OfferBatch]) -> LegSummary:
+    itineraries = (itinerary for batch in batches for itinerary in batch.new_records.itineraries)
+    leg_id = next(itinerary.leg_ids[0] for itinerary in itineraries if itinerary.id == itinerary_id)
+    leg = next(leg for batch in batches for leg in batch.new_records.legs if leg.id == leg_id)
+    return LegSummary(stop_count=len(leg.flights) - 1, duration_minutes=leg.duration_minutes)
 
 
 def save_searched_fare(

@@ -6,6 +6,7 @@ from pydantic import Field, StringConstraints
 
 from farewing.currency.money import CurrencyCode
 from farewing.locations.schemas import Location
+from farewing.providers.fares import LegSummary
 from farewing.schemas import Amount, ApiModel, Cabin, LocationCode
 
 Month = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
@@ -50,6 +51,11 @@ class DatedFare(ApiModel):
 
 class DestinationFare(DatedFare):
     destination: Location
+    outbound: LegSummary | None = Field(
+        default=None,
+        exclude_if=lambda value: value is None,
+        description="The outbound flights that `price` is for, if the provider described them.",
+    )
 
 
 class OriginFare(ApiModel):

@@ -13,7 +13,7 @@ from farewing.context import Context
 from farewing.currency.money import Rates, convert_amount
 from farewing.currency.service import require_rates, select_currency
 from farewing.fares.fetching import FaresUnavailableError, ensure_fresh_fares
-from farewing.fares.history import get_return_date
+from farewing.fares.history import LATEST_QUOTE_COLUMNS, get_return_date
 from farewing.fares.models import ONE_WAY_TRIP_DAYS, DailyFare
 from farewing.fares.query import build_calendar_query, build_month_query
 from farewing.fares.schemas import (
@@ -26,7 +26,7 @@ from farewing.fares.schemas import (
 )
 from farewing.locations.catalog import get_catalog
 from farewing.locations.service import get_location
-from farewing.providers.fares import FareCalendarQuery, FareQuery
+from farewing.providers.fares import FareCalendarQuery, FareQuery, LegSummary
 
 
 async def get_fare_calendar(
@@ -94,9 +94,7 @@ def load_latest_fares(
 ) -> list[DestinationFare]:
     """Return the fares observed from `since`, which includes those of searches made after the fetch."""
     trip_days = ONE_WAY_TRIP_DAYS if query.nights is None else query.nights
-    statement = select(
-        DailyFare.destination, DailyFare.departure_date, DailyFare.latest_price, DailyFare.latest_currency
-    ).where(
+    statement = select(DailyFare.destination, DailyFare.departure_date, *LATEST_QUOTE_COLUMNS).where(
         DailyFare.observed_date == since.date(),
         DailyFare.origin == query.origin,
         DailyFare.cabin == query.cabin,
@@ -116,11 +114,18 @@ def load_latest_fares(
         rows = session.execute(statement).all()
     return [
         DestinationFare(
-            destination=get_location(destination),
-            departure_date=departure_date,
-            return_date=get_return_date(departure_date, trip_days),
+            destination=get_location(row.destination),
+            departure_date=row.departure_date,
+            return_date=get_return_date(row.departure_date, trip_days),
             price=price,
+            outbound=build_leg_summary(row.latest_stop_count, row.latest_duration_minutes),
         )
-        for destination, departure_date, source_price, source_currency in rows
-        if (price := convert_amount(source_price, source_currency, currency, rates))
+        for row in rows
+        if (price := convert_amount(row.latest_price, row.latest_currency, currency, rates))
     ]
+
+
+def build_leg_summary(stop_count: int | None, duration_minutes: int | None) -> LegSummary | None:
+    if stop_count is None or duration_minutes is None:
+        return None
+    return LegSummary(stop_count=stop_count, duration_minutes=duration_minutes)

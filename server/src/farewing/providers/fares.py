@@ -28,11 +28,17 @@ class FareCalendarQuery(FareQuery):
     destination_airports: list[str]
 
 
+class LegSummary(ApiModel):
+    stop_count: int = Field(ge=0, le=5)
+    duration_minutes: int = Field(ge=0, le=10**7, description="From the first departure to the last arrival.")
+
+
 class ProviderFare(ApiModel):
     destination: str = Field(description="IATA airport or metropolitan code.")
     departure_date: datetime.date
     price: Amount = Field(gt=0, description="For one adult, with taxes and mandatory fees.")
     currency: str = Field(pattern=r"^[A-Z]{3}$")
+    outbound: LegSummary | None = Field(default=None, description="The outbound flights that `price` is for.")
 
 
 class FareBatch(ApiModel):
