@@ -101,6 +101,22 @@ def test_cancellation_that_lists_one_flight_keeps_the_other(owner, import_segmen
     assert [segment["isCancelled"] for segment in list_segments(owner)] == [True, False]
 
 
+def test_confirmation_that_cancels_one_flight_keeps_the_other(owner, import_segments):
+    import_segments(OUTBOUND, INBOUND)
+
+    import_segments(OUTBOUND, cancelled_segments=(INBOUND,))
+
+    assert [segment["isCancelled"] for segment in list_segments(owner)] == [False, True]
+
+
+def test_flight_that_replaces_a_cancelled_one_is_not_cancelled(owner, import_segments):
+    import_segments(OUTBOUND)
+
+    import_segments(replace(OUTBOUND, flight_number="269"), cancelled_segments=(OUTBOUND,))
+
+    assert [(flight["number"], flight["isCancelled"]) for flight in list_segments(owner)] == [(269, False)]
+
+
 def test_cancellation_keeps_the_same_stay_under_another_reference(owner, import_segments):
     import_segments(replace(HOTEL, confirmation_code="H200"))
 

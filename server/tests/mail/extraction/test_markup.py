@@ -1,3 +1,5 @@
+import pytest
+
 from tests.mail.extraction.attachments import build_flight_reservation, build_json_ld
 from tests.mail.extraction.messages import FLIGHT_SUMMARY, build_message, extract_message, extract_summaries
 
@@ -63,6 +65,15 @@ def test_cancelled_status_makes_a_cancellation():
         "K7PQ2M",
         (),
     )
+
+
+@pytest.mark.parametrize(("day", "expected_count"), [("2026-05-21", 1), ("2026-05-14", 0)])
+def test_cancelled_flight_beside_a_confirmed_one_counts_unless_it_is_the_same(day, expected_count):
+    cancelled = build_flight_reservation(f"{day}T09:45", f"{day}T13:00", reservationStatus="Cancelled")
+
+    extraction = extract_message(build_message(html=build_json_ld(build_flight_reservation(), cancelled)))
+
+    assert (len(extraction.segments), len(extraction.cancelled_segments)) == (1, expected_count)
 
 
 def test_microdata_gives_a_hotel_with_its_city():

@@ -15,7 +15,7 @@ from farewing.mail.extraction.layout.travellers import (
     find_traveller_names,
     format_traveller_name,
 )
-from farewing.mail.extraction.merging import merge_segments, remove_contradicted_flights
+from farewing.mail.extraction.merging import is_same_segment, merge_segments, remove_contradicted_flights
 from farewing.mail.extraction.results import Findings, MailExtraction, Segment
 from farewing.mail.extraction.senders import find_sender_carrier, get_provider_name
 from farewing.mail.extraction.sources import Sources, collect_sources
@@ -50,6 +50,15 @@ def read_structured_sources(sources: Sources, context: MessageContext) -> Record
     for calendar in sources.calendars:
         read_calendar(calendar, context, records)
     return records
+
+
+def select_cancelled_flights(records: Records, segments: list[Segment], sent_date: date) -> list[Segment]:
+    """Return the flights that the message cancels for all passengers, although it confirms `segments`."""
+    return [
+        cancelled
+        for cancelled in select_valid_segments(records.cancelled_segments, sent_date)
+        if cancelled.kind == "flight" and not any(is_same_segment(cancelled, other) for other in segments)
+    ]
 
 
 def select_confirmation_code(
@@ -103,6 +112,9 @@ def extract_mail(raw_message: bytes, received_at: datetime) -> MailExtraction:
     segments = select_valid_segments(candidates, sent_date)
     code = select_confirmation_code(segments, records, documents)
     segments = [replace(segment, confirmation_code=segment.confirmation_code or code) for segment in segments]
+    cancelled_segments = (
+        segments if is_cancellation else select_cancelled_flights(records, segments, sent_date)
+    )
     return MailExtraction(
         subject=headers.subject,
         sent_at=headers.sent_at,
@@ -112,7 +124,7 @@ def extract_mail(raw_message: bytes, received_at: datetime) -> MailExtraction:
         traveller_names=select_traveller_names(records, documents),
         segments=() if is_cancellation else tuple(segments),
         is_cancellation=is_cancellation,
-        cancelled_segments=tuple(segments) if is_cancellation else (),
+        cancelled_segments=tuple(cancelled_segments),
         findings=None if segments and not is_cancellation else select_findings(documents),
         attachments=tuple(sources.attachments),
     )

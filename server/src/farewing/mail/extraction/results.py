@@ -103,7 +103,7 @@ class MailExtraction:
     segments: tuple[Segment, ...] = ()
     # Whether the message cancels the booking `confirmation_code`.
     is_cancellation: bool = False
-    # The segments that a cancellation lists, if any.
+    # The segments that a cancellation lists, or the flights that markup cancels beside `segments`.
     cancelled_segments: tuple[Segment, ...] = ()
     # Set only if the message has no segments.
     findings: Findings | None = None

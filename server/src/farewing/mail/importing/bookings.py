@@ -3,7 +3,7 @@
 import uuid
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import UTC, date
 
 from sqlalchemy import or_, select
@@ -100,10 +100,11 @@ def add_segments(
     return results
 
 
-def import_cancellation(
+def cancel_listed_segments(
     session: Session, mail: InboundMail, extraction: MailExtraction
 ) -> list[AddBookingResult]:
-    """Cancel the stored segments that the message lists, or else everything under its confirmation code."""
+    if not extraction.cancelled_segments:
+        return []
     stored_segments = load_related_segments(session, mail.user_id, extraction.cancelled_segments)
     drafts = []
     for segment in extraction.cancelled_segments:
@@ -116,8 +117,15 @@ def import_cancellation(
         ]
         if stored := find_stored_segment(segment, candidates):
             drafts.append(stored)
-    if drafts:
-        return add_segments(session, mail, extraction, drafts)
+    return add_segments(session, mail, replace(extraction, is_cancellation=True), drafts)
+
+
+def import_cancellation(
+    session: Session, mail: InboundMail, extraction: MailExtraction
+) -> list[AddBookingResult]:
+    """Cancel the stored segments that the message lists, or else everything under its confirmation code."""
+    if results := cancel_listed_segments(session, mail, extraction):
+        return results
     if not normalize_reference(extraction.confirmation_code):
         return []
     draft = build_booking_draft(mail, extraction, extraction.confirmation_code, [])
@@ -138,4 +146,7 @@ def import_extraction(session: Session, mail: InboundMail, extraction: MailExtra
             drafts.append(draft)
         else:
             incomplete_segments.append(segment)
-    return ImportResult(add_segments(session, mail, extraction, drafts), incomplete_segments)
+    results = add_segments(session, mail, extraction, drafts)
+    # Afterwards, so that a flight which one of `drafts` has replaced is no longer found.
+    results += cancel_listed_segments(session, mail, extraction)
+    return ImportResult(results, incomplete_segments)
