@@ -4,6 +4,7 @@ export {
   describeCountdown,
   describeNextLocation,
   describeStatus,
+  formatFlightRoute,
   formatGate,
   formatOperatingFlight,
 } from './describeFlight';
@@ -13,6 +14,7 @@ export {
   applyStatus,
   getFlightPhase,
   hasFlightKey,
+  isDepartingSoon,
   isFlightOver,
   LIVE_WINDOW_MS,
   sortByRelevance,

@@ -128,6 +128,11 @@ export function getFlightPhase(flight: LiveFlight, now: number): FlightPhase {
   return PHASES[Math.max(reportedIndex, clockIndex)];
 }
 
+/** True in the 24 hours before departure. A current security wait says nothing about another day. */
+export function isDepartingSoon(flight: LiveFlight, now: number): boolean {
+  return getFlightPhase(flight, now) === 'upcoming' && Date.parse(flight.startAt) - now <= LIVE_WINDOW_MS;
+}
+
 export function computeProgressPercent(flight: LiveFlight, now: number): number {
   const phase = getFlightPhase(flight, now);
   if (phase !== 'enRoute') {

@@ -1,14 +1,10 @@
 import type { StatusesByKey } from '@/api/useFlightStatus';
 import { applyStatus, type StatusFields } from '@/features/flight-status';
 
-import type { Flight, Segment } from './segments';
+import { listActiveFlights, type Flight, type Segment } from './segments';
 
 /** Keeps several open trips within the subscription limit of one socket. */
 const MAX_LIVE_FLIGHT_COUNT = 30;
-
-export function listActiveFlights(segments: Segment[]): Flight[] {
-  return segments.filter((segment): segment is Flight => segment.kind === 'flight' && !segment.isCancelled);
-}
 
 /** Returns the keys of the flights that depart nearest to `now`. */
 export function listLiveFlightKeys(segments: Segment[], now: number): string[] {

@@ -11,9 +11,9 @@ import { replaceScheduledNotifications, type Reminder } from '@/features/notific
 import { formatDate, formatTime } from '@/i18n/dates';
 import { formatFlightNumber, joinDetails } from '@/i18n/text';
 
-import { applyStatuses, listActiveFlights, listLiveFlightKeys } from './liveSegments';
-import type { Flight, Segment } from './segments';
-import { findLayovers } from './timeline/layovers';
+import { applyStatuses, listLiveFlightKeys } from './liveSegments';
+import { listActiveFlights, type Flight, type Segment } from './segments';
+import { findLayovers, type Layover } from './timeline/layovers';
 
 const CHECK_IN_LEAD_MS = 24 * HOUR_MS;
 const BOARDING_REMINDER_LEAD_MS = 15 * MINUTE_MS;
@@ -63,12 +63,18 @@ function buildBoardingReminder(flight: Flight): Reminder {
   };
 }
 
+/** One check-in covers the connecting flights of a ticket. Without both references, the airline decides. */
+function isCheckedThrough({ inbound, outbound }: Layover): boolean {
+  return inbound.confirmationCode && outbound.confirmationCode
+    ? inbound.confirmationCode === outbound.confirmationCode
+    : inbound.carrier === outbound.carrier;
+}
+
 /** Returns the next reminders for live `segments`, earliest first. */
 export function buildFlightReminders(segments: Segment[], now: number): Reminder[] {
   const flights = listActiveFlights(segments);
-  // One check-in covers the connecting flights of a booking.
   const checkedThroughFlights = findLayovers(flights)
-    .filter(({ inbound, outbound }) => inbound.confirmationCode === outbound.confirmationCode)
+    .filter(isCheckedThrough)
     .map(layover => layover.outbound);
   const reminders = flights
     .filter(flight => getFlightPhase(flight, now) === 'upcoming')

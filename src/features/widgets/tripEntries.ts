@@ -1,7 +1,13 @@
 import { t } from 'i18next';
 
 import type { EntryFlight, TripEntry } from '@/device/widgets';
-import { describeNextLocation, describeStatus, formatGate, getFlightPhase } from '@/features/flight-status';
+import {
+  describeNextLocation,
+  describeStatus,
+  formatFlightRoute,
+  formatGate,
+  getFlightPhase,
+} from '@/features/flight-status';
 import {
   buildTimeline,
   isBookedFlight,
@@ -29,7 +35,7 @@ function buildFlightEntry(
     url: `farewing://flights/${flight.flightKey}`,
     at: Date.parse(eventAt),
     label: formatFlightNumber(flight),
-    title: t('route', { origin: startLocation.city, destination: endLocation.city }),
+    title: formatFlightRoute(flight),
     flight: {
       airlineCode: airline.code,
       airlineColor: airline.color,

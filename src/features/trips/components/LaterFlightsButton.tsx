@@ -2,14 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui';
-import { LIVE_WINDOW_MS } from '@/features/flight-status';
-
-import type { Flight } from '../segments';
-
-/** True until a day after the departure of a flight that its airline has cancelled. */
-export function needsReplacement(flight: Flight, now: number): boolean {
-  return flight.status?.state === 'cancelled' && now < Date.parse(flight.startAt) + LIVE_WINDOW_MS;
-}
 
 export function LaterFlightsButton({
   flightKey,

@@ -11,10 +11,10 @@ import { useLoadState } from '@/hooks/useLoadState';
 
 import { BookingActions } from '../components/BookingActions';
 import { BookingDetails } from '../components/BookingDetails';
-import { LaterFlightsButton, needsReplacement } from '../components/LaterFlightsButton';
+import { LaterFlightsButton } from '../components/LaterFlightsButton';
 import { ShareTripSheet } from '../components/ShareTripSheet';
 import { useLiveSegments } from '../hooks/useLiveSegments';
-import { listActiveFlights } from '../liveSegments';
+import { listActiveFlights, needsReplacement } from '../segments';
 import { LayoverCard } from '../timeline/LayoverCard';
 import { findLayovers } from '../timeline/layovers';
 

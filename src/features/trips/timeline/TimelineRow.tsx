@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { TimeText } from '@/components/common';
 import { Column, Row, Text } from '@/components/ui';
 import { useClockValue } from '@/hooks/useClockValue';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { LaterFlightsButton, needsReplacement } from '../components/LaterFlightsButton';
-import type { Segment } from '../segments';
+import { LaterFlightsButton } from '../components/LaterFlightsButton';
+import { useIsNarrow } from '../hooks/useIsNarrow';
+import { needsReplacement, type Segment } from '../segments';
 import type { TimelineEntry } from './buildTimeline';
 import { FlightEntryCard } from './FlightEntryCard';
 import { LayoverCard } from './LayoverCard';
@@ -45,10 +45,10 @@ function TimelineDot({ at }: { at: string }) {
   return <View style={[styles.dot, hasStarted && styles.startedDot]} />;
 }
 
-/** With large text, the time moves from its own column to above the card. */
+/** In a narrow window, the time moves from its own column to above the card. */
 export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowProps) {
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const { type, at, location } = props.entry;
   const time = type !== 'layover' && (
     <>
@@ -67,7 +67,7 @@ export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowPr
   );
   return (
     <Row align="stretch">
-      {!hasLargeText && (
+      {!isNarrow && (
         <Column align="flex-end" style={styles.time}>
           {time}
         </Column>
@@ -77,8 +77,8 @@ export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowPr
         {type !== 'layover' && <TimelineDot at={at} />}
       </View>
       <Column fill gap="xs" style={styles.card}>
-        {hasLargeText && time && (
-          <Row wrap gap="sm">
+        {isNarrow && time && (
+          <Row wrap gap="sm" style={styles.stackedTime}>
             {time}
           </Row>
         )}
@@ -90,6 +90,7 @@ export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowPr
 
 const useStyles = createStyles(colors => ({
   time: { width: 66, paddingTop: 14 },
+  stackedTime: { minHeight: 36, paddingTop: spacing.md },
   rail: { width: 24, alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   dot: {

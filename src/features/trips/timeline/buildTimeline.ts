@@ -1,6 +1,7 @@
 import type { SegmentLocation } from '@/api/schema';
+import { addToDate } from '@/i18n/dates';
 
-import { isBookedFlight, type Flight, type Segment, type Stay } from '../segments';
+import { isBookedFlight, listActiveFlights, type Flight, type Segment, type Stay } from '../segments';
 import { findLayovers, type Layover } from './layovers';
 
 interface EntryFields {
@@ -22,6 +23,8 @@ export interface TimelineDay {
   date: string;
   entries: TimelineEntry[];
 }
+
+type FlightsByDate = Partial<Record<string, Flight[]>>;
 
 const STAY_ENTRY_TYPES = { hotel: ['checkIn', 'checkOut'], car: ['pickup', 'dropOff'] } as const;
 
@@ -52,11 +55,19 @@ function buildLayoverEntry(layover: Layover): LayoverEntry {
   };
 }
 
+function groupByDepartureDate(flights: Flight[]): FlightsByDate {
+  const flightsByDate: FlightsByDate = {};
+  for (const flight of flights) {
+    (flightsByDate[getLocalDate(flight.startAt)] ??= []).push(flight);
+  }
+  return flightsByDate;
+}
+
 /**
  * A hotel's times are limits, not appointments: check-in follows the flights that bring the traveller, and
  * check-out precedes the flights of its day. The millisecond offsets place an entry next to its flight.
  */
-function getSortTime(entry: TimelineEntry, flights: Flight[]): number {
+function getSortTime(entry: TimelineEntry, flightsByDate: FlightsByDate): number {
   const time = Date.parse(entry.at);
   const date = getLocalDate(entry.at);
   switch (entry.type) {
@@ -64,15 +75,15 @@ function getSortTime(entry: TimelineEntry, flights: Flight[]): number {
       return time - 1;
     case 'checkIn': {
       const checkOutTime = Date.parse(entry.segment.endAt);
-      const inbound = flights.filter(
-        flight => getLocalDate(flight.startAt) <= date && Date.parse(flight.endAt) < checkOutTime,
-      );
+      // Further west, a flight of the previous date can leave after the check-in time.
+      const inbound = [addToDate(date, -1), date]
+        .flatMap(departureDate => flightsByDate[departureDate] ?? [])
+        .filter(flight => Date.parse(flight.endAt) < checkOutTime);
       return Math.max(time, ...inbound.map(flight => Date.parse(flight.startAt) + 1));
     }
     case 'checkOut': {
-      const outbound = flights.filter(
+      const outbound = (flightsByDate[date] ?? []).filter(
         flight =>
-          getLocalDate(flight.startAt) === date &&
           date > getLocalDate(entry.segment.startAt) &&
           flight.startLocation.tz === entry.location.tz &&
           flight.endLocation.city !== entry.location.city,
@@ -89,14 +100,13 @@ function getSortTime(entry: TimelineEntry, flights: Flight[]): number {
  * updated times, replace its `startAt` and `endAt`: the days, order and layovers follow.
  */
 export function buildTimeline(segments: Segment[]): TimelineDay[] {
-  const flights = segments.filter(
-    (segment): segment is Flight => segment.kind === 'flight' && !segment.isCancelled,
-  );
+  const flights = listActiveFlights(segments);
+  const flightsByDate = groupByDepartureDate(flights);
   const sortedEntries = [
     ...segments.flatMap(listSegmentEntries),
     ...findLayovers(flights).map(buildLayoverEntry),
   ]
-    .map(entry => ({ entry, sortTime: getSortTime(entry, flights) }))
+    .map(entry => ({ entry, sortTime: getSortTime(entry, flightsByDate) }))
     .sort((first, second) => first.sortTime - second.sortTime);
 
   const days: TimelineDay[] = [];
