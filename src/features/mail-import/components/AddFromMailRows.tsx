@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common';
 import { IconTile, LinkRow, Skeleton, SkeletonBlock, Text } from '@/components/ui';
+import { formatEmailAddress } from '@/i18n/text';
 import { navigationRef } from '@/navigation/routes';
 import { radius, spacing } from '@/theme';
 
@@ -43,7 +44,7 @@ export function AddFromMailRows({ onLeave }: { onLeave: () => void }) {
   if (!forwarding && !isGmailAvailable) {
     return null;
   }
-  const senderEmails = forwarding?.senders.map(sender => sender.email).join(', ');
+  const senderEmails = forwarding?.senders.map(sender => formatEmailAddress(sender.email)).join(', ');
   return (
     <View style={styles.section}>
       <Text variant="caption" weight="semibold" color="caption" role="heading">
@@ -64,7 +65,7 @@ export function AddFromMailRows({ onLeave }: { onLeave: () => void }) {
         <LinkRow
           leading={<IconTile icon={Mail} />}
           title={t(gmail ? 'gmail.title' : 'menu.connectGmail')}
-          subtitle={gmail?.email ?? t('menu.gmailHint')}
+          subtitle={gmail ? formatEmailAddress(gmail.email) : t('menu.gmailHint')}
           value={gmail ? t(`gmail.states.${gmail.state}`) : undefined}
           onPress={() => openScreen('Gmail')}
         />

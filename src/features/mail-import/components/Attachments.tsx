@@ -3,16 +3,17 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { ActivityIndicator, Linking } from 'react-native';
 
 import { useApi } from '@/api/ApiContext';
 import type { Attachment } from '@/api/schema';
 import { showErrorToast } from '@/components/common';
-import { Card, Icon, IconTile, ListRow, Text } from '@/components/ui';
+import { Icon, IconTile, ListRow } from '@/components/ui';
 import { joinDetails } from '@/i18n/text';
-import { spacing, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { useBookingAttachments } from '../api';
+import { RowCard } from './RowCard';
 
 function AttachmentRow({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation(['mail', 'common']);
@@ -54,19 +55,14 @@ export function AttachmentCard({ attachments }: { attachments: Attachment[] }) {
     return null;
   }
   return (
-    <Card style={styles.card}>
-      <Text variant="title" role="heading">
-        {t('attachments.title')}
-      </Text>
+    <RowCard title={t('attachments.title')}>
       {attachments.map(attachment => (
         <AttachmentRow key={attachment.id} attachment={attachment} />
       ))}
-    </Card>
+    </RowCard>
   );
 }
 
 export function BookingAttachments({ bookingId }: { bookingId: string }) {
   return <AttachmentCard attachments={useBookingAttachments(bookingId).data ?? []} />;
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.xxs, paddingBottom: spacing.sm } });

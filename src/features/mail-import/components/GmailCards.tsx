@@ -9,7 +9,10 @@ import type { GmailStatus } from '@/api/schema';
 import { FactRows, StateCard } from '@/components/common';
 import { Badge, Card, Column, Divider, IconTile, ListRow, ProgressBar, Row, Text } from '@/components/ui';
 import { formatInstant } from '@/i18n/dates';
-import { spacing, type Tone } from '@/theme';
+import { formatEmailAddress } from '@/i18n/text';
+import type { Tone } from '@/theme';
+
+import { RowCard } from './RowCard';
 
 const FACTS = [
   { name: 'travel', icon: MailSearch },
@@ -29,7 +32,7 @@ export function GmailIntro() {
   return (
     <>
       <StateCard icon={Mail} title={t('gmail.heading')} message={t('gmail.message')} />
-      <Card style={styles.facts}>
+      <RowCard>
         {FACTS.map(({ name, icon }) => (
           <ListRow
             key={name}
@@ -38,7 +41,7 @@ export function GmailIntro() {
             subtitle={t(`gmail.facts.${name}.message`)}
           />
         ))}
-      </Card>
+      </RowCard>
     </>
   );
 }
@@ -68,7 +71,7 @@ export function GmailStatusCard({ gmail }: { gmail: GmailStatus }) {
         <IconTile icon={Mail} tone={STATE_TONES[state]} />
         <Column fill gap="xs">
           <Text variant="title" isCompact>
-            {gmail.email}
+            {formatEmailAddress(gmail.email)}
           </Text>
           <Badge label={t(`gmail.states.${state}`)} tone={STATE_TONES[state]} />
         </Column>
@@ -89,6 +92,5 @@ export function GmailStatusCard({ gmail }: { gmail: GmailStatus }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: spacing.xs, paddingVertical: spacing.sm },
   progress: { height: 6 },
 });

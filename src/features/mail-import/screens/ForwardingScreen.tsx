@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 
 import { showErrorToast } from '@/components/common';
 import { useLoadState } from '@/hooks/useLoadState';
+import { formatEmailAddress } from '@/i18n/text';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useMailImport, useMailMutation } from '../api';
@@ -43,7 +44,7 @@ export function ForwardingScreen({ navigation }: RootScreenProps<'Forwarding'>) 
         isOpen={openModal === 'remove'}
         icon={MailMinus}
         textKey="forwarding.remove"
-        email={selectedSender.email}
+        email={formatEmailAddress(selectedSender.email)}
         sendRequest={api =>
           api.delete('/sender-addresses/{senderId}', { path: { senderId: selectedSender.id } })
         }

@@ -7,11 +7,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Forwarding } from '@/api/schema';
 import { Notice, StateCard } from '@/components/common';
-import { Card, Column, IconButton, IconTile, LinkRow, ListRow, RowGroup, Text } from '@/components/ui';
+import { Card, Column, IconButton, IconTile, LinkRow, ListRow, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { formatEmailAddress } from '@/i18n/text';
 
 import { AddressField } from '../components/AddressField';
 import { ConfirmationCard } from '../components/ConfirmationCard';
 import { MailScreenFrame, type MailScreenProps } from '../components/MailScreenFrame';
+import { RowCard } from '../components/RowCard';
 
 interface ForwardingScreenViewProps extends MailScreenProps {
   /** Null if the server receives no mail. */
@@ -44,6 +47,7 @@ export function ForwardingScreenView({ forwarding, ...props }: ForwardingScreenV
 
 function ForwardingSettings(props: ForwardingScreenViewProps & { forwarding: Forwarding }) {
   const { t } = useTranslation('mail');
+  const hasLargeText = useHasLargeText();
   const { address, senders, confirmation } = props.forwarding;
   return (
     <>
@@ -70,12 +74,12 @@ function ForwardingSettings(props: ForwardingScreenViewProps & { forwarding: For
           />
         )}
       </Card>
-      <RowGroup title={t('forwarding.senders')}>
+      <RowCard title={t('forwarding.senders')}>
         {senders.map(({ id, email }) => (
           <ListRow
             key={id ?? email}
-            leading={<IconTile icon={MailCheck} tone="success" />}
-            title={email}
+            leading={!hasLargeText && <IconTile icon={MailCheck} tone="success" />}
+            title={formatEmailAddress(email)}
             subtitle={t(id ? 'forwarding.verified' : 'forwarding.accountAddress')}
             trailing={
               id !== null && (
@@ -90,13 +94,13 @@ function ForwardingSettings(props: ForwardingScreenViewProps & { forwarding: For
           />
         ))}
         <ListRow
-          leading={<IconTile icon={Plus} />}
+          leading={!hasLargeText && <IconTile icon={Plus} />}
           title={t('forwarding.add')}
           titleColor="accent"
           onPress={props.onAddSender}
         />
-      </RowGroup>
-      <RowGroup>
+      </RowCard>
+      <RowCard>
         <LinkRow title={t('list.title')} onPress={props.onOpenMailList} />
         <LinkRow title={t('forwarding.automatic.title')} onPress={props.onShowAutomaticSteps} />
         <ListRow
@@ -104,7 +108,7 @@ function ForwardingSettings(props: ForwardingScreenViewProps & { forwarding: For
           titleColor="danger"
           onPress={props.onReplaceAddress}
         />
-      </RowGroup>
+      </RowCard>
     </>
   );
 }

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { GmailStatus } from '@/api/schema';
 import { Notice } from '@/components/common';
-import { Button, LinkRow, ListRow, RowGroup } from '@/components/ui';
+import { Button, LinkRow, ListRow } from '@/components/ui';
 
 import { GmailIntro, GmailStatusCard } from '../components/GmailCards';
 import { MailScreenFrame, type MailScreenProps } from '../components/MailScreenFrame';
+import { RowCard } from '../components/RowCard';
 
 interface GmailScreenViewProps extends MailScreenProps {
   /** Null if no mailbox is connected. */
@@ -37,10 +38,10 @@ export function GmailScreenView(props: GmailScreenViewProps) {
       {gmail ? (
         <>
           <GmailStatusCard gmail={gmail} />
-          <RowGroup>
+          <RowCard>
             <LinkRow title={t('list.title')} onPress={props.onOpenMailList} />
             <ListRow title={t('gmail.disconnect.action')} titleColor="danger" onPress={props.onDisconnect} />
-          </RowGroup>
+          </RowCard>
         </>
       ) : (
         <GmailIntro />
