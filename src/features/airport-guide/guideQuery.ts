@@ -18,7 +18,7 @@ export interface GuideData {
 }
 
 /** The guide and its map are one row, because the venues refer to the map's nodes by index. */
-export interface CachedGuide {
+interface CachedGuide {
   guide: AirportGuide;
   /** Null when the airport has no map, or the bundled one is current. */
   downloadedMap: TerminalMap | null;

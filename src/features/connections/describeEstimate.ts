@@ -7,7 +7,7 @@ import type { Tone } from '@/theme';
 
 const MAX_MINUTES_WITHOUT_HOURS = 90;
 
-export type Outlook = 'comfortable' | 'short' | 'unlikely';
+type Outlook = 'comfortable' | 'short' | 'unlikely';
 
 export const OUTLOOK_TONES: Record<Outlook, Tone> = {
   comfortable: 'success',

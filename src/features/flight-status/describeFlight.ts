@@ -11,7 +11,7 @@ import { getFlightPhase, getReportedPhase, LIVE_WINDOW_MS, type LiveFlight } fro
 /** A smaller difference from the schedule counts as on time. */
 export const MIN_DELAY_MINUTES = 5;
 
-export interface StatusLabel {
+interface StatusLabel {
   label: string;
   tone: Tone;
 }

@@ -86,7 +86,7 @@ it("opens from a flight segment with the route to that flight's gate", async () 
   await renderApp({ isSignedIn: true, handlers });
   await openScreen('FlightSegment', { tripId: romeTrip.id, segmentId: outboundFlight.id });
 
-  await pressControl('button', 'Boston airport guide · Route to gate C12 · security 12 min');
+  await pressControl('button', 'Boston airport guide · Route to gate C12');
 
   expect(screen.getByText(/min to gate C12/)).toBeOnTheScreen();
 });

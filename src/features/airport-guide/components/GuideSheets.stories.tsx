@@ -72,8 +72,13 @@ export const EntryRows: StoryObj = {
   render: () => (
     <ScreenBody>
       <Card>
-        <AirportGuideRow airport={{ code: 'BOS', city: 'Boston' }} gate="C17" onPress={noop} />
-        <AirportGuideRow airport={{ code: 'OSL', city: 'Oslo' }} onPress={noop} />
+        <AirportGuideRow
+          airport={{ code: 'BOS', city: 'Boston' }}
+          gate="C17"
+          showsSecurityWait
+          onPress={noop}
+        />
+        <AirportGuideRow airport={{ code: 'OSL', city: 'Oslo' }} showsSecurityWait onPress={noop} />
       </Card>
     </ScreenBody>
   ),

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { Column, Row, Skeleton, SkeletonBlock } from '@/components/ui';
 import { createStyles, radius, size, spacing } from '@/theme';
 
+import { THUMBNAIL_SIZE } from './VenueListItem';
+
 const CHIP_WIDTHS = [120, 64, 72];
-const TILE_SIZES = [60, 60, 60];
 
 function SkeletonRow({ tileSize }: { tileSize: number }) {
   return (
@@ -30,8 +31,8 @@ export function GuideSkeleton() {
               <SkeletonBlock key={width} width={width} height={size.chip} borderRadius={radius.pill} />
             ))}
           </Row>
-          {TILE_SIZES.map((tileSize, index) => (
-            <SkeletonRow key={index} tileSize={tileSize} />
+          {[0, 1, 2].map(index => (
+            <SkeletonRow key={index} tileSize={THUMBNAIL_SIZE} />
           ))}
         </Skeleton>
       </View>

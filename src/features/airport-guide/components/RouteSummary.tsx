@@ -68,6 +68,13 @@ export function RouteSummary({ plan, flights, onOpenSheet }: RouteSummaryProps) 
               onPress={() => onOpenSheet('start')}
             />
           )}
+          <Chip
+            role="button"
+            label={gate ? t('route.to', { gate: gate.name }) : t('route.chooseGate')}
+            icon={gate ? undefined : PlaneTakeoff}
+            hasChevron
+            onPress={() => onOpenSheet('gate')}
+          />
           {gate && (
             <Chip
               label={t('route.stepFree')}
@@ -76,13 +83,6 @@ export function RouteSummary({ plan, flights, onOpenSheet }: RouteSummaryProps) 
               onPress={() => setStepFree(!isStepFree)}
             />
           )}
-          <Chip
-            role="button"
-            label={gate ? t('route.to', { gate: gate.name }) : t('route.chooseGate')}
-            icon={gate ? undefined : PlaneTakeoff}
-            hasChevron
-            onPress={() => onOpenSheet('gate')}
-          />
           <Chip
             role="button"
             label={t('waits.title')}

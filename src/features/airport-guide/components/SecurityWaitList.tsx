@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@/api/queryClient';
 import type { SecurityWait } from '@/api/schema';
 import { Notice } from '@/components/common';
 import { IconTile, ListRow, Skeleton, SkeletonBlock, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDuration, formatInstant } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { size } from '@/theme';
@@ -23,6 +24,7 @@ export interface SecurityWaitListProps {
 
 function SecurityWaitRow({ wait, now }: { wait: SecurityWait; now: number }) {
   const { t } = useTranslation('airportGuide');
+  const hasLargeText = useHasLargeText();
   const ageMinutes = Math.floor((now - Date.parse(wait.updatedAt)) / MINUTE_MS);
   const recentAge =
     ageMinutes < 1 ? t('waits.updatedNow') : t('waits.updated', { duration: formatDuration(ageMinutes) });
@@ -36,7 +38,7 @@ function SecurityWaitRow({ wait, now }: { wait: SecurityWait; now: number }) {
         wait.terminal && t('waits.terminal', { name: wait.terminal }),
         isCurrent ? recentAge : t('waits.updatedAt', { time: formatInstant(wait.updatedAt) }),
       )}
-      leading={<IconTile icon={ShieldCheck} tone={tone} />}
+      leading={!hasLargeText && <IconTile icon={ShieldCheck} tone={tone} />}
       trailing={
         <Text variant="title" color={tone} isTabular>
           {formatDuration(wait.minutes)}

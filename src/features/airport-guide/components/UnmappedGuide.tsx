@@ -34,7 +34,7 @@ export function UnmappedGuide({ guide, ...waitProps }: SecurityWaitListProps & {
                 <SecurityWaitList {...waitProps} />
               </Column>
               <Text variant="title" role="heading">
-                {t('entryPlaces')}
+                {t('venues.title')}
               </Text>
             </Column>
             {hasVenues && <VenueFilterBar {...filterProps} />}

@@ -13,7 +13,7 @@ interface VenueFilterBarProps {
 
 export function VenueFilterBar({ filters, onChange }: VenueFilterBarProps) {
   const { t } = useTranslation('airportGuide');
-  const [isSidePopupOpen, setSidePopupOpen] = useState(false);
+  const [isSidePopupOpen, setIsSidePopupOpen] = useState(false);
   return (
     <>
       <ChipRow>
@@ -22,7 +22,7 @@ export function VenueFilterBar({ filters, onChange }: VenueFilterBarProps) {
           label={t(`venues.sides.${filters.side}`)}
           isSelected={filters.side !== 'any'}
           hasChevron
-          onPress={() => setSidePopupOpen(true)}
+          onPress={() => setIsSidePopupOpen(true)}
         />
         {VENUE_TYPES.map(type => (
           <Chip
@@ -41,9 +41,9 @@ export function VenueFilterBar({ filters, onChange }: VenueFilterBarProps) {
         value={filters.side}
         onSelect={side => {
           onChange({ ...filters, side });
-          setSidePopupOpen(false);
+          setIsSidePopupOpen(false);
         }}
-        onClose={() => setSidePopupOpen(false)}
+        onClose={() => setIsSidePopupOpen(false)}
       />
     </>
   );

@@ -4,21 +4,16 @@ import { View } from 'react-native';
 
 import type { AirportVenue } from '@/api/schema';
 import { RemotePhoto } from '@/components/common';
-import { Badge, Column, Icon, Text, Touchable } from '@/components/ui';
+import { Column, Icon, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/i18n/text';
 import { createStyles, radius, size, spacing, useTheme } from '@/theme';
 
 import { VENUE_SYMBOLS } from '../icons';
+import { describeOpenState } from '../venues/openingHours';
 import { describeVenue, getVenueSide, type VenueRow } from '../venues/venueRows';
+import { VenueStatus } from './VenueStatus';
 
-const THUMBNAIL_SIZE = 60;
-const SIDE_TONES = { airside: 'success', landside: 'warning', unknown: 'neutral' } as const;
-
-export function VenueSideBadge({ venue }: { venue: AirportVenue }) {
-  const { t } = useTranslation('airportGuide');
-  const side = getVenueSide(venue);
-  return <Badge label={t(`venues.sides.${side}`)} tone={SIDE_TONES[side]} />;
-}
+export const THUMBNAIL_SIZE = 60;
 
 function VenueThumbnail({ venue }: { venue: AirportVenue }) {
   const { colors } = useTheme();
@@ -48,11 +43,12 @@ export function VenueListItem({ row, minuteOfWeek, onPress }: VenueListItemProps
   const { t } = useTranslation('airportGuide');
   const styles = useStyles();
   const { venue } = row;
-  const details = describeVenue(row, minuteOfWeek);
+  const details = describeVenue(row);
+  const openState = venue.weeklyHours && describeOpenState(venue.weeklyHours, minuteOfWeek);
   return (
     <View style={styles.item}>
       <Touchable
-        label={joinDetails(venue.name, details, t(`venues.sides.${getVenueSide(venue)}`))}
+        label={joinDetails(venue.name, details, openState, t(`venues.sides.${getVenueSide(venue)}`))}
         onPress={() => onPress(venue)}
         style={styles.row}
       >
@@ -62,7 +58,7 @@ export function VenueListItem({ row, minuteOfWeek, onPress }: VenueListItemProps
           <Text variant="caption" color="caption">
             {details}
           </Text>
-          <VenueSideBadge venue={venue} />
+          <VenueStatus venue={venue} minuteOfWeek={minuteOfWeek} />
         </Column>
         <Icon icon={ChevronRight} color="caption" />
       </Touchable>

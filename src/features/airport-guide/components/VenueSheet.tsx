@@ -2,15 +2,15 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Sheet } from '@/components/modals';
 import { PhotoGallery } from '@/components/common';
+import { Sheet } from '@/components/modals';
 import { Button, Column, Row, Text } from '@/components/ui';
 import { joinDetails } from '@/i18n/text';
-import { radius } from '@/theme';
+import { radius, spacing } from '@/theme';
 
 import { listDailyHours } from '../venues/openingHours';
 import { describeVenue, type VenueRow } from '../venues/venueRows';
-import { VenueSideBadge } from './VenueListItem';
+import { VenueStatus } from './VenueStatus';
 
 interface VenueSheetProps {
   isOpen: boolean;
@@ -24,17 +24,14 @@ interface VenueSheetProps {
 export function VenueSheet({ isOpen, row, minuteOfWeek, floorName, onShowOnMap, onClose }: VenueSheetProps) {
   const { t } = useTranslation('airportGuide');
   const { venue } = row;
-  const location = joinDetails(venue.terminal, floorName && t('level', { name: floorName }));
+  const subtitle = joinDetails(describeVenue(row), floorName && t('level', { name: floorName }));
   return (
-    <Sheet isOpen={isOpen} title={venue.name} subtitle={location || undefined} onClose={onClose}>
-      <Column gap="lg">
+    <Sheet isOpen={isOpen} title={venue.name} subtitle={subtitle} onClose={onClose}>
+      <Column gap="lg" style={styles.content}>
         {venue.photoUrls.length > 0 && (
           <PhotoGallery key={venue.id} title={venue.name} urls={venue.photoUrls} style={styles.gallery} />
         )}
-        <Column gap="sm">
-          <VenueSideBadge venue={venue} />
-          <Text color="secondary">{describeVenue(row, minuteOfWeek)}</Text>
-        </Column>
+        <VenueStatus venue={venue} minuteOfWeek={minuteOfWeek} />
         <Column gap="xs">
           <Text variant="value" role="heading">
             {t('venues.hoursTitle')}
@@ -64,4 +61,7 @@ export function VenueSheet({ isOpen, row, minuteOfWeek, floorName, onShowOnMap, 
   );
 }
 
-const styles = StyleSheet.create({ gallery: { aspectRatio: 16 / 9, borderRadius: radius.inset } });
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
+  gallery: { aspectRatio: 16 / 9, borderRadius: radius.inset },
+});

@@ -9,7 +9,7 @@ import type { PositionUpdate } from '@/device/geolocation';
 export function usePosition(isEnabled: boolean) {
   const { geolocation } = useDevice();
   const [update, setUpdate] = useState<PositionUpdate | null>(null);
-  const [isInSettings, setInSettings] = useState(false);
+  const [isInSettings, setIsInSettings] = useState(false);
   const shouldWatch = useIsFocused() && isEnabled && !isInSettings;
 
   useEffect(
@@ -21,14 +21,14 @@ export function usePosition(isEnabled: boolean) {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {
-        setInSettings(false);
+        setIsInSettings(false);
       }
     });
     return () => subscription.remove();
   }, []);
 
   function openSettings() {
-    setInSettings(true);
+    setIsInSettings(true);
     Linking.openSettings();
   }
 

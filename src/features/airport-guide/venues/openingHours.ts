@@ -57,7 +57,7 @@ export function listDailyHours(weeklyHours: WeeklyHours, minuteOfWeek: number) {
   return WEEKDAY_NAMES.map((_, dayIndex) => {
     const ranges = listDayIntervals(weeklyHours, dayIndex * MINUTES_PER_DAY).map(([start, end]) =>
       end - start === MINUTES_PER_DAY
-        ? t('airportGuide:venues.allDay')
+        ? t('airportGuide:venues.alwaysOpen')
         : `${formatTime(convertToDateTime(start))} – ${formatTime(convertToDateTime(end))}`,
     );
     return {

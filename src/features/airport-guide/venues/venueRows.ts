@@ -4,7 +4,6 @@ import type { AirportVenue, Gate, WalkwayGraph } from '@/api/schema';
 import { joinDetails } from '@/i18n/text';
 
 import { searchGraph, type Route } from '../routing/routeSearch';
-import { describeOpenState } from './openingHours';
 
 export const VENUE_TYPES = ['food', 'shop', 'lounge', 'other'] as const;
 export const VENUE_SIDES = ['any', 'airside', 'landside'] as const;
@@ -59,6 +58,7 @@ export function rankVenues(
     .sort(
       (first, second) =>
         Number(second.isOnRoute) - Number(first.isOnRoute) ||
+        // Two infinite distances subtract to NaN.
         first.secondsFromGate - second.secondsFromGate ||
         0,
     );
@@ -73,11 +73,7 @@ function describeVenueLocation({ venue, isOnRoute, secondsFromGate = Infinity }:
     : t('airportGuide:venues.fromGate', { minutes: Math.max(1, Math.ceil(secondsFromGate / 60)) });
 }
 
-export function describeVenue(row: VenueRow, minuteOfWeek: number): string {
-  const { category, type, weeklyHours } = row.venue;
-  return joinDetails(
-    category ?? t(`airportGuide:venues.typeNames.${type}`),
-    describeVenueLocation(row),
-    weeklyHours && describeOpenState(weeklyHours, minuteOfWeek),
-  );
+export function describeVenue(row: VenueRow): string {
+  const { category, type } = row.venue;
+  return joinDetails(category ?? t(`airportGuide:venues.typeNames.${type}`), describeVenueLocation(row));
 }

@@ -15,6 +15,7 @@ import type { ConnectionEstimate, ConnectionStep } from '@/api/schema';
 import { Notice } from '@/components/common';
 import { Sheet } from '@/components/modals';
 import { Button, Column, Divider, IconTile, ListRow, Row, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDuration } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
@@ -91,9 +92,10 @@ export function ConnectionSheet({
 
 function StepRow({ kind, minutes, isMeasured }: ConnectionStep) {
   const { t } = useTranslation('connections');
+  const hasLargeText = useHasLargeText();
   return (
     <ListRow
-      leading={<IconTile icon={STEP_ICONS[kind] ?? Clock} />}
+      leading={!hasLargeText && <IconTile icon={STEP_ICONS[kind] ?? Clock} />}
       title={t(`steps.${kind}.title`)}
       subtitle={isMeasured ? t(kind === 'walk' ? 'measured.walk' : 'measured.security') : undefined}
       trailing={

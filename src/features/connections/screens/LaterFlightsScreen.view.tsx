@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorCard, Screen, ScreenBody, StackHeader } from '@/components/common';
 import { Card, Column, Row, Skeleton, SkeletonBlock } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
+import { radius, size } from '@/theme';
 
 interface LaterFlightsScreenViewProps {
   error: Error | null;
@@ -45,7 +46,14 @@ function Body({ error, isSignedOut, onRetry, onSignIn }: LaterFlightsScreenViewP
       <Column gap="md">
         {[0, 1, 2].map(index => (
           <Card key={index}>
-            <SkeletonBlock height={32} />
+            <Row gap="md">
+              <SkeletonBlock width={size.tile} height={size.tile} borderRadius={radius.tile} />
+              <SkeletonBlock width={56} height={24} />
+              <Column fill>
+                <SkeletonBlock height={8} />
+              </Column>
+              <SkeletonBlock width={56} height={24} />
+            </Row>
             <Row justify="space-between">
               <SkeletonBlock width={120} height={14} />
               <SkeletonBlock width={64} height={24} />

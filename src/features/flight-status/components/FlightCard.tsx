@@ -1,6 +1,5 @@
-import { AirlineTile, DayOffset, TimeText } from '@/components/common';
+import { DayOffset, TimeText } from '@/components/common';
 import { Badge, Column, Row, Text, TouchableCard } from '@/components/ui';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDate } from '@/i18n/dates';
 import { formatFlightNumber, joinDetails } from '@/i18n/text';
 import { createStyles, spacing } from '@/theme';
@@ -15,6 +14,7 @@ import {
 } from '../describeFlight';
 import type { LabelledFlight } from '../hooks/useLiveFlights';
 import { FlightProgress } from './FlightProgress';
+import { FlightTitleRow } from './FlightTitleRow';
 import { ScheduledTime } from './ScheduledTime';
 
 interface FlightCardProps {
@@ -25,33 +25,24 @@ interface FlightCardProps {
 
 export function FlightCard({ flight, now, onPress }: FlightCardProps) {
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
   const { label, status, startAt, endAt, isCancelled } = flight;
   return (
     <TouchableCard label={joinDetails(label, summarizeFlight(flight, now))} onPress={() => onPress()}>
-      <Row gap="md">
-        <AirlineTile airline={flight.airline} />
-        <Row fill wrap gap="xs">
-          <Column style={[styles.titles, hasLargeText && styles.fullWidth]}>
-            <Text variant="title">{label || formatFlightRoute(flight)}</Text>
-            <Text variant="caption" color="caption">
-              {joinDetails(
-                formatFlightNumber(flight),
-                label && formatFlightRoute(flight),
-                formatDate(startAt, label ? 'short' : 'withWeekday'),
-              )}
-            </Text>
-            {flight.operatingNumber !== null && (
-              <Text variant="caption" color="caption">
-                {formatOperatingFlight(flight)}
-              </Text>
-            )}
-          </Column>
-          <Column>
-            <Badge {...describeStatus(flight, now)} />
-          </Column>
-        </Row>
-      </Row>
+      <FlightTitleRow airline={flight.airline} badge={<Badge {...describeStatus(flight, now)} />}>
+        <Text variant="title">{label || formatFlightRoute(flight)}</Text>
+        <Text variant="caption" color="caption">
+          {joinDetails(
+            formatFlightNumber(flight),
+            label && formatFlightRoute(flight),
+            formatDate(startAt, label ? 'short' : 'withWeekday'),
+          )}
+        </Text>
+        {flight.operatingNumber !== null && (
+          <Text variant="caption" color="caption">
+            {formatOperatingFlight(flight)}
+          </Text>
+        )}
+      </FlightTitleRow>
       <Row gap="md" align="flex-start">
         <Column>
           <TimeText
@@ -103,7 +94,5 @@ export function FlightCard({ flight, now, onPress }: FlightCardProps) {
 }
 
 const useStyles = createStyles(colors => ({
-  titles: { flexGrow: 1, flexBasis: '55%' },
-  fullWidth: { flexBasis: '100%' },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.hairline },
 }));

@@ -5,9 +5,9 @@ import { useSecurityWait } from '@/features/airport-guide';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDuration } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, radius } from '@/theme';
 
-import { LIVE_WINDOW_MS, type LiveFlight } from '../liveFlight';
+import { isDepartingSoon, type LiveFlight } from '../liveFlight';
 
 interface TileProps {
   label: string;
@@ -58,8 +58,6 @@ function SecurityTile({ airportCode, terminal }: { airportCode: string; terminal
 export function DepartureTiles({ flight, now }: { flight: LiveFlight; now: number }) {
   const { t } = useTranslation('flightStatus');
   const { status, departureTerminal, startLocation } = flight;
-  // The current wait says nothing about another day.
-  const isTravelDay = Date.parse(flight.startAt) - now <= LIVE_WINDOW_MS;
   return (
     <Row wrap gap="sm" align="stretch">
       <Tile
@@ -68,7 +66,7 @@ export function DepartureTiles({ flight, now }: { flight: LiveFlight; now: numbe
         previousValue={status?.previous.depTerminal}
       />
       <Tile label={t('tiles.gate')} value={status?.depGate} previousValue={status?.previous.depGate} />
-      {isTravelDay && startLocation.code !== null && (
+      {isDepartingSoon(flight, now) && startLocation.code !== null && (
         <SecurityTile airportCode={startLocation.code} terminal={departureTerminal} />
       )}
     </Row>
@@ -98,10 +96,9 @@ export function ArrivalTiles({ flight }: { flight: LiveFlight }) {
 const useStyles = createStyles(colors => ({
   tile: {
     flexGrow: 1,
-    minWidth: '26%',
+    minWidth: '22%',
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
+    padding: 10,
     borderWidth: 1,
     borderColor: colors.hairline,
     borderRadius: radius.inset,

@@ -1,15 +1,16 @@
 import { AirportGuideRow, type AirportGuideParams } from '@/features/airport-guide';
 
-import type { LiveFlight } from '../liveFlight';
+import { isDepartingSoon, type LiveFlight } from '../liveFlight';
 
 interface FlightGuideRowProps {
   arrivingFlight?: LiveFlight;
   departingFlight?: LiveFlight;
+  now: number;
   onOpen: (params: AirportGuideParams) => void;
 }
 
 /** Opens the guide of the airport where `departingFlight` leaves, or else where `arrivingFlight` lands. */
-export function FlightGuideRow({ arrivingFlight, departingFlight, onOpen }: FlightGuideRowProps) {
+export function FlightGuideRow({ arrivingFlight, departingFlight, now, onOpen }: FlightGuideRowProps) {
   const { code, city } = departingFlight?.startLocation ?? arrivingFlight?.endLocation ?? {};
   if (!code || !city) {
     return null;
@@ -19,6 +20,7 @@ export function FlightGuideRow({ arrivingFlight, departingFlight, onOpen }: Flig
       airport={{ code, city }}
       gate={departingFlight?.status?.depGate}
       terminal={departingFlight ? departingFlight.departureTerminal : arrivingFlight?.arrivalTerminal}
+      showsSecurityWait={departingFlight !== undefined && isDepartingSoon(departingFlight, now)}
       onPress={() =>
         onOpen({
           iata: code,

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorCard, OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
-import { Column, Row, Skeleton, SkeletonBlock, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import type { AirportGuideParams } from '@/features/airport-guide';
 import type { LoadState } from '@/hooks/useLoadState';
-import { radius } from '@/theme';
 
+import { FlightDetailSkeleton } from '../components/FlightSkeletons';
 import { formatFlightRoute } from '../describeFlight';
 import { ArrivalTiles, DepartureTiles } from '../detail/AirportTiles';
 import { FlightFacts } from '../detail/FlightFacts';
@@ -21,7 +21,7 @@ import { useFlightClock } from '../hooks/useFlightClock';
 import { getFlightPhase, type LiveFlight } from '../liveFlight';
 
 /** A change of planes before or after the flight on screen. */
-export interface Connection {
+interface Connection {
   otherFlight: LiveFlight;
   card: ReactNode;
 }
@@ -53,7 +53,7 @@ export function FlightDetailScreenView(props: FlightDetailScreenViewProps) {
     return (
       <Screen background="card">
         <MapHeaderLayout isRefreshing={false} onRefresh={onRefresh} onBack={onBack}>
-          <FlightSkeleton />
+          <FlightDetailSkeleton />
           <Text color="caption" align="center">
             {t('loading')}
           </Text>
@@ -106,6 +106,7 @@ function FlightDetail(props: FlightDetailScreenViewProps & { flight: LiveFlight 
             <FlightGuideRow
               arrivingFlight={previousConnection?.otherFlight}
               departingFlight={flight}
+              now={now}
               onOpen={onOpenGuide}
             />
             <Text variant="title" role="heading">
@@ -119,6 +120,7 @@ function FlightDetail(props: FlightDetailScreenViewProps & { flight: LiveFlight 
           <FlightGuideRow
             arrivingFlight={flight}
             departingFlight={nextConnection?.otherFlight}
+            now={now}
             onOpen={onOpenGuide}
           />
         )}
@@ -129,27 +131,5 @@ function FlightDetail(props: FlightDetailScreenViewProps & { flight: LiveFlight 
       </MapHeaderLayout>
       {props.footer}
     </Screen>
-  );
-}
-
-function FlightSkeleton() {
-  return (
-    <Skeleton>
-      <Column gap="xl">
-        <SkeletonBlock width="70%" height={36} />
-        <Row justify="space-between">
-          <SkeletonBlock width={112} height={64} />
-          <SkeletonBlock width={112} height={64} />
-        </Row>
-        <SkeletonBlock height={6} />
-        <Row gap="sm">
-          {[0, 1, 2].map(index => (
-            <Column key={index} fill>
-              <SkeletonBlock height={66} borderRadius={radius.inset} />
-            </Column>
-          ))}
-        </Row>
-      </Column>
-    </Skeleton>
   );
 }

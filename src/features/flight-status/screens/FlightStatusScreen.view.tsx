@@ -3,31 +3,24 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
 
-import {
-  ErrorCard,
-  OfflineBanner,
-  RowCardsSkeleton,
-  Screen,
-  ScreenBody,
-  StateCard,
-  TabHeader,
-} from '@/components/common';
+import { ErrorCard, OfflineBanner, Screen, ScreenBody, StateCard, TabHeader } from '@/components/common';
 import { Column, Row, Text, TextButton } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 import type { LoadState } from '@/hooks/useLoadState';
 import { size, spacing } from '@/theme';
 
 import { FlightCard } from '../components/FlightCard';
+import { FlightCardSkeleton } from '../components/FlightSkeletons';
 import { useFlightClock } from '../hooks/useFlightClock';
 import type { LabelledFlight } from '../hooks/useLiveFlights';
 import { sortByRelevance, type LiveFlight } from '../liveFlight';
 import { FlightSearchCard } from '../search/FlightSearchCard';
 import type { SearchFormValues } from '../search/searchForm';
 
-/** Scrolling to the results leaves this much of the form in view. */
-const VISIBLE_FORM_HEIGHT = 290;
+/** The header, the tab bar and one result. The rest of the window still shows the form after a search. */
+const RESULT_AREA_HEIGHT = 550;
 
 export interface FlightStatusScreenViewProps extends LoadState {
   form: UseFormReturn<SearchFormValues>;
@@ -52,6 +45,7 @@ export function FlightStatusScreenView(props: FlightStatusScreenViewProps) {
   const { form, isSearching, results, searchError, trackedFlights, tripFlights, onSearch } = props;
   const now = useFlightClock();
   const scrollViewRef = useRef<ScrollView>(null);
+  const visibleFormHeight = Math.max(useWindowDimensions().height - RESULT_AREA_HEIGHT, 0);
   const hasFollowedFlights = tripFlights.length > 0 || Boolean(trackedFlights?.length);
 
   function renderFlights(flights: LabelledFlight[]) {
@@ -94,7 +88,7 @@ export function FlightStatusScreenView(props: FlightStatusScreenViewProps) {
         <FlightSearchCard form={form} isSearching={isSearching} onSearch={onSearch} />
         {!isSearching && (results || searchError) && (
           <RevealedSection
-            onReveal={y => scrollViewRef.current?.scrollTo({ y: Math.max(y - VISIBLE_FORM_HEIGHT, 0) })}
+            onReveal={y => scrollViewRef.current?.scrollTo({ y: Math.max(y - visibleFormHeight, 0) })}
           >
             {renderResults()}
           </RevealedSection>
@@ -170,7 +164,7 @@ function TrackedPlaceholder({
   if (error) {
     return <ErrorCard error={error} onRetry={onRefresh} />;
   }
-  return <RowCardsSkeleton rowCounts={[3]} />;
+  return <FlightCardSkeleton />;
 }
 
 const styles = StyleSheet.create({ heading: { minHeight: size.touchTarget, marginBottom: -spacing.sm } });

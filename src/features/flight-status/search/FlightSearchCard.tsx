@@ -1,13 +1,13 @@
-import Hash from 'lucide-react-native/icons/hash';
-import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FormDateField, FormTextField } from '@/components/form';
-import { Button, Card, Chip, Row, SegmentedControl } from '@/components/ui';
+import { Button, Card, Chip, ChipRow, SegmentedControl } from '@/components/ui';
 import { useClockValue } from '@/hooks/useClockValue';
 import { addToDate, getToday } from '@/i18n/dates';
+import { spacing } from '@/theme';
 
 import { RouteFields } from './RouteFields';
 import type { SearchFormValues } from './searchForm';
@@ -36,8 +36,8 @@ export function FlightSearchCard({ form, isSearching, onSearch }: FlightSearchCa
     <Card>
       <SegmentedControl
         options={[
-          { value: 'number', label: t('search.modes.number'), icon: Hash },
-          { value: 'route', label: t('search.modes.route'), icon: Route },
+          { value: 'number', label: t('search.modes.number') },
+          { value: 'route', label: t('search.modes.route') },
         ]}
         value={mode}
         onChange={value => form.reset({ ...form.getValues(), mode: value })}
@@ -65,18 +65,23 @@ export function FlightSearchCard({ form, isSearching, onSearch }: FlightSearchCa
         minDate={addToDate(today, -MAX_PAST_DAY_COUNT)}
         maxDate={addToDate(today, MAX_FUTURE_DAY_COUNT)}
       />
-      <Row wrap gap="sm">
-        {NEARBY_DAYS.map(([name, offset]) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={t(`search.days.${name}`)}
-            isSelected={date === addToDate(today, offset)}
-            onPress={() => setValue('date', addToDate(today, offset), { shouldValidate: true })}
-          />
-        ))}
-      </Row>
+      <View style={styles.days}>
+        <ChipRow>
+          {NEARBY_DAYS.map(([name, offset]) => (
+            <Chip
+              key={name}
+              role="checkbox"
+              label={t(`search.days.${name}`)}
+              isSelected={date === addToDate(today, offset)}
+              onPress={() => setValue('date', addToDate(today, offset), { shouldValidate: true })}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <Button icon={Search} label={t('search.submit')} isLoading={isSearching} onPress={onSearch} />
     </Card>
   );
 }
+
+// Cancels the chip row's own padding.
+const styles = StyleSheet.create({ days: { marginHorizontal: -spacing.lg, marginVertical: -spacing.md } });

@@ -34,14 +34,35 @@ it('re-renders only the countdown when a minute passes', async () => {
   expect(renderedProps.map(props => props.children)).toEqual(['in 2h 13m']);
 });
 
-it('labels a layover under 45 minutes as a tight connection and counts it down', async () => {
-  await openTrip([
+describe('a layover of 38 minutes that has begun', () => {
+  const flights = [
     buildFlightSegment(1, 'BOS-LIS', '2027-03-01T04:00:00-05:00', '2027-03-01T15:30:00Z'),
     buildFlightSegment(2, 'LIS-FCO', '2027-03-01T16:08:00Z', '2027-03-01T20:00:00+01:00'),
-  ]);
+  ];
 
-  expect(screen.getByText('Tight connection')).toBeOnTheScreen();
-  expect(screen.getByText('23 min left')).toBeOnTheScreen();
+  it('is labelled as a tight connection', async () => {
+    await openTrip(flights);
+
+    expect(screen.getByText('Tight connection')).toBeOnTheScreen();
+  });
+
+  it('counts down to the next departure', async () => {
+    await openTrip(flights);
+
+    expect(screen.getByText('23 min left')).toBeOnTheScreen();
+  });
+});
+
+it('shows no day tabs for a trip of one day', async () => {
+  await openTrip([outboundFlight]);
+
+  expect(screen.queryByRole('tab', { name: 'Tue · Mar 9' })).not.toBeOnTheScreen();
+});
+
+it('shows a tab for each day of a longer trip', async () => {
+  await openTrip([outboundFlight, hotelSegment]);
+
+  expect(screen.getAllByRole('tab', { name: / · Mar \d+$/ })).toHaveLength(3);
 });
 
 it.each([

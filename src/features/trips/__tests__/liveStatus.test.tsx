@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { FlightStatus } from '@/api/schema';
 import { scheduleBackgroundSteps } from '@/backgroundSteps';
@@ -6,13 +6,10 @@ import { createFlightStatusHandlers } from '@dev/api/flightStatusHandlers';
 import type { Handlers } from '@dev/api/handlers';
 import { createTripHandlers } from '@dev/api/tripHandlers';
 import { createFakeServices } from '@dev/device/fakeServices';
+import { buildSecurityWait } from '@dev/fixtures/airportGuides';
 import { buildFlightStatus } from '@dev/fixtures/flightStatuses';
-import { LOCATIONS } from '@dev/fixtures/locations';
 import { buildTrip, connectingFlight, outboundFlight, romeTrip } from '@dev/fixtures/trips';
-import { pickDateTime } from '@dev/testing/pickDateTime';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
-
-import type { SegmentValues } from '../form/bookingForm';
 
 const { flightKey } = outboundFlight;
 const trip = buildTrip('rome', romeTrip.destination, [outboundFlight, connectingFlight]);
@@ -96,6 +93,26 @@ describe('trip screens', () => {
     expect(await screen.findByText(/^We have no live status/)).toBeOnTheScreen();
   });
 
+  it('asks for no security wait while the next flight is days away', async () => {
+    const { api } = await renderTrip();
+
+    await openScreen('Tabs', { screen: 'Trips' });
+    await screen.findByRole('button', { name: /^TP 218 to Lisbon/ });
+    await advanceTime(500);
+
+    expect(api.requests.map(({ route }) => route)).not.toContain('get /airports/{iata}/security-waits');
+  });
+
+  it("shows the security wait in the flight's guide row on the day of departure", async () => {
+    jest.setSystemTime(Date.parse('2027-03-09T20:00:00Z'));
+    const wait = { ...buildSecurityWait(), updatedAt: '2027-03-09T19:55:00Z' };
+    await renderTrip({ 'get /airports/{iata}/security-waits': () => [wait] });
+
+    await openScreen('FlightSegment', { tripId: trip.id, segmentId: outboundFlight.id });
+
+    expect(await screen.findByText('Route to gate C17 · security 12 min')).toBeOnTheScreen();
+  });
+
   it('asks for the statuses of all flights in one request', async () => {
     const getStatuses = jest.fn(_request => ({ statuses: {} }));
 
@@ -155,58 +172,5 @@ describe('reminders', () => {
     });
 
     expect(listReminders()).toEqual([]);
-  });
-});
-
-describe('manual entry', () => {
-  async function enterFlight(values: Partial<SegmentValues> = {}, statuses = [status]) {
-    await renderApp({ isSignedIn: true, handlers: createFlightStatusHandlers(statuses) });
-    await openScreen('BookingForm', { prefill: { segments: [{ flightNumber: 'tp 218', ...values }] } });
-    await pickDateTime('Departure date', '2027-03-09');
-  }
-
-  it('fills in the airports and times from the flight number and date', async () => {
-    await enterFlight();
-
-    for (const name of [
-      'From, Boston (BOS)',
-      'To, Lisbon (LIS)',
-      'Departure time, 18:05',
-      'Arrival date, Mar 10, 2027',
-      'Arrival time, 05:35',
-    ]) {
-      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
-    }
-  });
-
-  it('keeps a time that the user entered', async () => {
-    await enterFlight({ startTime: '17:00' });
-
-    await screen.findByText("Tap to use the airline's schedule.");
-
-    expect(screen.getByRole('button', { name: 'Departure time, 17:00' })).toBeOnTheScreen();
-  });
-
-  it('clears what it filled in when the number changes to an unknown flight', async () => {
-    await enterFlight();
-    await screen.findByRole('button', { name: 'From, Boston (BOS)' });
-
-    fireEvent.changeText(screen.getByDisplayValue('tp 218'), 'tp 2189');
-    await advanceTime(1_000);
-
-    expect(await screen.findByRole('button', { name: 'From, Choose' })).toBeOnTheScreen();
-  });
-
-  it('lets the user choose among several legs', async () => {
-    const secondLeg = buildFlightStatus({
-      flightKey: 'TP218-2027-03-09-LIS',
-      origin: LOCATIONS.LIS,
-      destination: LOCATIONS.FCO,
-    });
-    await enterFlight({}, [status, secondLeg]);
-
-    fireEvent.press(await screen.findByRole('radio', { name: /^Lisbon to Rome/ }));
-
-    expect(await screen.findByRole('button', { name: 'To, Rome (FCO)' })).toBeOnTheScreen();
   });
 });

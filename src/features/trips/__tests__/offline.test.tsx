@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/api/queryClient';
 import { failWithNetworkError, refuseWith, type Handlers } from '@dev/api/handlers';
 import { createTripHandlers } from '@dev/api/tripHandlers';
 import { ACCOUNT } from '@dev/fixtures/account';
@@ -9,8 +10,6 @@ import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
 
 import { pressControl } from './pressControl';
 import tripRowV1 from './tripRow.v1.json';
-
-const HOUR_MS = 3_600_000;
 
 function failTripRoutes(handler: () => never): Handlers {
   return { 'get /health': handler, 'get /trips': handler, 'get /trips/{tripId}': handler };

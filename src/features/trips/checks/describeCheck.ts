@@ -12,7 +12,7 @@ import { countDaysBetween, formatDate, formatTime } from '@/i18n/dates';
 
 export type TripCheck = CheckedTrip['checks'][number];
 
-export interface CheckDescription {
+interface CheckDescription {
   icon: LucideIcon;
   message: string;
   action: 'find' | 'add' | 'review' | 'update';

@@ -10,7 +10,7 @@ import {
   FlightProgress,
   formatGate,
   getFlightPhase,
-  LIVE_WINDOW_MS,
+  isDepartingSoon,
   useFlightClock,
 } from '@/features/flight-status';
 import { formatDate, formatDuration, formatTime } from '@/i18n/dates';
@@ -23,9 +23,11 @@ export function NextFlightRow({ flight, onPress }: { flight: Flight; onPress: ()
   const { t } = useTranslation(['trips', 'flightStatus']);
   const styles = useStyles();
   const now = useFlightClock();
-  const wait = useSecurityWait(flight.startLocation.code ?? '', flight.departureTerminal);
   const phase = getFlightPhase(flight, now);
-  const isTravelDay = phase === 'upcoming' && Date.parse(flight.startAt) - now <= LIVE_WINDOW_MS;
+  const wait = useSecurityWait(
+    isDepartingSoon(flight, now) ? flight.startLocation.code : null,
+    flight.departureTerminal,
+  );
   const statusLabel = flight.status && describeStatus(flight, now);
   const gate = phase === 'upcoming' ? flight.status?.depGate : null;
   const title = joinDetails(
@@ -36,9 +38,9 @@ export function NextFlightRow({ flight, onPress }: { flight: Flight; onPress: ()
     phase === 'enRoute'
       ? describeCountdown(flight, now)
       : joinDetails(
-          !(isTravelDay && wait) && formatDate(flight.startAt, 'withWeekday'),
+          !wait && formatDate(flight.startAt, 'withWeekday'),
           formatTerminal(flight.departureTerminal),
-          isTravelDay && wait && t('flightStatus:securityWait', { duration: formatDuration(wait.minutes) }),
+          wait && t('flightStatus:securityWait', { duration: formatDuration(wait.minutes) }),
         );
   return (
     <>

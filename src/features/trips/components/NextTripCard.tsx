@@ -14,6 +14,8 @@ import { describeTrip } from '../tripSummary';
 import { NextEntryRow } from './NextEntryRow';
 import { TripImage } from './TripImage';
 
+export const COVER_HEIGHT = 176;
+
 interface NextTripCardProps {
   trip: TripSummary;
   segments?: Segment[];
@@ -21,13 +23,16 @@ interface NextTripCardProps {
   onOpenSegment: (segment: Segment) => void;
 }
 
-function TripCountdown({ startAt }: { startAt: string }) {
+function TripCountdown({ trip: { startAt, segmentCounts } }: { trip: TripSummary }) {
   const { t } = useTranslation('trips');
   const duration = useClockValue(
     now => Date.parse(startAt) > now && formatCountdown(countMinutesBetween(now, startAt)),
   );
   return duration ? (
-    <Badge tone="accent" label={t('list.startsIn', { duration })} />
+    <Badge
+      tone="accent"
+      label={t(segmentCounts.flight > 0 ? 'list.leavesIn' : 'list.startsIn', { duration })}
+    />
   ) : (
     <Badge tone="success" label={t('list.underWay')} />
   );
@@ -41,7 +46,7 @@ export function NextTripCard({ trip, segments, onOpenTrip, onOpenSegment }: Next
       <Touchable label={joinDetails(trip.title, description)} onPress={onOpenTrip} style={styles.cover}>
         <TripImage destination={trip.destination} style={StyleSheet.absoluteFill} />
         <Gradient colors={heroGradient} direction="vertical" style={styles.gradient} />
-        <TripCountdown startAt={trip.startAt} />
+        <TripCountdown trip={trip} />
         <View>
           <Text variant="display" color="onFill" numberOfLines={2}>
             {trip.title}
@@ -59,5 +64,5 @@ export function NextTripCard({ trip, segments, onOpenTrip, onOpenSegment }: Next
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   gradient: { position: 'absolute', top: '35%', right: 0, bottom: 0, left: 0 },
-  cover: { minHeight: 176, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.lg },
+  cover: { minHeight: COVER_HEIGHT, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.lg },
 });

@@ -11,6 +11,8 @@ import { createStyles, radius, spacing } from '@/theme';
 import { describeTrip } from '../tripSummary';
 import { TripImage } from './TripImage';
 
+export const THUMBNAIL_SIZE = 56;
+
 function DayCountdown({ startAt }: { startAt: string }) {
   const { t } = useTranslation('trips');
   const hourCount = useClockValue(now => Math.max(Math.ceil(countMinutesBetween(now, startAt) / 60), 0));
@@ -54,7 +56,11 @@ export function TripRow({
       onPress={onPress}
       style={styles.card}
     >
-      <Column align="center" justify="center" style={styles.countdown}>
+      <Column
+        align="center"
+        justify="center"
+        style={[styles.countdown, hasLargeText && styles.wideCountdown]}
+      >
         {isPast ? (
           <Text weight="bold" color="caption" isTabular isCompact>
             {year}
@@ -91,5 +97,6 @@ const useStyles = createStyles(colors => ({
     borderRightWidth: 1,
     borderColor: colors.border,
   },
-  image: { width: 56, height: 56, borderRadius: radius.tile },
+  wideCountdown: { minWidth: 68 },
+  image: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.tile },
 }));

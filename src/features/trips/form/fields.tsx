@@ -3,24 +3,22 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Location } from '@/api/schema';
 import { FormDateField, FormTimeField, PickerField } from '@/components/form';
 import { Column, Row } from '@/components/ui';
 import { LocationPopup } from '@/features/search';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { SegmentKind } from '../segments';
 import { buildLocationValue, type BookingFormValues } from './bookingForm';
 
-const MIN_PAIR_WINDOW_WIDTH = 360;
+type SegmentPath = `${SegmentKind}.${number}`;
 
-export type SegmentPath = `${SegmentKind}.${number}`;
-
-/** Two fields side by side, or stacked when the window is too narrow for them at the current font size. */
+/** Two fields side by side, or stacked in a narrow window. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_PAIR_WINDOW_WIDTH) {
+  if (useIsNarrow()) {
     return <Column gap="md">{children}</Column>;
   }
   return (

@@ -12,7 +12,8 @@ import { isPastTrip } from '../tripSummary';
 
 const NO_SEGMENTS: Segment[] = [];
 
-function useCurrentHour(): number {
+/** Returns the start of the hour in epoch milliseconds, so that its caller renders once an hour. */
+export function useCurrentHour(): number {
   return useClockValue(now => now - (now % HOUR_MS));
 }
 

@@ -3,18 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CarSegment, HotelSegment, TripBooking } from '@/api/schema';
-import {
-  OfflineBanner,
-  RowCardsSkeleton,
-  Screen,
-  ScreenBody,
-  StackHeader,
-  StateCard,
-} from '@/components/common';
+import { OfflineBanner, Screen, ScreenBody, StackHeader, StateCard } from '@/components/common';
 import type { LoadState } from '@/hooks/useLoadState';
 import { formatDateRange } from '@/i18n/dates';
 
 import { BookingDetails } from '../components/BookingDetails';
+import { StaySkeleton } from '../components/StaySkeleton';
 import { StaySummary } from '../components/StaySummary';
 import { TripError, TripsSignedOut } from '../components/TripUnavailable';
 
@@ -84,7 +78,7 @@ function Body({
   }
   return (
     <ScreenBody>
-      <RowCardsSkeleton rowCounts={[4, 3]} />
+      <StaySkeleton />
     </ScreenBody>
   );
 }

@@ -8,7 +8,8 @@ import type { LoadState } from '@/hooks/useLoadState';
 import { formatDateRange } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
-import { Timeline, TimelineSkeleton } from '../timeline/Timeline';
+import { Timeline } from '../timeline/Timeline';
+import { TimelineSkeleton } from '../timeline/TimelineSkeleton';
 
 interface SharedTripScreenViewProps extends LoadState {
   trip?: SharedTrip;

@@ -13,7 +13,8 @@ import { joinDetails } from '@/i18n/text';
 import { TripError, TripsSignedOut } from '../components/TripUnavailable';
 import type { Segment } from '../segments';
 import type { Layover } from '../timeline/layovers';
-import { Timeline, TimelineSkeleton } from '../timeline/Timeline';
+import { Timeline } from '../timeline/Timeline';
+import { TimelineSkeleton } from '../timeline/TimelineSkeleton';
 
 interface TripDetailScreenViewProps extends LoadState {
   trip?: TripDetail;

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 
-import { HOUR_MS } from '@/api/queryClient';
-import { useClockValue } from '@/hooks/useClockValue';
 import { useLoadState } from '@/hooks/useLoadState';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { useTrip, useTripList } from '../api';
 import { AddBookingSheet } from '../components/AddBookingSheet';
 import { MergeSuggestionCard } from '../components/MergeSuggestionCard';
-import { useLiveTrip } from '../hooks/useLiveSegments';
+import { useCurrentHour, useLiveTrip } from '../hooks/useLiveSegments';
 import { SEGMENT_ROUTES, type SegmentKind } from '../segments';
 import { isCancelledTrip, splitTrips } from '../tripSummary';
 import { TripsScreenView, type TripPeriod } from './TripsScreen.view';
@@ -17,8 +15,7 @@ export function TripsScreen({ navigation }: TabScreenProps<'Trips'>) {
   const [list, loadState] = useLoadState(useTripList());
   const [period, setPeriod] = useState<TripPeriod>('upcoming');
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
-  // Rounded down to the hour, so that ended trips move to Past without the list following every tick.
-  const now = useClockValue(time => time - (time % HOUR_MS));
+  const now = useCurrentHour();
   const trips = list && splitTrips(list.trips, now);
   const nextTripId = trips?.upcoming.find(trip => !isCancelledTrip(trip))?.id;
   const nextTripSegments = useLiveTrip(useTrip(nextTripId).data)?.segments;

@@ -16,12 +16,13 @@ import {
   StateCard,
   TabHeader,
 } from '@/components/common';
-import { Button, Column, Skeleton, SkeletonBlock, UnderlineTabs } from '@/components/ui';
+import { Button, Column, UnderlineTabs } from '@/components/ui';
 import { MailNotices } from '@/features/mail-import';
 import type { LoadState } from '@/hooks/useLoadState';
-import { radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { NextTripCard } from '../components/NextTripCard';
+import { TripListSkeleton } from '../components/TripListSkeleton';
 import { TripRow } from '../components/TripRow';
 import { TripsSignedOut } from '../components/TripUnavailable';
 import type { Segment } from '../segments';
@@ -47,7 +48,7 @@ interface TripsScreenViewProps extends LoadState {
 
 export function TripsScreenView(props: TripsScreenViewProps) {
   const { t } = useTranslation(['trips', 'common']);
-  const { trips, isSignedIn, isOffline, cachedAt, onAddBooking } = props;
+  const { trips, isSignedIn, error, isOffline, cachedAt, onAddBooking } = props;
   return (
     <Screen>
       <TabHeader
@@ -66,8 +67,23 @@ export function TripsScreenView(props: TripsScreenViewProps) {
         }
       />
       {isOffline && <OfflineBanner cachedAt={cachedAt} />}
+      {(trips || (isSignedIn && !error)) && <PeriodTabs {...props} />}
       {trips ? <TripList {...props} trips={trips} /> : <Placeholder {...props} />}
     </Screen>
+  );
+}
+
+function PeriodTabs({ trips, period, onPeriodChange }: TripsScreenViewProps) {
+  const { t } = useTranslation('trips');
+  return (
+    <UnderlineTabs
+      tabs={PERIODS.map(value => ({
+        value,
+        label: t(`list.${value}`, { tripCount: trips?.[value].length || '' }).trim(),
+      }))}
+      value={period}
+      onChange={onPeriodChange}
+    />
   );
 }
 
@@ -76,17 +92,7 @@ function Placeholder({ isSignedIn, error, onRefresh }: LoadState) {
     return <TripsSignedOut />;
   }
   return (
-    <ScreenBody>
-      {error ? (
-        <ErrorCard error={error} onRetry={onRefresh} />
-      ) : (
-        <Skeleton style={styles.skeleton}>
-          {[248, 82, 82].map((height, index) => (
-            <SkeletonBlock key={index} height={height} borderRadius={radius.card} />
-          ))}
-        </Skeleton>
-      )}
-    </ScreenBody>
+    <ScreenBody>{error ? <ErrorCard error={error} onRetry={onRefresh} /> : <TripListSkeleton />}</ScreenBody>
   );
 }
 
@@ -99,7 +105,6 @@ function TripList({
   isSignedIn,
   isRefreshing,
   onRefresh,
-  onPeriodChange,
   onOpenTrip,
   onOpenSegment,
   onAddBooking,
@@ -137,34 +142,23 @@ function TripList({
     </Column>
   );
   return (
-    <>
-      <UnderlineTabs
-        tabs={PERIODS.map(value => ({
-          value,
-          label: t(`list.${value}`, { tripCount: trips[value].length || '' }).trim(),
-        }))}
-        value={period}
-        onChange={onPeriodChange}
-      />
-      <FlashList
-        key={period}
-        data={trips[period].filter(trip => trip !== nextTrip)}
-        keyExtractor={trip => trip.id}
-        renderItem={({ item: trip }) => (
-          <TripRow trip={trip} isPast={period === 'past'} onPress={() => onOpenTrip(trip.id)} />
-        )}
-        ListHeaderComponent={period === 'upcoming' || trips.past.length === 0 ? header : null}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={onRefresh}
-        contentContainerStyle={styles.list}
-      />
-    </>
+    <FlashList
+      key={period}
+      data={trips[period].filter(trip => trip !== nextTrip)}
+      keyExtractor={trip => trip.id}
+      renderItem={({ item: trip }) => (
+        <TripRow trip={trip} isPast={period === 'past'} onPress={() => onOpenTrip(trip.id)} />
+      )}
+      ListHeaderComponent={period === 'upcoming' || trips.past.length === 0 ? header : null}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      contentContainerStyle={styles.list}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
-  list: { padding: spacing.lg },
+  list: { padding: spacing.lg, paddingTop: spacing.md },
   header: { marginBottom: spacing.md },
 });

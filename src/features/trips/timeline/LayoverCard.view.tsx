@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ConnectionEstimate } from '@/api/schema';
 import { Column, Icon, Row, Text, TextButton, Touchable } from '@/components/ui';
 import { formatRequiredTime, formatStepSummary, getOutlook } from '@/features/connections';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDuration } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { createStyles, radius, size, spacing } from '@/theme';
@@ -51,6 +52,7 @@ export function LayoverCardView(props: LayoverCardViewProps) {
   const { layover, estimate, onOpenGuide } = props;
   const { inbound, outbound, minuteCount } = layover;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const outlook = estimate && getOutlook(estimate, minuteCount);
   const isUnlikely = outlook === 'unlikely';
   const isAtRisk = layover.isTight || isUnlikely;
@@ -102,7 +104,7 @@ export function LayoverCardView(props: LayoverCardViewProps) {
         color={isAtRisk ? 'danger' : 'accent'}
       />
       {(isUnlikely || onOpenGuide) && (
-        <Row wrap style={styles.links}>
+        <Row wrap style={[styles.links, !hasLargeText && styles.compactLinks]}>
           {isUnlikely && (
             <TextButton
               label={t('connections:later.action')}
@@ -114,7 +116,7 @@ export function LayoverCardView(props: LayoverCardViewProps) {
           {onOpenGuide && (
             <TextButton
               label={t(isUnlikely ? 'connections:shortGuideLink' : 'airportGuide:entryTitle', {
-                city: inbound.endLocation.city,
+                city: outbound.startLocation.city,
               })}
               trailingIcon={ChevronRight}
               onPress={() => onOpenGuide(layover)}
@@ -137,7 +139,8 @@ const useStyles = createStyles(colors => ({
   warning: { borderColor: colors.warningTint, backgroundColor: colors.warningTint },
   danger: { borderColor: colors.dangerTint, backgroundColor: colors.dangerTint },
   title: { flexShrink: 1 },
+  links: { columnGap: spacing.sm },
   // The touch targets are taller than their text.
   summaryButton: { marginTop: -VERTICAL_PADDING, paddingTop: VERTICAL_PADDING },
-  links: { columnGap: spacing.md, marginTop: -spacing.xs, marginBottom: -VERTICAL_PADDING },
+  compactLinks: { marginTop: -spacing.xs, marginBottom: -VERTICAL_PADDING },
 }));

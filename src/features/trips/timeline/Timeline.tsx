@@ -2,9 +2,9 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, Row, Skeleton, SkeletonBlock, Text, UnderlineTabs } from '@/components/ui';
+import { Text, UnderlineTabs } from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
-import { radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import type { Segment } from '../segments';
 import { buildTimeline, findNextEntry, type TimelineDay } from './buildTimeline';
@@ -75,15 +75,17 @@ export function Timeline({
 
   return (
     <>
-      <UnderlineTabs
-        tabs={days.map(({ key, date }) => ({
-          value: key,
-          label: formatDate(date, 'weekday'),
-          detail: formatDate(date),
-        }))}
-        value={days.some(day => day.key === selectedKey) ? selectedKey : days[0].key}
-        onChange={selectDay}
-      />
+      {days.length > 1 && (
+        <UnderlineTabs
+          tabs={days.map(({ key, date }) => ({
+            value: key,
+            label: formatDate(date, 'weekday'),
+            detail: formatDate(date),
+          }))}
+          value={days.some(day => day.key === selectedKey) ? selectedKey : days[0].key}
+          onChange={selectDay}
+        />
+      )}
       <ScrollView
         ref={scrollViewRef}
         scrollEventThrottle={50}
@@ -112,22 +114,6 @@ export function Timeline({
         {footer}
       </ScrollView>
     </>
-  );
-}
-
-export function TimelineSkeleton() {
-  return (
-    <Skeleton style={styles.content}>
-      <SkeletonBlock width={160} height={20} />
-      {[0, 1, 2, 3].map(index => (
-        <Row key={index} gap="xl" align="flex-start">
-          <SkeletonBlock width={56} height={32} />
-          <Column fill>
-            <SkeletonBlock height={104} borderRadius={radius.inset} />
-          </Column>
-        </Row>
-      ))}
-    </Skeleton>
   );
 }
 
