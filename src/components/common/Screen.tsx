@@ -2,6 +2,7 @@ import type { PropsWithChildren, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { createStyles, spacing, useTheme } from '@/theme';
 
 /** The root of every screen: a header, then a body, then an optional footer. It shrinks for the keyboard. */
@@ -45,7 +46,9 @@ export function ScreenBody({
 
 export function ScreenFooter({ children }: PropsWithChildren) {
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const insets = useSafeAreaInsets();
+  // An open keyboard covers the bottom inset.
+  const paddingBottom = useIsKeyboardVisible() ? spacing.md : Math.max(insets.bottom, spacing.md);
   return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
 }
 
