@@ -78,8 +78,8 @@ describe('creating', () => {
     expect(await screen.findByRole('checkbox', { name: /TAP/ })).toBeChecked();
   });
 
-  it('stays on the previous screen when the user goes back before the poll exists', async () => {
-    const { api } = await renderApp({ isSignedIn: true });
+  async function leaveWhileCreating() {
+    const { api, services } = await renderApp({ isSignedIn: true });
     api.handlers['post /polls'] = () => new Promise(resolve => setTimeout(() => resolve(flightPoll), 3000));
     await openScreen('CreatePoll', { source: { meetUp: { origins: ['BOS', 'LON'], month: '2027-04' } } });
     await screen.findAllByRole('checkbox', { checked: true });
@@ -87,6 +87,17 @@ describe('creating', () => {
     await pressControl('button', 'Create poll and share');
     await pressControl('button', 'Back');
     await advanceTime(3000);
+    return { api, services };
+  }
+
+  it('opens no share sheet when the user goes back before the poll exists', async () => {
+    const { services } = await leaveWhileCreating();
+
+    expect(services.share.sharedLinks).toEqual([]);
+  });
+
+  it('stays on the previous screen when the user goes back before the poll exists', async () => {
+    const { api } = await leaveWhileCreating();
 
     expect(findRequestBody(api, 'post /polls')).toBeDefined();
     expect(navigationRef.getCurrentRoute()?.name).toBe('Search');

@@ -18,8 +18,11 @@ export function useCreatePoll() {
     openPoll = (token: string) => navigation.navigate('Poll', { token }),
   ): Promise<void> {
     const poll = await creation.mutateAsync(request);
-    openPoll(poll.token);
-    sharePoll(poll);
+    // The user may have left while the request was in flight.
+    if (navigation.isFocused()) {
+      openPoll(poll.token);
+      sharePoll(poll);
+    }
   }
 
   return { createPoll, isCreating: creation.isPending };
