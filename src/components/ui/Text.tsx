@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
+import { bindCountsToNouns } from '@/i18n/text';
 import { COMPACT_FONT_SCALE, fontFamilies, typography, useTheme, type ColorName } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -21,6 +22,7 @@ export function Text({
   isTabular,
   isCompact,
   style,
+  children,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
@@ -38,6 +40,8 @@ export function Text({
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
       style={[textStyle, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? bindCountsToNouns(children) : children}
+    </NativeText>
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '../dates';
 import { formatExactPrice, formatPrice } from '../money';
 import { setRegionalSettings } from '../regionalSettings';
-import { formatEmailAddress } from '../text';
+import { bindCountsToNouns, formatEmailAddress } from '../text';
 
 beforeEach(() => setRegionalSettings({ locale: 'en-US', uses24HourClock: true }));
 
@@ -65,4 +65,8 @@ it('counts no extra day when daylight saving time ends', () => {
 
 it('allows a line break before the domain of an e-mail address', () => {
   expect(formatEmailAddress('maya@example.com')).toBe('maya\u200B@example.com');
+});
+
+it('prevents a line break between a count and its noun in joined details', () => {
+  expect(bindCountsToNouns('Mar 9 · 2 guests · 1 room')).toBe('Mar 9 · 2\u00A0guests · 1\u00A0room');
 });
