@@ -1,7 +1,7 @@
 import { FIXTURE_NOW } from '../fixtures/clock';
 import { noop } from './noop';
 
-/** The props of a trips view whose query has succeeded. */
+/** The props of a view whose query has succeeded. */
 export const LOADED_STATE = {
   error: null,
   cachedAt: FIXTURE_NOW,

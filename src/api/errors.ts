@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import type { ErrorResponse } from './schema';
 
-export type ApiErrorKind = 'offline' | 'timeout' | 'response';
+type ApiErrorKind = 'offline' | 'timeout' | 'response';
 
 /** A failed request. `message` and `fieldErrors` are written for the user. */
 export class ApiError extends Error {

@@ -81,6 +81,13 @@ export function addToDate(isoDate: string, amount: number, unit: 'days' | 'month
   return moment.utc(isoDate).add(amount, unit).format(ISO_DATE_FORMAT);
 }
 
+export function clampDate(isoDate: string, minDate = isoDate, maxDate = isoDate): string {
+  if (isoDate < minDate) {
+    return minDate;
+  }
+  return isoDate > maxDate ? maxDate : isoDate;
+}
+
 /** Counts calendar days from the local date of `start` to the local date of `end`. */
 export function countDaysBetween(start: string, end: string): number {
   return moment.utc(end.slice(0, 10)).diff(moment.utc(start.slice(0, 10)), 'days');

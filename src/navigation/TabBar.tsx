@@ -14,7 +14,7 @@ import { createStyles, size, spacing } from '@/theme';
 
 import type { TabName } from './routes';
 
-export const TAB_ICONS: Record<TabName, LucideIcon> = {
+const TAB_ICONS: Record<TabName, LucideIcon> = {
   Search,
   Trips: Luggage,
   Alerts: Bell,

@@ -3,7 +3,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
-export interface Theme {
+interface Theme {
   scheme: 'light' | 'dark';
   colors: Colors;
 }

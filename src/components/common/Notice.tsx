@@ -10,13 +10,15 @@ interface NoticeProps {
   icon: LucideIcon;
   message: string;
   tone?: Tone;
+  /** Limits system font scaling. */
+  isCompact?: boolean;
   action?: { label: string; onPress: () => void };
   /** Adds a close button. Its `label` is for screen readers. */
   dismissal?: { label: string; onPress: () => void };
 }
 
-/** A tinted one-line message with an optional action. */
-export function Notice({ icon, message, tone = 'warning', action, dismissal }: NoticeProps) {
+/** A tinted message with an optional action. */
+export function Notice({ icon, message, tone = 'warning', isCompact, action, dismissal }: NoticeProps) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   return (
@@ -24,7 +26,7 @@ export function Notice({ icon, message, tone = 'warning', action, dismissal }: N
       <Row fill wrap justify="flex-end" style={styles.content}>
         <Row gap="sm" style={[styles.message, hasLargeText && styles.fullWidth]}>
           <Icon icon={icon} color={tone} />
-          <Text weight="semibold" color={tone}>
+          <Text weight={action ? 'medium' : 'semibold'} color={tone} isCompact={isCompact}>
             {message}
           </Text>
         </Row>

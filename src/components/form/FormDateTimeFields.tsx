@@ -5,7 +5,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 
 import type { DateTimePickerProps } from '@/device/dateTimePicker';
 import { useDevice } from '@/device/DeviceContext';
-import { formatDate, formatTime, getToday } from '@/i18n/dates';
+import { clampDate, formatDate, formatTime, getToday } from '@/i18n/dates';
 
 import type { FormFieldProps } from './fieldProps';
 import { PickerField } from './PickerField';
@@ -22,13 +22,6 @@ type DateFieldProps<Values extends FieldValues> = TimeFieldProps<Values> &
 
 function formatValue(mode: DateTimePickerProps['mode'], value: string): string {
   return mode === 'date' ? formatDate(value, 'withYear') : formatTime(`${getToday()}T${value}`);
-}
-
-function clampValue(value: string, min?: string, max?: string): string {
-  if (min && value < min) {
-    return min;
-  }
-  return max && value > max ? max : value;
 }
 
 function DateTimeField<Values extends FieldValues>({
@@ -67,7 +60,7 @@ function DateTimeField<Values extends FieldValues>({
         {...pickerProps}
         isOpen={isOpen}
         title={label}
-        initialValue={clampValue(initialValue, minDate, maxDate)}
+        initialValue={clampDate(initialValue, minDate, maxDate)}
         onSelect={selectValue}
         onClose={() => setIsOpen(false)}
       />

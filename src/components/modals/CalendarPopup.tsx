@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { MonthGrid } from '@/components/common';
 import { Row, Text } from '@/components/ui';
-import { addToDate, formatDate, getToday } from '@/i18n/dates';
+import { addToDate, clampDate, formatDate, getToday } from '@/i18n/dates';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { CalendarDay } from './CalendarDay';
@@ -92,13 +92,6 @@ export function Calendar({
       </View>
     </PopupBody>
   );
-}
-
-function clampDate(date: string, minDate: string, maxDate: string): string {
-  if (date < minDate) {
-    return minDate;
-  }
-  return date > maxDate ? maxDate : date;
 }
 
 function DateSummary({ label, date, isActive }: { label: string; date: string | null; isActive: boolean }) {

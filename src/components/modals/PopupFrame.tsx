@@ -101,6 +101,8 @@ const useStyles = createStyles(colors => ({
     width: '100%',
     maxWidth: size.popupWidth,
     flexShrink: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.button,
     backgroundColor: colors.card,
     boxShadow: floatingShadow,

@@ -25,7 +25,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderColor: colors.strongBorder,
+    borderColor: colors.caption,
   },
   checkbox: { borderRadius: radius.badge },
   radio: { borderRadius: radius.pill },

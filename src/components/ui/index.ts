@@ -13,6 +13,7 @@ export * from './Layout';
 export * from './ListRow';
 export * from './OptionTile';
 export * from './ProgressBar';
+export * from './RowCard';
 export * from './RowGroup';
 export * from './SegmentedControl';
 export * from './SelectionMark';

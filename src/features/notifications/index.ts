@@ -1,5 +1,6 @@
 export { InboxButton } from './components/InboxButton';
 export { NotificationReceiver } from './components/NotificationReceiver';
+export { NotificationSettingsRow } from './components/NotificationSettingsRow';
 export {
   NotificationPermissionBanner,
   NotificationsDeniedBanner,

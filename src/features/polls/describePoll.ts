@@ -6,7 +6,7 @@ import { describeSearch } from '@/features/search';
 import { formatDateRange, formatInstant } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
-export type PollItem = PollOption['item'];
+type PollItem = PollOption['item'];
 
 /** The route or location, the dates and the party that the price of `item` covers. */
 export function describeItemSearch(item: PollItem): string {

@@ -13,7 +13,7 @@ const PARIS = { city: 'Paris', countryCode: 'FR', lat: 48.86, lon: 2.35 };
 const ROME = { city: 'Rome', countryCode: 'IT', lat: 41.89, lon: 12.48 };
 const SINGAPORE = { city: 'Singapore', countryCode: 'SG', lat: 1.29, lon: 103.85 };
 
-export function SignInIntro() {
+export function SignInIntro({ isSessionExpired }: { isSessionExpired: boolean }) {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
@@ -28,10 +28,10 @@ export function SignInIntro() {
         </Row>
       )}
       <Text variant="display" role="heading" align="center" isCompact>
-        {t('intro.title')}
+        {t(isSessionExpired ? 'expired.title' : 'intro.title')}
       </Text>
       <Text color="secondary" align="center">
-        {t('intro.message')}
+        {t(isSessionExpired ? 'expired.message' : 'intro.message')}
       </Text>
     </Column>
   );

@@ -1,11 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import { Notice, Screen, ScreenBody, StackHeader } from '@/components/common';
+import { ErrorNotice, Screen, ScreenBody, StackHeader } from '@/components/common';
 import { Button, Row, Text } from '@/components/ui';
 import { useDevice } from '@/device/DeviceContext';
 
@@ -45,16 +43,14 @@ export function SignInScreenView(props: SignInScreenViewProps) {
           />
         ) : (
           <>
-            {props.isSessionExpired ? (
-              <Notice icon={Clock} tone="accent" message={t('expired')} />
-            ) : (
-              <SignInIntro />
-            )}
+            <SignInIntro isSessionExpired={props.isSessionExpired} />
             <EmailForm initialEmail={props.email} onSubmit={props.onRequestCode} />
             {props.isAppleSupported && <AppleSection {...props} />}
-            <Text variant="caption" color="caption" align="center">
-              {t('footnote')}
-            </Text>
+            {!props.isSessionExpired && (
+              <Text variant="caption" color="caption" align="center">
+                {t('footnote')}
+              </Text>
+            )}
           </>
         )}
         {props.accessory}
@@ -81,7 +77,7 @@ function AppleSection({ isApplePending, appleError, onApplePress }: SignInScreen
       ) : (
         <appleSignIn.Button onPress={onApplePress} />
       )}
-      {appleError && <Notice icon={CircleAlert} tone="danger" message={getErrorMessage(appleError)} />}
+      {appleError && <ErrorNotice message={getErrorMessage(appleError)} />}
     </>
   );
 }

@@ -36,7 +36,7 @@ function listSubmissions(api: InMemoryApi) {
   return api.requests.filter(({ route }) => route === 'post /bookings');
 }
 
-it('books with the saved traveller and card in one tap, and polls until confirmed', async () => {
+it('polls a pending booking until it is confirmed', async () => {
   const api = await renderCheckout({
     'get /bookings/{bookingId}': () => buildInAppBooking({ status: 'pending' }),
   });
@@ -47,6 +47,13 @@ it('books with the saved traveller and card in one tap, and polls until confirme
   await advanceTime(2000);
 
   expect(screen.getByText('K7QX2M')).toBeOnTheScreen();
+});
+
+it('books with the saved traveller and card in one tap', async () => {
+  const api = await renderCheckout();
+
+  await pressButton('Pay $461.00');
+
   expect(listSubmissions(api)).toMatchObject([
     {
       body: {
@@ -128,20 +135,42 @@ it('does not pay for an international flight without a passport', async () => {
   expect(listSubmissions(api)).toEqual([]);
 });
 
-it('sends a new card only to the processor, without the session token, and selects it', async () => {
-  const api = await renderCheckout(createCheckoutHandlers([]));
-
+async function addCard() {
   await pressButton(/^Add card/);
   fireEvent.changeText(screen.getByLabelText('Card number'), TEST_CARD_NUMBER);
   fireEvent.changeText(screen.getByLabelText('Expiry'), '829');
   fireEvent.changeText(screen.getByLabelText('Security code'), '123');
   fireEvent.changeText(screen.getByLabelText('Name on card'), 'Maya Okafor');
   await pressButton('Save card');
+}
+
+it('selects a card that is added during checkout', async () => {
+  await renderCheckout(createCheckoutHandlers([]));
+
+  await addCard();
 
   expect(screen.getByText('Visa ···· 4242')).toBeOnTheScreen();
+});
+
+it('sends a new card only to the processor, without the session token', async () => {
+  const api = await renderCheckout(createCheckoutHandlers([]));
+
+  await addCard();
+
   expect(api.requests.filter(request => JSON.stringify(request).includes(TEST_CARD_NUMBER))).toMatchObject([
     { route: `post ${CARD_ENTRY_URL}`, token: null, body: { expMonth: 8, expYear: 2029 } },
   ]);
+});
+
+it('pays with the card that the user changes to', async () => {
+  const api = await renderCheckout();
+
+  await pressButton(/^Visa.*Change$/);
+  await userEvent.press(screen.getByRole('radio', { name: /^Mastercard/ }));
+  await advanceTime(300);
+  await pressButton('Pay $461.00');
+
+  expect(listSubmissions(api)).toMatchObject([{ body: { cardId: 'card-mastercard' } }]);
 });
 
 it('pays with another card under a new key after a decline', async () => {

@@ -9,6 +9,7 @@ import type { InAppBooking } from '@/api/schema';
 import { Card, Column, Icon, Text } from '@/components/ui';
 import { BookingReference } from '@/features/trips';
 import { formatExactPrice } from '@/i18n/money';
+import { formatEmailAddress } from '@/i18n/text';
 import { radius, spacing, useTheme, type Tone } from '@/theme';
 
 import { formatCardName } from '../cards/describeCard';
@@ -38,7 +39,10 @@ function describeStatus(booking: InAppBooking): StatusDescription {
         icon: Check,
         tone: 'success',
         title: t('checkout:booking.confirmed.title'),
-        message: t('checkout:booking.confirmed.message', { provider, email: booking.contact.email }),
+        message: t('checkout:booking.confirmed.message', {
+          provider,
+          email: formatEmailAddress(booking.contact.email),
+        }),
       };
     case 'failed':
       return {

@@ -1,8 +1,8 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/form';
-import { Card, Column, Text } from '@/components/ui';
+import { FormHeading, FormTextField } from '@/components/form';
+import { Card } from '@/components/ui';
 
 /** The paths are those of the booking request, so that the server's field errors find their fields. */
 export interface ContactFormValues {
@@ -19,14 +19,7 @@ export function ContactCard({
   const { t } = useTranslation('checkout');
   return (
     <Card>
-      <Column gap="xxs">
-        <Text variant="title" role="heading">
-          {t('contact.title')}
-        </Text>
-        <Text variant="caption" color="caption">
-          {t('contact.hint', { provider: providerName })}
-        </Text>
-      </Column>
+      <FormHeading title={t('contact.title')} hint={t('contact.hint', { provider: providerName })} />
       <FormTextField
         control={control}
         name="contact.email"

@@ -2,9 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/modals';
-import { IconTile, ListRow } from '@/components/ui';
-
-import { RowCard } from './RowCard';
+import { IconTile, ListRow, RowCard } from '@/components/ui';
 
 export function HandOffCard({ providerName }: { providerName: string }) {
   const { t } = useTranslation('checkout');

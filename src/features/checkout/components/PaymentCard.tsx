@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Popup, PopupBody } from '@/components/modals';
-import { Divider, IconTile, ListRow, TextButton } from '@/components/ui';
+import { Divider, IconTile, ListRow, RowCard } from '@/components/ui';
 
 import { describeCard } from '../cards/describeCard';
 import type { CardSelection } from '../hooks/useCheckoutSelection';
-import { RowCard } from './RowCard';
 
 interface PaymentCardProps {
   selection: CardSelection;
@@ -35,7 +34,9 @@ export function PaymentCard({ selection, isInitiallyChoosing = false }: PaymentC
         <ListRow
           {...describeCard(selection.card)}
           leading={<IconTile icon={CreditCard} />}
-          trailing={<TextButton label={t('change')} onPress={() => setIsChoosing(true)} />}
+          value={t('change')}
+          isValueEmphasized
+          onPress={() => setIsChoosing(true)}
         />
       ) : (
         <ListRow

@@ -7,7 +7,7 @@ import { formatPartySize } from '@/features/search';
 import { countDaysBetween } from '@/i18n/dates';
 import { formatExactPrice } from '@/i18n/money';
 
-import { FactRow } from './FactRow';
+import { BreakdownRow } from './BreakdownRow';
 
 interface PricedOffer {
   snapshot: OfferSnapshot;
@@ -38,8 +38,8 @@ export function PriceBreakdownCard({
 
   return (
     <Card>
-      <FactRow label={formatBaseLabel()} value={formatAmount(price.basePrice)} />
-      <FactRow
+      <BreakdownRow label={formatBaseLabel()} value={formatAmount(price.basePrice)} />
+      <BreakdownRow
         label={t('breakdown.taxes')}
         value={price.taxes === null ? t('breakdown.included') : formatAmount(price.taxes)}
         isFavorable={price.taxes === null}
@@ -48,12 +48,13 @@ export function PriceBreakdownCard({
         <BagRow price={price} includedCount={offer.payload.includedCheckedBags} />
       )}
       {hasPropertyFee && (
-        <FactRow label={t('breakdown.propertyFee')} value={formatAmount(price.propertyFee)} />
+        <BreakdownRow label={t('breakdown.propertyFee')} value={formatAmount(price.propertyFee)} />
       )}
       <Divider />
-      <FactRow label={t('breakdown.total')} value={formatAmount(price.total)} isTotal />
-      {hasPropertyFee && <FactRow label={t('breakdown.cardAmount')} value={formatAmount(price.cardAmount)} />}
-      {children}
+      <BreakdownRow label={t('breakdown.total')} value={formatAmount(price.total)} isTotal />
+      {hasPropertyFee && (
+        <BreakdownRow label={t('breakdown.cardAmount')} value={formatAmount(price.cardAmount)} />
+      )}
       {convertedTotal && price.currency !== offer.currency ? (
         <Text variant="caption" color="caption">
           {t('breakdown.converted', {
@@ -62,6 +63,7 @@ export function PriceBreakdownCard({
           })}
         </Text>
       ) : null}
+      {children}
     </Card>
   );
 }
@@ -69,14 +71,16 @@ export function PriceBreakdownCard({
 function BagRow({ price, includedCount }: { price: PriceBreakdown; includedCount: number }) {
   const { t } = useTranslation('checkout');
   if (price.bagFee === null) {
-    return <FactRow label={t('breakdown.bags')} value={t('breakdown.unknownBagFee')} />;
+    return <BreakdownRow label={t('breakdown.bags')} value={t('breakdown.unknownBagFee')} />;
   }
   if (Number(price.bagFee) > 0) {
-    return <FactRow label={t('breakdown.bags')} value={formatExactPrice(price.bagFee, price.currency)} />;
+    return (
+      <BreakdownRow label={t('breakdown.bags')} value={formatExactPrice(price.bagFee, price.currency)} />
+    );
   }
   if (includedCount > 0) {
     return (
-      <FactRow
+      <BreakdownRow
         label={t('breakdown.includedBags', { count: includedCount })}
         value={t('breakdown.included')}
         isFavorable

@@ -3,13 +3,12 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
 import type { InAppBooking, PriceWatchState } from '@/api/schema';
-import { Button, Card, Column, IconTile, ListRow, Row, Text } from '@/components/ui';
+import { Button, Card, Column, IconTile, ListRow, Row, RowCard, Text } from '@/components/ui';
 import { formatInstant } from '@/i18n/dates';
 import { formatExactPrice } from '@/i18n/money';
 
 import { formatDeadline } from '../terms';
 import { PriceComparison } from './PriceComparison';
-import { RowCard } from './RowCard';
 
 interface PriceWatchCardProps {
   booking: InAppBooking;

@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Popup, PopupBody } from '@/components/modals';
-import { Divider, FieldError, IconTile, ListRow } from '@/components/ui';
+import { Divider, FieldError, IconTile, ListRow, RowCard } from '@/components/ui';
 import { PassportRow, TravellerRow } from '@/features/travellers';
 import { formatDate } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
 import type { TravellerSelection } from '../hooks/useCheckoutSelection';
-import { RowCard } from './RowCard';
 
 interface TravellersCardProps {
   selection: TravellerSelection;

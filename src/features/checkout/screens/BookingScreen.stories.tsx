@@ -2,7 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
 import { buildInAppBooking, priceDropBooking, watchedBooking } from '@dev/fixtures/checkout';
-import { FIXTURE_NOW } from '@dev/fixtures/clock';
+import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
 
 import { NotificationPrompt } from '../components/NotificationPrompt';
@@ -12,18 +12,14 @@ const meta = {
   title: 'Booking status',
   component: BookingScreenView,
   args: {
+    ...LOADED_STATE,
     booking: buildInAppBooking(),
-    error: null,
-    isSignedIn: true,
-    isOffline: false,
-    cachedAt: FIXTURE_NOW,
     onOpenTrip: noop,
     onRetry: noop,
     onChangeCard: noop,
     onSearchAgain: noop,
     onRebook: noop,
     onSignIn: noop,
-    onRefresh: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof BookingScreenView>;

@@ -1,10 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useIsOffline } from '@/api/connectivity';
-import type { InAppBooking } from '@/api/schema';
-import { useIsSignedIn } from '@/api/session';
 import { useUserTopic } from '@/api/useTopic';
 import { useInvalidateTrips } from '@/features/trips';
+import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useBooking } from '../api';
@@ -15,11 +13,11 @@ import { BookingScreenView } from './BookingScreen.view';
 export function BookingScreen({ route, navigation }: RootScreenProps<'Booking'>) {
   const { bookingId, travellerIds } = route.params;
   const query = useBooking(bookingId);
+  const [booking, loadState] = useLoadState(query);
   const openCurrentResults = useOpenCurrentResults();
-  const refresh = () => query.refetch();
-  useUserTopic({ onEvent: refresh, onResync: refresh });
+  useUserTopic({ onEvent: () => query.refetch(), onResync: query.refetch });
 
-  const tripId = query.data?.tripId;
+  const tripId = booking?.tripId;
   const invalidateTrips = useEffectEvent(useInvalidateTrips());
   useEffect(() => {
     if (tripId) {
@@ -27,7 +25,7 @@ export function BookingScreen({ route, navigation }: RootScreenProps<'Booking'>)
     }
   }, [tripId]);
 
-  function reopenCheckout({ quoteId }: InAppBooking, isChoosingCard: boolean) {
+  function reopenCheckout(quoteId: string, isChoosingCard: boolean) {
     navigation.replace('Checkout', { source: { quoteId }, travellerIds, isChoosingCard });
   }
 
@@ -38,24 +36,20 @@ export function BookingScreen({ route, navigation }: RootScreenProps<'Booking'>)
 
   return (
     <BookingScreenView
-      booking={query.data}
-      error={query.error}
-      isSignedIn={useIsSignedIn()}
-      isOffline={useIsOffline()}
-      cachedAt={query.dataUpdatedAt}
+      {...loadState}
+      booking={booking}
       notificationPrompt={<NotificationPrompt />}
       onOpenTrip={openTrip}
-      onRetry={booking => reopenCheckout(booking, false)}
-      onChangeCard={booking => reopenCheckout(booking, true)}
-      onSearchAgain={booking => openCurrentResults(booking.snapshot)}
+      onRetry={({ quoteId }) => reopenCheckout(quoteId, false)}
+      onChangeCard={({ quoteId }) => reopenCheckout(quoteId, true)}
+      onSearchAgain={({ snapshot }) => openCurrentResults(snapshot)}
       onRebook={() =>
         navigation.push('Checkout', {
           source: { priceDropBookingId: bookingId },
-          fallbackSnapshot: query.data?.snapshot,
+          fallbackSnapshot: booking?.snapshot,
         })
       }
       onSignIn={() => navigation.navigate('SignIn')}
-      onRefresh={refresh}
       onBack={navigation.goBack}
     />
   );

@@ -12,22 +12,19 @@ import {
   ScreenFooter,
   StackHeader,
 } from '@/components/common';
-import { Button, type ButtonProps } from '@/components/ui';
+import { Button, Divider, type ButtonProps } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
+import type { LoadState } from '@/hooks/useLoadState';
 
 import { formatCardName } from '../cards/describeCard';
 import { BookingStatusCard } from '../components/BookingStatusCard';
-import { FactRow } from '../components/FactRow';
+import { BreakdownRow } from '../components/BreakdownRow';
 import { OfferCard } from '../components/OfferCard';
 import { PriceBreakdownCard } from '../components/PriceBreakdownCard';
 import { PriceWatchCard } from '../components/PriceWatchCard';
 
-interface BookingScreenViewProps {
+interface BookingScreenViewProps extends LoadState {
   booking?: InAppBooking;
-  error: Error | null;
-  isSignedIn: boolean;
-  isOffline: boolean;
-  cachedAt: number;
   /** Shown while the screen promises a notification. */
   notificationPrompt?: ReactNode;
   onOpenTrip: (tripId: string) => void;
@@ -36,7 +33,6 @@ interface BookingScreenViewProps {
   onSearchAgain: (booking: InAppBooking) => void;
   onRebook: () => void;
   onSignIn: () => void;
-  onRefresh: () => void;
   onBack: () => void;
 }
 
@@ -49,7 +45,10 @@ export function BookingScreenView(props: BookingScreenViewProps) {
     <Screen>
       <StackHeader title={t('booking.title')} onBack={props.onBack} />
       {props.isOffline && booking && <OfflineBanner cachedAt={props.cachedAt} />}
-      <ScreenBody onRefresh={props.onRefresh}>
+      <ScreenBody
+        isRefreshing={props.isRefreshing}
+        onRefresh={props.isSignedIn ? props.onRefresh : undefined}
+      >
         {booking ? <BookingCards {...props} booking={booking} /> : <MissingBooking {...props} />}
       </ScreenBody>
       {booking && <NextStepFooter {...props} booking={booking} />}
@@ -86,11 +85,12 @@ function BookingCards({ booking, notificationPrompt, onRebook }: LoadedProps) {
       <OfferCard snapshot={booking.snapshot} />
       {booking.status !== 'failed' && (
         <PriceBreakdownCard pricedOffer={booking}>
-          <FactRow
+          <Divider />
+          <BreakdownRow
             label={t('booking.card')}
             value={formatCardName({ brand: booking.cardBrand, last4: booking.cardLast4 })}
           />
-          <FactRow
+          <BreakdownRow
             label={t('travellers.title', { count: travellerNames.length })}
             value={travellerNames.join(', ')}
           />

@@ -1,11 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
-import { FormError } from '@/components/form';
-import { Button, Card, Icon, Row, Text } from '@/components/ui';
-import { size } from '@/theme';
+import { FormError, PrivacyNote } from '@/components/form';
+import { Button, Card } from '@/components/ui';
 
 import type { CardFormValues } from '../cards/cardEntry';
 import { CardFields } from '../cards/CardFields';
@@ -24,12 +22,7 @@ export function CardFormScreenView({ form, onSave, onBack }: CardFormScreenViewP
       <ScreenBody>
         <Card>
           <CardFields form={form} onSubmit={onSave} />
-          <Row gap="sm">
-            <Icon icon={Lock} size={size.iconSmall} color="caption" />
-            <Text variant="caption" color="caption">
-              {t('cards.form.privacy')}
-            </Text>
-          </Row>
+          <PrivacyNote message={t('cards.form.privacy')} />
         </Card>
       </ScreenBody>
       <ScreenFooter>

@@ -2,7 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
 import { CARDS } from '@dev/fixtures/checkout';
-import { FIXTURE_NOW } from '@dev/fixtures/clock';
+import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
 
 import { CardsScreenView } from './CardsScreen.view';
@@ -11,13 +11,11 @@ const meta = {
   title: 'Saved cards',
   component: CardsScreenView,
   args: {
+    ...LOADED_STATE,
     cards: CARDS,
-    error: null,
-    isOffline: false,
-    cachedAt: FIXTURE_NOW,
-    onRefresh: noop,
     onAdd: noop,
     onDelete: noop,
+    onSignIn: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof CardsScreenView>;
@@ -30,3 +28,4 @@ export const Empty: Story = { args: { cards: [] } };
 export const Loading: Story = { args: { cards: undefined } };
 export const Failed: Story = { args: { cards: undefined, error: new ApiError('timeout') } };
 export const Offline: Story = { args: { isOffline: true } };
+export const SignedOut: Story = { args: { cards: undefined, isSignedIn: false } };

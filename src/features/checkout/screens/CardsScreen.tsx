@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '@/api/connectivity';
 import type { SavedCard } from '@/api/schema';
 import { showErrorToast, showToast } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
+import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useCards, useDeleteCard } from '../cards/api';
@@ -13,7 +13,7 @@ import { CardsScreenView } from './CardsScreen.view';
 
 export function CardsScreen({ navigation }: RootScreenProps<'Cards'>) {
   const { t } = useTranslation('checkout');
-  const query = useCards();
+  const [cards, loadState] = useLoadState(useCards());
   const deletion = useDeleteCard();
   const [cardToDelete, setCardToDelete] = useState<SavedCard | null>(null);
 
@@ -28,13 +28,11 @@ export function CardsScreen({ navigation }: RootScreenProps<'Cards'>) {
   return (
     <>
       <CardsScreenView
-        cards={query.data}
-        error={query.error}
-        isOffline={useIsOffline()}
-        cachedAt={query.dataUpdatedAt}
-        onRefresh={() => query.refetch()}
+        {...loadState}
+        cards={cards}
         onAdd={() => navigation.navigate('CardForm')}
         onDelete={setCardToDelete}
+        onSignIn={() => navigation.navigate('SignIn')}
         onBack={navigation.goBack}
       />
       {cardToDelete && (

@@ -1,16 +1,22 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { MINUTE_MS } from '@/api/queryClient';
 import type { Quote } from '@/api/schema';
-import { Notice, OfflineBanner, Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
+import {
+  ErrorNotice,
+  Notice,
+  OfflineBanner,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  StackHeader,
+} from '@/components/common';
 import { Button, Column } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatDuration } from '@/i18n/dates';
@@ -119,11 +125,7 @@ function CheckoutFooter({ confirmation, inputProblem, onSubmit }: CheckoutScreen
       };
   return (
     <ScreenFooter>
-      {message !== null && (
-        <View accessible role="alert" aria-live="polite">
-          <Notice icon={CircleAlert} tone="danger" message={message} />
-        </View>
-      )}
+      {message !== null && <ErrorNotice message={message} />}
       <Button {...button} isLoading={isBusy} onPress={onSubmit} />
     </ScreenFooter>
   );

@@ -128,12 +128,21 @@ it('opens the inbox when the app is started by a notification with an unknown ta
   expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
 });
 
-it('cancels reminders and unregisters the token at sign-out', async () => {
+it('cancels reminders at sign-out', async () => {
   const { services } = await startApp();
   await replaceScheduledNotifications(services, [{ ...buildNotification(), fireAt: Date.now() + 60_000 }]);
-  expect([services.notifications.scheduled.length, services.pushGateway.isRegistered]).toEqual([1, true]);
+  expect(services.notifications.scheduled).toHaveLength(1);
 
   await clearNotifications({ services });
 
-  expect([services.notifications.scheduled.length, services.pushGateway.isRegistered]).toEqual([0, false]);
+  expect(services.notifications.scheduled).toEqual([]);
+});
+
+it('unregisters the push token at sign-out', async () => {
+  const { services } = await startApp();
+  expect(services.pushGateway.isRegistered).toBe(true);
+
+  await clearNotifications({ services });
+
+  expect(services.pushGateway.isRegistered).toBe(false);
 });

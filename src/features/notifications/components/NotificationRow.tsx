@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column, Divider, IconTile, Row, Text, Touchable } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { joinDetails } from '@/i18n/text';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, radius, spacing, typography } from '@/theme';
 
 import { getAppearance } from '../appearance';
 import type { InboxRow } from '../inboxRows';
@@ -14,6 +15,7 @@ export function NotificationRow({ row, onPress }: { row: InboxRow; onPress: () =
   const { title, body, isRead } = notification;
   const { t } = useTranslation('notifications');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View>
       {dayLabel !== null && (
@@ -29,11 +31,11 @@ export function NotificationRow({ row, onPress }: { row: InboxRow; onPress: () =
         >
           <IconTile {...getAppearance(notification)} />
           <Column fill gap="xxs">
-            <Row wrap justify="space-between" style={styles.titleLine}>
+            <Row wrap={hasLargeText} align="flex-start" justify="space-between" style={styles.titleLine}>
               <Text variant="value" weight={isRead ? 'medium' : 'bold'}>
                 {title}
               </Text>
-              <Row gap="xs">
+              <Row gap="xs" style={styles.time}>
                 <Text
                   variant="caption"
                   weight={isRead ? 'regular' : 'semibold'}
@@ -71,6 +73,7 @@ const useStyles = createStyles(colors => ({
   },
   content: { flexDirection: 'row', gap: spacing.md, paddingVertical: 14 },
   titleLine: { columnGap: spacing.sm },
+  time: { minHeight: typography.value.lineHeight },
   unreadDot: {
     width: spacing.sm,
     height: spacing.sm,

@@ -1,10 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { useIsOffline } from '@/api/connectivity';
 import { MINUTE_MS } from '@/api/queryClient';
 import type { Notification } from '@/api/schema';
-import { useIsSignedIn } from '@/api/session';
 import { showErrorToast } from '@/components/common';
+import { useLoadState } from '@/hooks/useLoadState';
 import { useNow } from '@/hooks/useNow';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -23,26 +22,15 @@ function getNextPageStatus(inbox: ReturnType<typeof useInbox>): InboxViewProps['
 
 export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>) {
   const inbox = useInbox();
+  const [data, loadState] = useLoadState(inbox);
   const markRead = useMarkRead();
   const now = useNow(MINUTE_MS);
   const permissionNotice = usePermissionNotice();
-  const isSignedIn = useIsSignedIn();
-  const isOffline = useIsOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const pages = inbox.data?.pages;
+  const pages = data?.pages;
   const rows = useMemo(() => {
     const notifications = pages?.flatMap(page => page.notifications);
     return notifications && buildInboxRows(notifications, now);
   }, [pages, now]);
-
-  async function refreshInbox() {
-    setIsRefreshing(true);
-    const { isRefetchError, error } = await inbox.refetch();
-    setIsRefreshing(false);
-    if (isRefetchError) {
-      showErrorToast(error);
-    }
-  }
 
   function openNotification({ id, isRead, target }: Notification) {
     if (!isRead) {
@@ -53,17 +41,12 @@ export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>) {
 
   return (
     <InboxView
+      {...loadState}
       rows={rows}
       unreadCount={pages?.[0].unreadCount ?? 0}
-      error={inbox.error}
       nextPageStatus={getNextPageStatus(inbox)}
       permissionNotice={permissionNotice}
-      isSignedIn={isSignedIn}
-      isOffline={isOffline}
-      isRefreshing={isRefreshing}
-      cachedAt={inbox.dataUpdatedAt}
       onBack={navigation.goBack}
-      onRefresh={refreshInbox}
       onLoadMore={() => inbox.hasNextPage && inbox.fetchNextPage()}
       onOpen={openNotification}
       onMarkAllRead={() => markRead.mutate(null, { onError: showErrorToast })}

@@ -19,6 +19,7 @@ import {
 } from '@/components/common';
 import { IconButton } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
+import type { LoadState } from '@/hooks/useLoadState';
 import { spacing } from '@/theme';
 
 import { InboxSkeleton } from '../components/InboxSkeleton';
@@ -26,19 +27,13 @@ import { NotificationRow } from '../components/NotificationRow';
 import { PermissionNotice, type PermissionNoticeProps } from '../components/PermissionNotice';
 import type { InboxRow } from '../inboxRows';
 
-export interface InboxViewProps {
+export interface InboxViewProps extends LoadState {
   /** Undefined until the first page has loaded. */
   rows?: InboxRow[];
   unreadCount: number;
-  error: Error | null;
   nextPageStatus: 'idle' | 'loading' | 'failed';
   permissionNotice: PermissionNoticeProps | null;
-  isSignedIn: boolean;
-  isOffline: boolean;
-  isRefreshing: boolean;
-  cachedAt: number;
   onBack: () => void;
-  onRefresh: () => void;
   onLoadMore: () => void;
   onOpen: (notification: Notification) => void;
   onMarkAllRead: () => void;
@@ -132,7 +127,7 @@ export function InboxView(props: InboxViewProps) {
           </>
         }
       />
-      {props.isOffline && <OfflineBanner cachedAt={props.cachedAt} />}
+      {props.isOffline && rows && <OfflineBanner cachedAt={props.cachedAt} />}
       {isSignedIn && rows?.length ? (
         <InboxList {...props} />
       ) : (

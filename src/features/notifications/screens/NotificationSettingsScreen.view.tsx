@@ -15,7 +15,7 @@ const GROUPS = [
   { name: 'planning', categories: PLANNING_CATEGORIES },
 ] as const;
 
-export interface NotificationSettingsViewProps {
+interface NotificationSettingsViewProps {
   /** Undefined until the settings have loaded. */
   mutedCategories?: NotificationCategory[];
   error: Error | null;
@@ -93,7 +93,7 @@ export function NotificationSettingsView(props: NotificationSettingsViewProps) {
   return (
     <Screen>
       <StackHeader title={t('settings.title')} onBack={props.onBack} />
-      {props.isOffline && <OfflineBanner cachedAt={props.cachedAt} />}
+      {props.isOffline && props.mutedCategories && <OfflineBanner cachedAt={props.cachedAt} />}
       <ScreenBody>
         <SettingsContent {...props} />
       </ScreenBody>

@@ -3,8 +3,10 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
 import type { Location, MeetUpItem, OfferSnapshot, Poll, PollOption } from '@/api/schema';
-import { Badge, Button, Card, ProgressBar, Row, Text, Touchable } from '@/components/ui';
+import { Badge, Button, Card, Column, ProgressBar, Row, Text, Touchable } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatPrice } from '@/i18n/money';
+import { DETAIL_SEPARATOR } from '@/i18n/text';
 import { createStyles, spacing } from '@/theme';
 
 import { describeItemSearch, formatItemLabel } from '../describePoll';
@@ -32,6 +34,8 @@ export function OptionCard(props: OptionCardProps) {
   const { item } = option;
   const { t } = useTranslation('polls');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const ResultLayout = hasLargeText ? Column : Row;
   const isVoted = option.id === poll.votedOptionId;
   return (
     <Card
@@ -70,23 +74,24 @@ export function OptionCard(props: OptionCardProps) {
         fraction={option.voteCount / (poll.voteCount || 1)}
         style={styles.bar}
       />
-      <Row gap="sm" justify="flex-end" wrap>
-        <Row gap="sm" wrap style={styles.figures}>
-          <Text variant="headline" isTabular>
-            {formatPrice(option.price, option.currency)}
-          </Text>
-          <VoterAvatars names={option.voterNames} />
+      <ResultLayout gap="sm">
+        <Column fill={!hasLargeText}>
+          <Row gap="sm" wrap>
+            <Text variant="headline" isTabular>
+              {formatPrice(option.price, option.currency)}
+            </Text>
+            <VoterAvatars names={option.voterNames} />
+          </Row>
           <Text variant="caption" color="caption" aria-live="polite">
-            {t('voteCount', { count: option.voteCount })}
+            <Text variant="caption" weight="semibold" color="secondary">
+              {t('voteCount', { count: option.voteCount })}
+            </Text>
+            {option.voteCount > 0 && DETAIL_SEPARATOR}
+            {option.voterNames.map(name => name || t('unnamedVoter')).join(', ')}
           </Text>
-        </Row>
+        </Column>
         <OptionButton {...props} />
-      </Row>
-      {option.voteCount > 0 && (
-        <Text variant="caption" color="caption">
-          {option.voterNames.map(name => name || t('unnamedVoter')).join(', ')}
-        </Text>
-      )}
+      </ResultLayout>
     </Card>
   );
 }
@@ -123,5 +128,4 @@ const useStyles = createStyles(colors => ({
   voted: { borderColor: colors.accent },
   winner: { borderColor: colors.success },
   bar: { height: 6, backgroundColor: colors.border },
-  figures: { flexGrow: 1, flexShrink: 1 },
 }));

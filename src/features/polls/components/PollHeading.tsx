@@ -1,11 +1,11 @@
-import Lock from 'lucide-react-native/icons/lock';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Poll } from '@/api/schema';
 import { Badge, Column, Row, Text } from '@/components/ui';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { spacing } from '@/theme';
 
 import { formatPollDetails } from '../describePoll';
 
@@ -20,17 +20,20 @@ export function PollHeading({ poll, commonSearch, isOffline }: PollHeadingProps)
   const hasLargeText = useHasLargeText();
   return (
     <Column gap="xxs">
-      <Row gap="sm" justify="space-between" wrap={hasLargeText}>
-        <Text variant="display" role="heading">
+      <Row gap="sm" align="flex-start" justify="space-between" wrap={hasLargeText}>
+        <Text variant="display" role="heading" isCompact>
           {poll.title}
         </Text>
-        <View>
-          {poll.isClosed && <Badge icon={Lock} label={t('closed')} />}
-          {!poll.isClosed && !isOffline && <Badge icon={Radio} tone="success" label={t('live')} />}
-        </View>
+        {!poll.isClosed && !isOffline && (
+          <View style={styles.badge}>
+            <Badge icon={Radio} tone="success" label={t('live')} />
+          </View>
+        )}
       </Row>
       {commonSearch !== null && <Text color="secondary">{commonSearch}</Text>}
       <Text color="caption">{formatPollDetails(poll)}</Text>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });

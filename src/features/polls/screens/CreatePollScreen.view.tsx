@@ -50,7 +50,7 @@ export function CreatePollScreenView(props: CreatePollScreenViewProps) {
   return (
     <Screen>
       <StackHeader title={t('create.title')} subtitle={t('create.subtitle')} onBack={props.onBack} />
-      {props.isOffline && <OfflineBanner />}
+      {props.isOffline && candidates.length > 0 && <OfflineBanner />}
       {props.isSignedIn && candidates.length > 0 ? (
         <Form {...props} candidates={candidates} />
       ) : (
@@ -169,6 +169,7 @@ function Form(props: CreatePollScreenViewProps & { candidates: Candidate[] }) {
         <Button
           icon={target === NEW_POLL ? Share : undefined}
           label={t(target === NEW_POLL ? 'create.submit' : 'create.add')}
+          isCompact
           isLoading={props.isSubmitting}
           disabled={selectedIds.length === 0}
           onPress={props.onSubmit}

@@ -47,10 +47,11 @@ export function PollScreenView(props: PollScreenViewProps) {
     <Screen>
       <StackHeader
         title={t('title')}
+        subtitle={poll?.isClosed ? t('closed') : undefined}
         onBack={props.onBack}
         actions={poll && <IconButton icon={Share} label={t('share')} onPress={() => props.onShare(poll)} />}
       />
-      {props.isOffline && <OfflineBanner cachedAt={props.cachedAt} />}
+      {props.isOffline && poll && <OfflineBanner cachedAt={props.cachedAt} />}
       <ScreenBody isRefreshing={props.isRefreshing} onRefresh={props.onRefresh}>
         {poll ? <LoadedPoll {...props} poll={poll} /> : <MissingPoll {...props} />}
       </ScreenBody>
@@ -122,12 +123,13 @@ function InviteFooter({ poll, isOffline, onClosePoll, onShare }: LoadedProps) {
           <Button
             variant="secondary"
             label={t('close.action')}
+            isCompact
             disabled={isOffline}
             onPress={onClosePoll}
             style={styles.footerButton}
           />
         )}
-        <Button label={t('invite')} onPress={() => onShare(poll)} style={styles.footerButton} />
+        <Button label={t('invite')} isCompact onPress={() => onShare(poll)} style={styles.footerButton} />
       </Row>
     </ScreenFooter>
   );

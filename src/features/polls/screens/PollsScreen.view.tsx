@@ -1,4 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PollSummary } from '@/api/schema';
@@ -11,7 +12,7 @@ import {
   StackHeader,
   StateCard,
 } from '@/components/common';
-import { Card, Column, IconTile, LinkRow, Text } from '@/components/ui';
+import { Divider, IconTile, LinkRow, RowCard } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 import { SEARCH_KIND_ICONS } from '@/features/search';
 import type { LoadState } from '@/hooks/useLoadState';
@@ -34,18 +35,26 @@ export function PollsScreenView(props: PollsScreenViewProps) {
   return (
     <Screen>
       <StackHeader title={t('list.title')} onBack={props.onBack} />
-      {props.isOffline && <OfflineBanner cachedAt={props.cachedAt} />}
+      {props.isOffline && props.polls && <OfflineBanner cachedAt={props.cachedAt} />}
       <ScreenBody
         isRefreshing={props.isRefreshing}
         onRefresh={props.isSignedIn ? props.onRefresh : undefined}
       >
-        <Body {...props} />
+        <PollGroups {...props} />
       </ScreenBody>
     </Screen>
   );
 }
 
-function Body({ polls, error, isSignedIn, onOpenPoll, onRefresh, onSearch, onSignIn }: PollsScreenViewProps) {
+function PollGroups({
+  polls,
+  error,
+  isSignedIn,
+  onOpenPoll,
+  onRefresh,
+  onSearch,
+  onSignIn,
+}: PollsScreenViewProps) {
   const { t } = useTranslation('polls');
   if (!isSignedIn) {
     return (
@@ -58,7 +67,7 @@ function Body({ polls, error, isSignedIn, onOpenPoll, onRefresh, onSearch, onSig
     );
   }
   if (!polls) {
-    return error ? <ErrorCard error={error} onRetry={onRefresh} /> : <ListSkeleton />;
+    return error ? <ErrorCard error={error} onRetry={onRefresh} /> : <RowCardsSkeleton rowCounts={[3]} />;
   }
   if (polls.length === 0) {
     const action = { label: t('list.empty.action'), onPress: onSearch };
@@ -91,14 +100,11 @@ function PollGroup({ title, polls, onOpenPoll }: PollGroupProps) {
     return null;
   }
   return (
-    <Card>
-      <Column gap="xs">
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        {polls.map(poll => (
+    <RowCard title={title}>
+      {polls.map((poll, index) => (
+        <Fragment key={poll.token}>
+          {index > 0 && <Divider />}
           <LinkRow
-            key={poll.token}
             leading={<IconTile icon={ICONS_BY_KIND[poll.kind]} tone={poll.isClosed ? 'neutral' : 'accent'} />}
             title={poll.title}
             subtitle={joinDetails(
@@ -108,12 +114,8 @@ function PollGroup({ title, polls, onOpenPoll }: PollGroupProps) {
             )}
             onPress={() => onOpenPoll(poll.token)}
           />
-        ))}
-      </Column>
-    </Card>
+        </Fragment>
+      ))}
+    </RowCard>
   );
-}
-
-function ListSkeleton() {
-  return <RowCardsSkeleton rowCounts={[3]} />;
 }

@@ -77,6 +77,12 @@ it('shows the new name after saving it', async () => {
   expect(screen.getByText('Maya Adeyemi')).toBeOnTheScreen();
 });
 
+it('shows that notifications are off without the permission', async () => {
+  await renderProfile();
+
+  expect(screen.getByRole('button', { name: 'Notifications · Off' })).toBeOnTheScreen();
+});
+
 it('shares the export as a JSON file', async () => {
   const { services } = await renderProfile();
 

@@ -19,7 +19,9 @@ export function AccountSummary({ account, onPress }: { account: SessionAccount; 
         <Text variant="heading" color={account.displayName ? 'text' : 'accent'}>
           {title}
         </Text>
-        <Text color="caption">{account.email ? formatEmailAddress(account.email) : t('appleAccount')}</Text>
+        <Text color="caption" isCompact>
+          {account.email ? formatEmailAddress(account.email) : t('appleAccount')}
+        </Text>
       </Column>
       <Icon icon={ChevronRight} color="caption" />
     </Touchable>

@@ -9,6 +9,7 @@ import { LinkRow, ListRow, RowGroup } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 import { CardsRow } from '@/features/checkout';
 import { MailProfileRows } from '@/features/mail-import';
+import { NotificationSettingsRow } from '@/features/notifications';
 import { useTheme } from '@/theme';
 
 import { AccountSummary } from '../components/AccountSummary';
@@ -32,7 +33,7 @@ interface ProfileScreenViewProps {
 }
 
 export function ProfileScreenView(props: ProfileScreenViewProps) {
-  const { t } = useTranslation(['profile', 'common', 'polls', 'notifications']);
+  const { t } = useTranslation(['profile', 'common', 'polls']);
   const { account, isSignedIn, onOpenScreen } = props;
   const openSignIn = () => onOpenScreen('SignIn');
   return (
@@ -74,10 +75,7 @@ export function ProfileScreenView(props: ProfileScreenViewProps) {
         {isSignedIn && (
           <RowGroup title={t('common:tabs.Trips')}>
             <MailProfileRows />
-            <LinkRow
-              title={t('notifications:settings.title')}
-              onPress={() => onOpenScreen('NotificationSettings')}
-            />
+            <NotificationSettingsRow onPress={() => onOpenScreen('NotificationSettings')} />
           </RowGroup>
         )}
         <AccountRows {...props} />

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { failWithNetworkError, refuseWith, type Handlers } from '@dev/api/handlers';
 import { fillField, pressAndSettle } from '@dev/testing/accountActions';
@@ -93,4 +94,22 @@ it('removes a traveller after confirmation', async () => {
 
   expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
   expect(screen.queryByText('Jonah Okafor')).toBeNull();
+});
+
+it('offers sign-in instead of the list when there is no session', async () => {
+  await renderApp();
+
+  await openScreen('Travellers');
+
+  expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
+});
+
+it('says why a pull to refresh failed', async () => {
+  const { api } = await renderTravellers();
+  await screen.findByText('Jonah Okafor');
+  api.handlers['get /travellers'] = refuseWith(400, { message: 'Briefly unavailable.' });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Briefly unavailable.')).toBeOnTheScreen();
 });

@@ -1,11 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField, FormTextField } from '@/components/form';
-import { Card, Column, Icon, Row, Text } from '@/components/ui';
+import { FormDateField, FormHeading, FormTextField, PrivacyNote } from '@/components/form';
+import { Card } from '@/components/ui';
 import { addToDate, getToday } from '@/i18n/dates';
-import { size } from '@/theme';
 
 import type { TravellerFormValues } from '../travellerForm';
 import { NationalityField } from './NationalityField';
@@ -19,25 +17,12 @@ interface TravellerFieldsProps {
   savedNationalityName?: string;
 }
 
-function CardHeading({ title, hint }: { title: string; hint: string }) {
-  return (
-    <Column gap="xxs">
-      <Text variant="title" role="heading">
-        {title}
-      </Text>
-      <Text variant="caption" color="caption">
-        {hint}
-      </Text>
-    </Column>
-  );
-}
-
 export function TravellerFields({ form: { control, setFocus }, savedNationalityName }: TravellerFieldsProps) {
   const { t } = useTranslation('travellers');
   return (
     <>
       <Card>
-        <CardHeading title={t('form.details')} hint={t('form.detailsHint')} />
+        <FormHeading title={t('form.details')} hint={t('form.detailsHint')} />
         <FormTextField
           control={control}
           name="firstName"
@@ -70,7 +55,7 @@ export function TravellerFields({ form: { control, setFocus }, savedNationalityN
         <NationalityField control={control} savedName={savedNationalityName} />
       </Card>
       <Card>
-        <CardHeading title={t('form.passport')} hint={t('passport.purpose')} />
+        <FormHeading title={t('form.passport')} hint={t('passport.purpose')} />
         <FormTextField
           control={control}
           name="passportNo"
@@ -89,12 +74,7 @@ export function TravellerFields({ form: { control, setFocus }, savedNationalityN
           startsWithYear
           isClearable
         />
-        <Row gap="sm">
-          <Icon icon={Lock} size={size.iconSmall} color="caption" />
-          <Text variant="caption" color="caption">
-            {t('form.encrypted')}
-          </Text>
-        </Row>
+        <PrivacyNote message={t('form.encrypted')} />
       </Card>
     </>
   );

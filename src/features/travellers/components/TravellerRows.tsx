@@ -64,7 +64,9 @@ export function PassportRow({
       title={t('passport.masked', { last4: passportLast4 })}
       subtitle={joinDetails(
         nationalityName,
-        t(`passport.${validity}`, { date: formatDate(passportExpiry, 'withYear') }),
+        t(`passport.${validity}`, {
+          date: formatDate(passportExpiry, validity === 'valid' ? 'monthAndYear' : 'withYear'),
+        }),
       )}
       trailing={
         <Icon

@@ -1,8 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
-import { FIXTURE_NOW } from '@dev/fixtures/clock';
 import { TRAVELLERS } from '@dev/fixtures/travellers';
+import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
 
 import { TravellersScreenView } from './TravellersScreen.view';
@@ -11,6 +11,7 @@ const meta = {
   title: 'Travellers',
   component: TravellersScreenView,
   args: {
+    ...LOADED_STATE,
     travellers: [
       ...TRAVELLERS,
       {
@@ -24,12 +25,9 @@ const meta = {
         passportExpiry: '2026-08-14',
       },
     ],
-    error: null,
-    isOffline: false,
-    cachedAt: FIXTURE_NOW,
-    onRefresh: noop,
     onAdd: noop,
     onEdit: noop,
+    onSignIn: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof TravellersScreenView>;
@@ -46,3 +44,5 @@ export const Loading: Story = { args: { travellers: undefined } };
 export const Failed: Story = { args: { travellers: undefined, error: new ApiError('timeout') } };
 
 export const Offline: Story = { args: { isOffline: true } };
+
+export const SignedOut: Story = { args: { travellers: undefined, isSignedIn: false } };

@@ -1,20 +1,18 @@
-import { useIsOffline } from '@/api/connectivity';
+import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useTravellers } from '../api';
 import { TravellersScreenView } from './TravellersScreen.view';
 
 export function TravellersScreen({ navigation }: RootScreenProps<'Travellers'>) {
-  const query = useTravellers();
+  const [travellers, loadState] = useLoadState(useTravellers());
   return (
     <TravellersScreenView
-      travellers={query.data}
-      error={query.error}
-      isOffline={useIsOffline()}
-      cachedAt={query.dataUpdatedAt}
-      onRefresh={() => query.refetch()}
+      {...loadState}
+      travellers={travellers}
       onAdd={() => navigation.navigate('TravellerForm')}
       onEdit={travellerId => navigation.navigate('TravellerForm', { travellerId })}
+      onSignIn={() => navigation.navigate('SignIn')}
       onBack={navigation.goBack}
     />
   );

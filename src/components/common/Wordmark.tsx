@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
 import { Row, Text } from '@/components/ui';
-import { BRAND_MARK_PATHS, BRAND_MARK_SIZE, useTheme, type ColorName } from '@/theme';
+import { BRAND_MARK_PATHS, BRAND_MARK_SIZE, useTheme } from '@/theme';
 
-export function BrandMark({ size = 26, color = 'accent' }: { size?: number; color?: ColorName }) {
-  const fill = useTheme().colors[color];
+const MARK_SIZE = 26;
+
+function BrandMark() {
+  const { colors } = useTheme();
   return (
-    <Svg width={size} height={size} viewBox={`0 0 ${BRAND_MARK_SIZE} ${BRAND_MARK_SIZE}`}>
+    <Svg width={MARK_SIZE} height={MARK_SIZE} viewBox={`0 0 ${BRAND_MARK_SIZE} ${BRAND_MARK_SIZE}`}>
       {BRAND_MARK_PATHS.map(path => (
-        <Path key={path.d} {...path} fill={fill} />
+        <Path key={path.d} {...path} fill={colors.accent} />
       ))}
     </Svg>
   );

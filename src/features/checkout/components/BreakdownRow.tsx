@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Row, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
-interface FactRowProps {
+interface BreakdownRowProps {
   label: string;
   value: string;
   isFavorable?: boolean;
   isTotal?: boolean;
 }
 
-export function FactRow({ label, value, isFavorable, isTotal }: FactRowProps) {
+export function BreakdownRow({ label, value, isFavorable, isTotal }: BreakdownRowProps) {
   return (
     <Row accessible wrap justify="space-between" style={styles.row}>
       <Text variant={isTotal ? 'title' : 'body'} color={isTotal ? 'text' : 'secondary'}>

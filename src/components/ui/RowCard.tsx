@@ -1,8 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Text } from '@/components/ui';
 import { spacing } from '@/theme';
+
+import { Card } from './Card';
+import { Text } from './Text';
 
 /** A card for ListRows, which bring their own vertical padding. */
 export function RowCard({ title, children }: PropsWithChildren<{ title?: string }>) {

@@ -1,5 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '@/theme';
-
-export const styles = StyleSheet.create({ card: { gap: spacing.xxs, paddingVertical: spacing.sm } });
