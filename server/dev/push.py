@@ -22,6 +22,17 @@ def get_pushes_key(settings: Settings) -> str:
     return f"{settings.redis_key_prefix}:fake:pushes"
 
 
+def get_request_counts_key(settings: Settings) -> str:
+    return f"{settings.redis_key_prefix}:fake:push-requests"
+
+
+def load_request_counts(settings: Settings) -> dict[tuple[str, ...], int]:
+    """Return how often the relay was asked for each pair of notification id and idempotency key."""
+    with Redis.from_url(settings.redis_url, decode_responses=True) as redis:
+        counts = redis.hgetall(get_request_counts_key(settings))
+    return {tuple(str(pair).split(" ", 1)): int(count) for pair, count in counts.items()}
+
+
 class FakePushGateway:
     def __init__(self, settings: Settings) -> None:
         self._redis = Redis.from_url(settings.redis_url)
@@ -60,4 +71,6 @@ async def deliver_push(
 ) -> PushReceipt:
     """Sends one notification to all of a user's devices. `Idempotency-Key` is the notification's id."""
     assert context.adapters.push_gateway is not None
+    pair = f"{push.notification.id} {idempotency_key}"
+    await context.async_redis.hincrby(get_request_counts_key(context.settings), pair, 1)
     return await context.adapters.push_gateway.deliver_push(push)
