@@ -29,6 +29,7 @@ from dev.sample_account import SAMPLE_EMAIL
 from dev.seed import seed_sample_data
 from dev.settings import OPERATOR_KEY
 from farewing.context import create_context
+from tests.conformance.rate_limits import reset_rate_limits
 from tests.conformance.valid_requests import VALID_REQUESTS
 from tests.fake_worker import FakeTaskQueue
 from tests.sign_in import sign_in
@@ -139,6 +140,8 @@ def send_request(client, method, url, headers, **arguments):
 
 @pytest.fixture
 def valid_request(client, context, route, build_request):
+    # The sign-in routes share one limit per IP address.
+    reset_rate_limits(context)
     headers = sign_in_new_user(client)
     return ValidRequest(client, route, headers, build_request(client, context, headers))
 
