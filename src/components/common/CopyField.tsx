@@ -9,12 +9,21 @@ import { showToast } from './ToastHost';
 interface CopyFieldProps {
   label: string;
   value: string;
+  /** Shown instead of `value`, and not selectable, because it may hold invisible line-break characters. */
+  displayValue?: string;
   variant?: TextProps['variant'];
   copyLabel: string;
   copiedMessage: string;
 }
 
-export function CopyField({ label, value, variant = 'headline', copyLabel, copiedMessage }: CopyFieldProps) {
+export function CopyField({
+  label,
+  value,
+  displayValue,
+  variant = 'headline',
+  copyLabel,
+  copiedMessage,
+}: CopyFieldProps) {
   const { clipboard } = useDevice();
   const styles = useStyles();
 
@@ -29,8 +38,8 @@ export function CopyField({ label, value, variant = 'headline', copyLabel, copie
         <Text variant="caption" color="caption">
           {label}
         </Text>
-        <Text variant={variant} selectable>
-          {value}
+        <Text variant={variant} selectable={displayValue === undefined}>
+          {displayValue ?? value}
         </Text>
       </Column>
       <IconButton icon={Copy} color="accent" label={copyLabel} onPress={copyValue} />
