@@ -23,14 +23,16 @@ export function filterRowOffers<Row extends ResultRow>(
   rows: Row[],
   acceptsOffer: (offer: Offer) => boolean,
 ): Row[] {
-  return rows.flatMap(row => {
-    const offers = row.offers.filter(acceptsOffer);
-    if (offers.length === 0) {
-      return [];
+  const matchingRows: Row[] = [];
+  for (const row of rows) {
+    if (row.offers.every(acceptsOffer)) {
+      matchingRows.push(row);
+    } else if (row.offers.some(acceptsOffer)) {
+      const offers = row.offers.filter(acceptsOffer);
+      matchingRows.push({ ...row, offers, price: Number(offers[0].price) });
     }
-    // An unchanged row keeps its identity, so that its memoized card does not render again.
-    return offers.length === row.offers.length ? row : { ...row, offers, price: Number(offers[0].price) };
-  });
+  }
+  return matchingRows;
 }
 
 export function toggleValue<Value>(values: Value[], value: Value): Value[] {

@@ -22,6 +22,11 @@ export interface FilterSectionProps<Row, Filters> {
   onChange: (filters: Filters) => void;
 }
 
+export interface RowCardProps<Row> {
+  row: Row;
+  onPress: (row: Row) => void;
+}
+
 export interface OfferDetailProps<Row> {
   results: SearchResults;
   row: Row;
@@ -46,7 +51,7 @@ export interface ResultKind<Row extends ResultRow, Filters extends ResultFilters
   /** `section` is "all" or a name that QuickFilters passed to `onOpenSection`. */
   FilterSections: ComponentType<FilterSectionProps<Row, Filters> & { section: string }>;
 
-  RowCard: ComponentType<{ row: Row; onPress: (row: Row) => void }>;
+  RowCard: ComponentType<RowCardProps<Row>>;
   RowSkeleton: ComponentType;
 
   /** `criteria` is always of this kind. */

@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { setCurrency } from '@/api/currency';
 import type { OfferPage } from '@/api/schema';
 import { failWithNetworkError } from '@dev/api/handlers';
 import {
@@ -9,6 +10,9 @@ import {
   guestFlightResults,
 } from '@dev/fixtures/flightResults';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
+
+import type { FlightCard } from '../flights/FlightCard';
+import { flightResultKind } from '../flights/flightResultKind';
 
 async function renderResults(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
@@ -114,6 +118,16 @@ it("recomputes the sheet's from-prices for the other selected filters", async ()
   expect(screen.getByRole('checkbox', { name: 'Nonstop · from $618' })).toBeOnTheScreen();
 });
 
+it('drops a price filter when the currency changes', async () => {
+  await renderResults();
+  await userEvent.press(screen.getByRole('button', { name: 'Filters' }));
+  fireEvent(await screen.findByLabelText('Maximum price'), 'valueChange', 500);
+
+  act(() => setCurrency('JPY'));
+
+  expect(await screen.findByText('5 flights')).toBeOnTheScreen();
+});
+
 it('opens sign-in from the locked deals of a guest', async () => {
   await renderResults();
 
@@ -161,4 +175,35 @@ it('loads the results by itself once the server is reachable again', async () =>
   await advanceTime(5_000);
 
   expect(await screen.findByText('5 flights')).toBeOnTheScreen();
+});
+
+describe('row renders', () => {
+  let rowCardSpy: jest.SpyInstance;
+
+  beforeEach(() => {
+    rowCardSpy = jest.spyOn(flightResultKind as { RowCard: typeof FlightCard }, 'RowCard');
+  });
+  afterEach(() => rowCardSpy.mockRestore());
+
+  function listRenderedRowIds() {
+    return rowCardSpy.mock.calls.map(([{ row }]) => row.id);
+  }
+
+  it('renders only the row that an arriving page changes', async () => {
+    const deliverLastPage = await renderPartialResults();
+    rowCardSpy.mockClear();
+
+    await deliverLastPage();
+
+    expect(listRenderedRowIds()).toEqual(['delta']);
+  });
+
+  it('does not render a row that a filter keeps', async () => {
+    await renderResults();
+    rowCardSpy.mockClear();
+
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Nonstop' }));
+
+    expect(listRenderedRowIds()).toEqual([]);
+  });
 });

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,18 +9,14 @@ import { radius, spacing } from '@/theme';
 import { DealBadge } from '../components/DealBadge';
 import { formatRatingLabel, RatingBadge } from '../components/RatingBadge';
 import { RowFooter } from '../components/RowFooter';
+import type { RowCardProps } from '../resultKind';
 import { CarDrawing } from './CarDrawing';
 import { CarFeatures, listCarFeatures } from './CarFeatures';
 import { getCarRate, type CarRow } from './carRows';
 
 const DRAWING_WIDTH = 136;
 
-interface CarCardProps {
-  row: CarRow;
-  onPress: (row: CarRow) => void;
-}
-
-export const CarCard = memo(({ row, onPress }: CarCardProps) => {
+export function CarCard({ row, onPress }: RowCardProps<CarRow>) {
   const { t } = useTranslation(['cars', 'offers']);
   const { car, offers } = row;
   const [offer] = offers;
@@ -74,7 +69,7 @@ export const CarCard = memo(({ row, onPress }: CarCardProps) => {
       </RowFooter>
     </TouchableCard>
   );
-});
+}
 
 export function CarCardSkeleton() {
   return (

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {
+  memo,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -19,6 +20,7 @@ import { formatPrice } from '@/i18n/money';
 import { floatingShadow, spacing } from '@/theme';
 
 import { useFrozenValue } from '../hooks/useFrozenValue';
+import type { RowCardProps } from '../resultKind';
 import { CHEAPEST_SORT, findTopRow, type ResultRow } from '../resultRows';
 import type { SearchResults } from '../searchResults';
 import { LockedDealsBanner } from './LockedDealsBanner';
@@ -30,7 +32,7 @@ interface ResultListProps<Row> {
   resetKey: string;
   results: SearchResults;
   rows: Row[];
-  RowCard: ComponentType<{ row: Row; onPress: (row: Row) => void }>;
+  RowCard: ComponentType<RowCardProps<Row>>;
   /** Receives the results that the rows on screen came from. */
   renderHeader: (shownResults: SearchResults) => ReactNode;
   emptyState: ReactElement;
@@ -40,7 +42,19 @@ interface ResultListProps<Row> {
   onSignIn: () => void;
 }
 
-/** While the list is touched or scrolled, arriving results wait behind a button, so that no row moves. */
+/** Each page and each filter change creates new row objects, but keeps the offer objects that determine them. */
+function areCardPropsEqual<Row extends ResultRow>(
+  previous: RowCardProps<Row>,
+  next: RowCardProps<Row>,
+): boolean {
+  return (
+    previous.onPress === next.onPress &&
+    previous.row.offers.length === next.row.offers.length &&
+    previous.row.offers.every((offer, index) => offer === next.row.offers[index])
+  );
+}
+
+/** While the list is touched or scrolled, new results are deferred so that no row moves. A button shows them. */
 export function ResultList<Row extends ResultRow>(props: ResultListProps<Row>) {
   const { results, rows, RowCard, onRowPress, onSignIn } = props;
   const { t } = useTranslation('offers');
@@ -48,9 +62,10 @@ export function ResultList<Row extends ResultRow>(props: ResultListProps<Row>) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const [isTouched, setIsTouched] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
+  const MemoizedRowCard = useMemo(() => memo(RowCard, areCardPropsEqual), [RowCard]);
   const latest = useMemo(() => ({ results, rows }), [results, rows]);
   const [shown, showLatest] = useFrozenValue(latest, isTouched || isScrolled);
-  const cheapestWaitingRow = isScrolled && shown !== latest ? findTopRow(rows, CHEAPEST_SORT) : undefined;
+  const cheapestDeferredRow = isScrolled && shown !== latest ? findTopRow(rows, CHEAPEST_SORT) : undefined;
 
   function showLatestFromTop() {
     showLatest();
@@ -74,7 +89,7 @@ export function ResultList<Row extends ResultRow>(props: ResultListProps<Row>) {
         keyExtractor={row => row.id}
         renderItem={({ item, index }) => (
           <Column gap="md" style={styles.item}>
-            <RowCard row={item} onPress={onRowPress} />
+            <MemoizedRowCard row={item} onPress={onRowPress} />
             {index === 0 && <LockedDealsBanner count={shown.results.lockedDealCount} onSignIn={onSignIn} />}
           </Column>
         )}
@@ -96,13 +111,13 @@ export function ResultList<Row extends ResultRow>(props: ResultListProps<Row>) {
         onRefresh={props.onRefresh}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET_THRESHOLD)}
       />
-      {cheapestWaitingRow && (
+      {cheapestDeferredRow && (
         <View style={styles.buttonArea}>
           <Button
             size="small"
             icon={ArrowUp}
             label={t('newResults', {
-              price: formatPrice(cheapestWaitingRow.price, results.search.query.currency),
+              price: formatPrice(cheapestDeferredRow.price, results.search.query.currency),
             })}
             onPress={showLatestFromTop}
             style={styles.button}

@@ -1,7 +1,6 @@
 import Luggage from 'lucide-react-native/icons/luggage';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tickets from 'lucide-react-native/icons/tickets';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,16 +11,12 @@ import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
 
 import { DealBadge } from '../components/DealBadge';
+import type { RowCardProps } from '../resultKind';
 import { formatBagLabel } from './bagLabel';
 import { getFare, type FlightRow } from './flightRows';
 import { formatLegLabel, LegLine } from './LegLine';
 
-interface FlightCardProps {
-  row: FlightRow;
-  onPress: (row: FlightRow) => void;
-}
-
-export const FlightCard = memo(({ row, onPress }: FlightCardProps) => {
+export function FlightCard({ row, onPress }: RowCardProps<FlightRow>) {
   const { t } = useTranslation(['offers', 'flights', 'connections']);
   const [offer] = row.offers;
   const price = formatPrice(offer.price, offer.currency);
@@ -89,7 +84,7 @@ export const FlightCard = memo(({ row, onPress }: FlightCardProps) => {
       </Row>
     </TouchableCard>
   );
-});
+}
 
 export function FlightCardSkeleton() {
   return (

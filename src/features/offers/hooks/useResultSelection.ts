@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { useCurrency } from '@/api/currency';
+
 import type { ResultFilters } from '../resultFilters';
 import type { ResultKind } from '../resultKind';
 import { sortRows, type ResultRow, type ResultSort } from '../resultRows';
@@ -25,16 +27,17 @@ export function useResultSelection<Filters extends ResultFilters>(
   searchKey: string,
   initialFilters: Filters,
 ) {
+  // A price filter is valid only in the currency in which it was set.
+  const key = searchKey + useCurrency();
   // searchKey includes the product kind, so the stored filters have this kind's type.
-  const storedSelection = useSelectionStore(state => state[searchKey]) as
-    ResultSelection<Filters> | undefined;
+  const storedSelection = useSelectionStore(state => state[key]) as ResultSelection<Filters> | undefined;
   const selection: ResultSelection<Filters> = storedSelection ?? {
     sortId: 'cheapest',
     filters: initialFilters,
   };
 
   function setSelection(newSelection: ResultSelection<Filters>) {
-    useSelectionStore.setState({ [searchKey]: newSelection });
+    useSelectionStore.setState({ [key]: newSelection });
   }
 
   return [selection, setSelection] as const;

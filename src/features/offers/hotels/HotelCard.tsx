@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { spacing } from '@/theme';
 import { DealBadge } from '../components/DealBadge';
 import { formatRatingLabel } from '../components/RatingBadge';
 import { RowFooter } from '../components/RowFooter';
+import type { RowCardProps } from '../resultKind';
 import { listAmenities } from './hotelAmenities';
 import { formatStarsAndDistance, HotelHeading } from './HotelHeading';
 import { getHotelRate, type HotelRow } from './hotelRows';
@@ -18,12 +18,7 @@ import { getHotelRate, type HotelRow } from './hotelRows';
 const PHOTO_HEIGHT = 150;
 const MAX_BADGE_COUNT = 2;
 
-interface HotelCardProps {
-  row: HotelRow;
-  onPress: (row: HotelRow) => void;
-}
-
-export const HotelCard = memo(({ row, onPress }: HotelCardProps) => {
+export function HotelCard({ row, onPress }: RowCardProps<HotelRow>) {
   const { t } = useTranslation(['hotels', 'offers']);
   const { hotel, offers } = row;
   const [offer] = offers;
@@ -69,7 +64,7 @@ export const HotelCard = memo(({ row, onPress }: HotelCardProps) => {
       </Column>
     </TouchableCard>
   );
-});
+}
 
 export function HotelCardSkeleton() {
   return (

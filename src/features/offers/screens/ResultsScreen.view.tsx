@@ -80,9 +80,10 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
     () => selectRows(kind, allRows, { sortId, filters }),
     [kind, allRows, filters, sortId],
   );
+  const topRows = useMemo(() => kind.sorts.map(sort => findTopRow(rows, sort)), [kind, rows]);
 
-  const sortTabs = kind.sorts.map(sort => {
-    const topRow = findTopRow(rows, sort);
+  const sortTabs = kind.sorts.map((sort, index) => {
+    const topRow = topRows[index];
     const detail =
       topRow &&
       joinDetails(formatPrice(topRow.price, results.search.query.currency), kind.formatSortDetail?.(topRow));
