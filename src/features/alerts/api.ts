@@ -36,7 +36,7 @@ export function useAlert(alertId: string) {
   return useQuery({
     queryKey: [...DETAIL_KEY, alertId],
     enabled: useIsSignedIn(),
-    // The list stands in while this loads, and unlike a cached copy it reflects a deletion.
+    // The list is the fallback while this loads, and unlike a cached copy it reflects a deletion.
     gcTime: 0,
     queryFn: ({ signal }) => api.get('/alerts/{alertId}', { path: { alertId }, signal }),
   });

@@ -12,7 +12,7 @@ export const BOOKING_HORIZON_DAYS = 364;
 
 export type SearchCriteria = FlightCriteria | HotelCriteria | CarCriteria;
 export type SearchKind = SearchCriteria['kind'];
-export type SearchRequest = FlightSearchRequest | HotelSearchRequest | CarSearchRequest;
+type SearchRequest = FlightSearchRequest | HotelSearchRequest | CarSearchRequest;
 
 export interface SearchDescription {
   title: string;

@@ -1,4 +1,6 @@
 /** What the picker popups of every form share. */
+import { t } from 'i18next';
+
 import type { Location } from '@/api/schema';
 import type { DateRange } from '@/components/modals';
 import { formatDate } from '@/i18n/dates';
@@ -37,7 +39,17 @@ export function formatPickedDates(dates: DateRange | null): string | undefined {
   if (!dates?.endDate) {
     return undefined;
   }
-  return `${formatDate(dates.startDate, 'withWeekday')} – ${formatDate(dates.endDate, 'withWeekday')}`;
+  // No-break spaces leave the dash as the only line break.
+  return [dates.startDate, dates.endDate]
+    .map(date => formatDate(date, 'withWeekday').replace(/ /g, '\u00a0'))
+    .join(' – ');
+}
+
+export function describeFlightLocation(location: Location | null): Pick<SearchStep, 'value' | 'valueDetail'> {
+  return {
+    value: location?.city,
+    valueDetail: location?.kind === 'city' ? t('search:locations.allAirports') : location?.code,
+  };
 }
 
 export function describePickedLocation(location: Location | null): Pick<SearchStep, 'value' | 'valueDetail'> {

@@ -1,5 +1,6 @@
 export type { CarCriteria } from './cars/carForm';
 export { LocationPopup } from './components/LocationPopup';
+export { SearchOptions } from './components/SearchOptions';
 export { SearchSteps, type SearchStep } from './components/SearchSteps';
 export { buildSearchRequest, describeSearch, getSearchKey, type SearchCriteria } from './criteria';
 export { formatBudget, parseBudget } from './flexible/budget';
@@ -21,6 +22,7 @@ export { TravelDatesPopup } from './flexible/TravelDatesPopup';
 export { useDestinationFares } from './flexible/useDestinationFares';
 export { useMeetUpFares, type MeetUpQuery } from './flexible/useMeetUpFares';
 export { useOpenFare } from './flexible/useOpenFare';
+export { CheckedBagsPopup } from './flights/CheckedBagsPopup';
 export { formatPartySize, formatRoute } from './flights/describeFlightSearch';
 export {
   countCheckedBags,
@@ -29,10 +31,16 @@ export {
   type FlightCriteria,
 } from './flights/flightForm';
 export { PartyPopup } from './flights/PartyPopup';
-export { bindPickers, describePickedLocation, formatPickedDates, type FormPickersProps } from './formPickers';
+export {
+  bindPickers,
+  describeFlightLocation,
+  describePickedLocation,
+  formatPickedDates,
+  type FormPickersProps,
+} from './formPickers';
 export { formatOccupancy } from './hotels/describeHotelSearch';
 export type { HotelCriteria, Occupancy } from './hotels/hotelForm';
-export { OccupancyPicker } from './hotels/HotelPickers';
+export { OccupancyPopup } from './hotels/OccupancyPopup';
 export { SearchScreen } from './screens/SearchScreen';
 export { clearSearchForms } from './searchFormStore';
 export { clearSearchHistory } from './searchHistoryStore';

@@ -12,7 +12,7 @@ import type { SearchCriteria, SearchKind } from './criteria';
 import {
   buildFlightCriteria,
   EMPTY_FLIGHT_FORM,
-  listMissingFields,
+  listMissingFlightFields,
   mapFlightFieldErrors,
   type FlightForm,
 } from './flights/flightForm';
@@ -61,7 +61,7 @@ export function findMissingFieldErrors(forms: SearchForms): FormErrors {
         return findMissingLegErrors(forms.flightForm.legs);
       }
       return Object.fromEntries(
-        listMissingFields(forms.flightForm).map(field => [field, t(`search:missing.${field}`)]),
+        listMissingFlightFields(forms.flightForm).map(field => [field, t(`search:missing.${field}`)]),
       );
     case 'hotel':
       return Object.fromEntries(

@@ -96,6 +96,14 @@ describe('list', () => {
     act(() => sockets.publishEvent('user', TEST_SESSION_TOKEN, { type: 'alertsChanged' }));
 
     expect(await screen.findByRole('button', { name: /\$460 · Down \$40 · 8%$/ })).toBeOnTheScreen();
+  });
+
+  it('explains that notifications are denied', async () => {
+    const services = createFakeServices();
+    services.notifications.permission = 'denied';
+
+    await renderAlerts([routeAlert], {}, services);
+
     expect(screen.getByText('Notifications are off. Prices still update here.')).toBeOnTheScreen();
   });
 
@@ -207,7 +215,7 @@ describe('form', () => {
 
 describe('Watch price', () => {
   it.each(['Results', 'Forecast'] as const)('creates the alert from %s in one tap', async screenName => {
-    const { listBodies, services } = await renderAlerts([]);
+    const { listBodies } = await renderAlerts([]);
     await openScreen(screenName, { criteria: flightCriteria });
 
     await pressAndSettle('Watch price');
@@ -215,6 +223,14 @@ describe('Watch price', () => {
     expect(listBodies('post /alerts')).toMatchObject([
       { origin: 'BOS', destination: 'ROM', startDate: '2027-03-09', endDate: '2027-03-16', checkedBags: 1 },
     ]);
+  });
+
+  it('asks for permission to notify', async () => {
+    const { services } = await renderAlerts([]);
+    await openScreen('Forecast', { criteria: flightCriteria });
+
+    await pressAndSettle('Watch price');
+
     expect(services.notifications.promptCount).toBe(1);
   });
 

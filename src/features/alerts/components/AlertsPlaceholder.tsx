@@ -1,24 +1,23 @@
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isNotFoundError } from '@/api/errors';
-import { ErrorCard, RowCardsSkeleton, StateCard } from '@/components/common';
+import { ErrorCard } from '@/components/common';
+import { Skeleton } from '@/components/ui';
 import { SignedOutCard } from '@/features/auth';
 import type { LoadState } from '@/hooks/useLoadState';
 
-interface AlertsPlaceholderProps extends LoadState {
-  skeletonRowCounts: number[];
+interface AlertsPlaceholderProps extends LoadState, PropsWithChildren {
   onSignIn: () => void;
 }
 
-/** Takes the place of the list or of one alert while there is no data. */
+/** Replaces the list or one alert while there is no data. `children` is the skeleton of that content. */
 export function AlertsPlaceholder({
   isSignedIn,
   error,
-  skeletonRowCounts,
   onRefresh,
   onSignIn,
+  children,
 }: AlertsPlaceholderProps) {
   const { t } = useTranslation('alerts');
   if (!isSignedIn) {
@@ -31,13 +30,8 @@ export function AlertsPlaceholder({
       />
     );
   }
-  if (isNotFoundError(error)) {
-    return (
-      <StateCard icon={BellOff} title={t('detail.deleted.title')} message={t('detail.deleted.message')} />
-    );
-  }
   if (error) {
     return <ErrorCard error={error} onRetry={onRefresh} />;
   }
-  return <RowCardsSkeleton rowCounts={skeletonRowCounts} />;
+  return <Skeleton>{children}</Skeleton>;
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Alert } from '@/api/schema';
 import { PriceChart } from '@/components/charts';
 import { StateCard } from '@/components/common';
-import { Badge, Card, Column, Divider, Row, Text } from '@/components/ui';
+import { Badge, Card, Column, Divider, Row, SkeletonBlock, Text } from '@/components/ui';
 import { formatPrice } from '@/i18n/money';
 
 import { getAlertBadge } from '../alertBadge';
@@ -50,6 +50,17 @@ export function PriceHistoryCard({ alert, now }: { alert: Alert; now: number }) 
   );
 }
 
+export function PriceHistorySkeleton() {
+  return (
+    <Card>
+      <SkeletonBlock width="30%" height={12} />
+      <SkeletonBlock width="40%" height={36} />
+      <SkeletonBlock height={220} />
+      <SkeletonBlock height={36} />
+    </Card>
+  );
+}
+
 function PriceRange({ prices, currency }: { prices: number[]; currency: string }) {
   const { t } = useTranslation('alerts');
   const figures = [
@@ -63,10 +74,10 @@ function PriceRange({ prices, currency }: { prices: number[]; currency: string }
       <Row wrap gap="md" justify="space-between">
         {figures.map(({ label, price }) => (
           <Column key={label} accessible>
-            <Text variant="caption" color="caption">
+            <Text variant="caption" color="caption" isCompact>
               {label}
             </Text>
-            <Text variant="value" isTabular>
+            <Text variant="value" isTabular isCompact>
               {formatPrice(price, currency)}
             </Text>
           </Column>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { OptionPopup, Popup } from '@/components/modals';
+import { OptionPopup } from '@/components/modals';
 import {
   bindPickers,
+  CheckedBagsPopup,
   LocationPopup,
-  OccupancyPicker,
+  OccupancyPopup,
   PartyPopup,
   TravelDatesPopup,
   type FormPickersProps,
@@ -38,9 +39,8 @@ export function AlertPickers(props: FormPickersProps<AlertForm, AlertPickerName>
         value={form.tripType}
         onSelect={tripType => applyAndClose({ tripType })}
       />
-      <OptionPopup
+      <CheckedBagsPopup
         {...getPopupProps('checkedBags', t('bags.title'))}
-        options={[0, 1, 2].map(count => ({ value: count, label: t('bags.count', { count }) }))}
         value={form.checkedBags}
         onSelect={checkedBags => applyAndClose({ checkedBags })}
       />
@@ -78,9 +78,11 @@ export function AlertPickers(props: FormPickersProps<AlertForm, AlertPickerName>
         value={form.party}
         onConfirm={party => applyAndClose({ party })}
       />
-      <Popup {...getPopupProps('occupancy', t('hotels:form.occupancy'))}>
-        <OccupancyPicker value={form.occupancy} onConfirm={occupancy => applyAndClose({ occupancy })} />
-      </Popup>
+      <OccupancyPopup
+        {...getPopupProps('occupancy', t('hotels:form.occupancy'))}
+        value={form.occupancy}
+        onConfirm={occupancy => applyAndClose({ occupancy })}
+      />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
@@ -10,12 +9,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, SegmentedControl, TextButton } from '@/components/ui';
+import { Card, SegmentedControl } from '@/components/ui';
 import {
+  describeFlightLocation,
   describePickedLocation,
   formatOccupancy,
   formatPartySize,
   formatPickedDates,
+  SearchOptions,
   SearchSteps,
   type SearchStep,
 } from '@/features/search';
@@ -52,13 +53,13 @@ export function TripFieldsCard({ form, errors, onChange }: TripFieldsCardProps) 
   const [openPicker, setOpenPicker] = useState<AlertPickerName | null>(null);
   const stepsByField: Record<StepField, Omit<SearchStep, 'onPress'>> = {
     origin: {
-      ...describePickedLocation(form.origin),
+      ...describeFlightLocation(form.origin),
       label: t('from'),
       placeholder: t('originPlaceholder'),
       icon: PlaneTakeoff,
     },
     destination: {
-      ...describePickedLocation(form.destination),
+      ...describeFlightLocation(form.destination),
       label: t('to'),
       placeholder: t('destinationPlaceholder'),
       icon: MapPin,
@@ -97,20 +98,15 @@ export function TripFieldsCard({ form, errors, onChange }: TripFieldsCardProps) 
         onChange={type => onChange({ ...form, type })}
       />
       {form.type !== 'hotel' && (
-        <Row wrap style={styles.options}>
-          <TextButton
-            label={t(`tripType.${form.tripType}`)}
-            color="secondary"
-            trailingIcon={ChevronDown}
-            onPress={() => setOpenPicker('tripType')}
-          />
-          <TextButton
-            label={t('bags.count', { count: form.checkedBags })}
-            color="secondary"
-            trailingIcon={ChevronDown}
-            onPress={() => setOpenPicker('checkedBags')}
-          />
-        </Row>
+        <SearchOptions
+          options={[
+            { label: t(`tripType.${form.tripType}`), onPress: () => setOpenPicker('tripType') },
+            {
+              label: t('bags.count', { count: form.checkedBags }),
+              onPress: () => setOpenPicker('checkedBags'),
+            },
+          ]}
+        />
       )}
       <SearchSteps
         steps={STEP_FIELDS[form.type].map(field => ({
@@ -139,7 +135,4 @@ function formatFormDates(form: AlertForm): string | undefined {
     : formatFlexibleDates(fields.flexibleMonth, fields.nights);
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.xs },
-  options: { columnGap: spacing.lg },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.xs, paddingBottom: spacing.xs } });

@@ -25,6 +25,7 @@ const meta = {
     onActiveChange: noop,
     onSearch: noop,
     onEdit: noop,
+    onCreateAlert: noop,
     onDelete: noop,
     onSignIn: noop,
     onBack: noop,

@@ -49,6 +49,7 @@ export function AlertDetailScreen({ route, navigation }: RootScreenProps<'AlertD
         onActiveChange={active => activation.mutate({ alertId, active }, { onError: showErrorToast })}
         onSearch={criteria => navigation.push('Results', { criteria })}
         onEdit={alert => navigation.navigate('AlertForm', { alert })}
+        onCreateAlert={() => navigation.replace('AlertForm')}
         onDelete={() => setIsConfirmingDeletion(true)}
         onSignIn={() => navigation.navigate('SignIn')}
         onBack={navigation.goBack}

@@ -1,9 +1,19 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
+import { isNotFoundError } from '@/api/errors';
 import type { Alert, AlertOption } from '@/api/schema';
-import { Notice, OfflineBanner, Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
+import {
+  Notice,
+  OfflineBanner,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  StackHeader,
+  StateCard,
+} from '@/components/common';
 import { Button, IconButton } from '@/components/ui';
 import type { SearchCriteria } from '@/features/search';
 import type { LoadState } from '@/hooks/useLoadState';
@@ -12,7 +22,7 @@ import { buildSearchCriteria } from '../alertSearches';
 import { AlertSettingsCard } from '../components/AlertSettingsCard';
 import { AlertsPlaceholder } from '../components/AlertsPlaceholder';
 import { OptionsCard } from '../components/OptionsCard';
-import { PriceHistoryCard } from '../components/PriceHistoryCard';
+import { PriceHistoryCard, PriceHistorySkeleton } from '../components/PriceHistoryCard';
 import { formatAlertSubtitle, formatAlertTitle } from '../describeAlert';
 
 interface AlertDetailScreenViewProps extends LoadState {
@@ -22,6 +32,7 @@ interface AlertDetailScreenViewProps extends LoadState {
   onActiveChange: (isActive: boolean) => void;
   onSearch: (criteria: SearchCriteria) => void;
   onEdit: (alert: Alert) => void;
+  onCreateAlert: () => void;
   onDelete: () => void;
   onSignIn: () => void;
   onBack: () => void;
@@ -45,7 +56,18 @@ export function AlertDetailScreenView(props: AlertDetailScreenViewProps) {
         <LoadedAlert {...props} alert={alert} />
       ) : (
         <ScreenBody>
-          <AlertsPlaceholder {...props} skeletonRowCounts={[6, 2]} />
+          {isNotFoundError(props.error) ? (
+            <StateCard
+              icon={BellOff}
+              title={t('detail.deleted.title')}
+              message={t('detail.deleted.message')}
+              action={{ label: t('list.empty.action'), onPress: props.onCreateAlert }}
+            />
+          ) : (
+            <AlertsPlaceholder {...props}>
+              <PriceHistorySkeleton />
+            </AlertsPlaceholder>
+          )}
         </ScreenBody>
       )}
     </Screen>

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Alert } from '@/api/schema';
 import { Notice, OfflineBanner, Screen, ScreenBody, StateCard, TabHeader } from '@/components/common';
-import { Button } from '@/components/ui';
+import { Button, Column } from '@/components/ui';
 import type { LoadState } from '@/hooks/useLoadState';
 
+import { AlertCardSkeleton } from '../components/AlertCard';
 import { AlertList } from '../components/AlertList';
 import { AlertsPlaceholder } from '../components/AlertsPlaceholder';
 
@@ -65,7 +66,13 @@ export function AlertsScreenView(props: AlertsScreenViewProps) {
         </ScreenBody>
       ) : (
         <ScreenBody>
-          <AlertsPlaceholder {...props} skeletonRowCounts={[2, 2, 2]} />
+          <AlertsPlaceholder {...props}>
+            <Column gap="md">
+              <AlertCardSkeleton />
+              <AlertCardSkeleton />
+              <AlertCardSkeleton />
+            </Column>
+          </AlertsPlaceholder>
         </ScreenBody>
       )}
     </Screen>

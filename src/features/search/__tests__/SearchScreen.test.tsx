@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { failWithTimeout, refuseWith, type Handlers } from '@dev/api/handlers';
 import { flightCriteria } from '@dev/fixtures/flightResults';
+import { pressAndSettle } from '@dev/testing/accountActions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { buildFlightForm, type FlightForm } from '../flights/flightForm';
@@ -10,13 +11,9 @@ import { setFlightForm } from '../searchFormStore';
 import { addRecentSearch, useSearchHistoryStore } from '../searchHistoryStore';
 import historyVersion1 from './searchHistory.v1.json';
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function chooseLocation(text: string, name: RegExp) {
   await userEvent.paste(await screen.findByLabelText('City or airport'), text);
-  await pressButton(name);
+  await pressAndSettle(name);
 }
 
 function renderFilledForm(formOverrides: Partial<FlightForm> = {}, handlers?: Handlers) {
@@ -27,13 +24,13 @@ function renderFilledForm(formOverrides: Partial<FlightForm> = {}, handlers?: Ha
 it('sends the legs that were chosen through the chained pickers', async () => {
   const { api } = await renderApp();
 
-  await pressButton(/^From/);
+  await pressAndSettle(/^From/);
   await chooseLocation('bos', /^Boston/);
   await chooseLocation('rome', /^Rome · All airports/);
-  await pressButton('Tuesday, March 9, 2027');
-  await pressButton('Tuesday, March 16, 2027');
-  await pressButton('Done');
-  await pressButton('Search flights');
+  await pressAndSettle('Tuesday, March 9, 2027');
+  await pressAndSettle('Tuesday, March 16, 2027');
+  await pressAndSettle('Done');
+  await pressAndSettle('Search flights');
 
   expect(api.requests.find(({ route }) => route === 'post /searches')?.body).toMatchObject({
     legs: [
@@ -46,9 +43,9 @@ it('sends the legs that were chosen through the chained pickers', async () => {
 it('sends a single leg for a one-way trip', async () => {
   const { api } = await renderFilledForm();
 
-  await pressButton('Round trip');
-  await userEvent.press(screen.getByRole('radio', { name: 'One way' }));
-  await pressButton('Search flights');
+  await pressAndSettle('Round trip');
+  await pressAndSettle('One way', 'radio');
+  await pressAndSettle('Search flights');
 
   expect(api.requests[0].body).toMatchObject({ legs: [{ origin: 'BOS', destination: 'ROM' }] });
 });
@@ -56,7 +53,7 @@ it('sends a single leg for a one-way trip', async () => {
 it('marks the missing fields instead of searching', async () => {
   const { api } = await renderApp();
 
-  await pressButton('Search flights');
+  await pressAndSettle('Search flights');
 
   expect(screen.getByRole('button', { name: /^From/ })).toHaveTextContent(/Choose where you're flying from/);
   expect(api.requests).toEqual([]);
@@ -66,7 +63,7 @@ it("shows the server's field error at its field", async () => {
   const fieldErrors = { 'legs.0.date': 'That date has already passed in Boston.' };
   await renderFilledForm({}, { 'post /searches': refuseWith(422, { message: 'Invalid', fieldErrors }) });
 
-  await pressButton('Search flights');
+  await pressAndSettle('Search flights');
 
   expect(await screen.findByRole('button', { name: /^Dates.*already passed in Boston/ })).toBeOnTheScreen();
 });
@@ -74,16 +71,16 @@ it("shows the server's field error at its field", async () => {
 it('shows the message of a refusal', async () => {
   await renderFilledForm({}, { 'post /searches': refuseWith(429, { message: 'Wait a minute.' }) });
 
-  await pressButton('Search flights');
+  await pressAndSettle('Search flights');
 
   expect(await screen.findByText('Wait a minute.')).toBeOnTheScreen();
 });
 
 it('offers a retry after a timeout', async () => {
   const { api } = await renderFilledForm({}, { 'post /searches': failWithTimeout });
-  await pressButton('Search flights');
+  await pressAndSettle('Search flights');
 
-  await pressButton('Try again');
+  await pressAndSettle('Try again');
 
   expect(api.requests).toHaveLength(2);
 });
@@ -91,7 +88,7 @@ it('offers a retry after a timeout', async () => {
 it('opens sign-in on a 401', async () => {
   await renderFilledForm({}, { 'post /searches': refuseWith(401, { message: 'Your session has ended.' }) });
 
-  await pressButton('Search flights');
+  await pressAndSettle('Search flights');
 
   expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
 });
@@ -99,7 +96,7 @@ it('opens sign-in on a 401', async () => {
 it('swaps origin and destination', async () => {
   await renderFilledForm();
 
-  await pressButton('Swap origin and destination');
+  await pressAndSettle('Swap origin and destination');
 
   expect(screen.getByRole('button', { name: 'From, Rome · All airports' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'To, Boston · BOS' })).toBeOnTheScreen();
@@ -108,16 +105,16 @@ it('swaps origin and destination', async () => {
 it('allows at most nine travellers', async () => {
   await renderFilledForm({ party: { adults: 5, children: 4, infants: 0, cabin: 'economy' } });
 
-  await pressButton(/^Travellers/);
+  await pressAndSettle(/^Travellers/);
 
   expect(screen.getAllByRole('button', { name: /^More:/, disabled: true })).toHaveLength(3);
 });
 
 it('allows at most one infant per adult', async () => {
   await renderFilledForm();
-  await pressButton(/^Travellers/);
+  await pressAndSettle(/^Travellers/);
 
-  await pressButton('More: Infants');
+  await pressAndSettle('More: Infants');
 
   expect(screen.getByRole('button', { name: 'More: Infants' })).toBeDisabled();
 });
@@ -126,14 +123,14 @@ it('disables past days in the calendar', async () => {
   jest.setSystemTime(new Date(2027, 2, 5, 12));
   await renderApp();
 
-  await pressButton(/^Dates/);
+  await pressAndSettle(/^Dates/);
 
   expect(screen.getByRole('button', { name: 'Thursday, March 4, 2027' })).toBeDisabled();
 });
 
 it('lists a chosen location as recent in the next picker', async () => {
   await renderApp();
-  await pressButton(/^From/);
+  await pressAndSettle(/^From/);
 
   await chooseLocation('lis', /^Lisbon/);
   await advanceTime(500);
@@ -147,7 +144,7 @@ it('repeats a search from history that was stored in format version 1', async ()
   await useSearchHistoryStore.persist.rehydrate();
   await renderApp();
 
-  await pressButton(/^Boston to Rome/);
+  await pressAndSettle(/^Boston to Rome/);
 
   expect(await screen.findByText('5 flights')).toBeOnTheScreen();
 });

@@ -2,16 +2,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { failWithTimeout } from '@dev/api/handlers';
 import { flightCriteria } from '@dev/fixtures/flightResults';
+import { pressAndSettle } from '@dev/testing/accountActions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { parseBudget } from '../flexible/budget';
 import { buildFlightForm } from '../flights/flightForm';
 import { setFlightForm } from '../searchFormStore';
 import { addRecentSearch } from '../searchHistoryStore';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('budget input', () => {
   it.each(['1500', ' 1 500 ', '$1,500', '1.500,00 €', 'usd 1500', '1500.00', '１５００'])(
@@ -31,20 +28,32 @@ describe('Anywhere', () => {
     setFlightForm(buildFlightForm(flightCriteria));
     await renderApp();
 
-    await pressButton(/^To,/);
-    await pressButton(/^Anywhere/);
+    await pressAndSettle(/^To,/);
+    await pressAndSettle(/^Anywhere/);
 
     expect(await screen.findByRole('radio', { name: 'March 2027' })).toBeChecked();
   });
 
-  it('stays on offer while the user types its name', async () => {
+  it('stays in the list while the user types its name', async () => {
     await renderApp();
 
-    await pressButton(/^To,/);
+    await pressAndSettle(/^To,/);
     await userEvent.paste(await screen.findByLabelText('City or airport'), 'anyw');
 
     expect(await screen.findByRole('button', { name: /^Anywhere/ })).toBeOnTheScreen();
   });
+});
+
+it('marks no field of a new flight as missing after a flexible search', async () => {
+  setFlightForm({ ...buildFlightForm(flightCriteria), flexibleDates: { month: '2027-03', nights: 7 } });
+  await renderApp();
+  await pressAndSettle('Find the cheapest days');
+  await pressAndSettle('Back');
+
+  await pressAndSettle('Round trip');
+  await pressAndSettle('Multi-city', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Flight 2, Date' })).toBeOnTheScreen();
 });
 
 describe('trip ideas', () => {
@@ -67,7 +76,7 @@ describe('trip ideas', () => {
     addRecentSearch(flightCriteria);
     await renderApp();
 
-    await pressButton('Plan a trip to Rome · Mar 3 – 10 · from $455');
+    await pressAndSettle('Plan a trip to Rome · Mar 3 – 10 · from $455');
 
     expect(screen.getByRole('button', { name: /^From, Boston/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^To, Rome/ })).toBeOnTheScreen();

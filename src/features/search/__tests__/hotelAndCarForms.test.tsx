@@ -5,14 +5,11 @@ import type { InMemoryApi } from '@dev/api/inMemoryApi';
 import { carCriteria } from '@dev/fixtures/carResults';
 import { hotelCriteria } from '@dev/fixtures/hotelResults';
 import { TOWNS } from '@dev/fixtures/towns';
+import { pressAndSettle } from '@dev/testing/accountActions';
 import { renderApp } from '@dev/testing/renderApp';
 
 import { fillSearchForm } from '../searchFormStore';
 import { addRecentLocation, addRecentSearch } from '../searchHistoryStore';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function getSearchRequest(api: InMemoryApi) {
   return api.requests.find(({ route }) => route === 'post /searches')?.body;
@@ -21,14 +18,14 @@ function getSearchRequest(api: InMemoryApi) {
 it('sends the town and dates that were chosen for a hotel', async () => {
   const { api } = await renderApp();
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Hotels' }));
-  await pressButton(/^Destination/);
+  await pressAndSettle('Hotels', 'tab');
+  await pressAndSettle(/^Destination/);
   await userEvent.paste(await screen.findByLabelText('City, town or airport'), 'posi');
-  await pressButton('Positano · Italy');
-  await pressButton('Tuesday, March 9, 2027');
-  await pressButton('Friday, March 12, 2027');
-  await pressButton('Done');
-  await pressButton('Search hotels');
+  await pressAndSettle('Positano · Italy');
+  await pressAndSettle('Tuesday, March 9, 2027');
+  await pressAndSettle('Friday, March 12, 2027');
+  await pressAndSettle('Done');
+  await pressAndSettle('Search hotels');
 
   expect(getSearchRequest(api)).toMatchObject({
     kind: 'hotel',
@@ -42,9 +39,9 @@ it('does not accept the check-in day as the check-out day', async () => {
   fillSearchForm(hotelCriteria);
   await renderApp();
 
-  await pressButton(/^Dates/);
-  await pressButton('Tuesday, March 9, 2027');
-  await pressButton('Tuesday, March 9, 2027');
+  await pressAndSettle(/^Dates/);
+  await pressAndSettle('Tuesday, March 9, 2027');
+  await pressAndSettle('Tuesday, March 9, 2027');
 
   expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
 });
@@ -53,10 +50,10 @@ it('adds a guest when a room would be empty', async () => {
   fillSearchForm({ ...hotelCriteria, guests: 1 });
   const { api } = await renderApp();
 
-  await pressButton(/^Guests and rooms/);
-  await pressButton('More: Rooms');
-  await pressButton('Done');
-  await pressButton('Search hotels');
+  await pressAndSettle(/^Guests and rooms/);
+  await pressAndSettle('More: Rooms');
+  await pressAndSettle('Done');
+  await pressAndSettle('Search hotels');
 
   expect(getSearchRequest(api)).toMatchObject({ passengers: 2, rooms: 2 });
 });
@@ -65,7 +62,7 @@ it('does not offer a recent town as the origin of a flight', async () => {
   addRecentLocation(TOWNS.positano);
   await renderApp();
 
-  await pressButton(/^From/);
+  await pressAndSettle(/^From/);
 
   expect(await screen.findByText('Type a city, an airport or its three-letter code.')).toBeOnTheScreen();
 });
@@ -74,10 +71,10 @@ it('sends the pick-up time that was chosen for a car', async () => {
   fillSearchForm(carCriteria);
   const { api } = await renderApp();
 
-  await pressButton(/^Times/);
+  await pressAndSettle(/^Times/);
   fireEvent(await screen.findByLabelText('Pick-up time'), 'valueChange', 870);
-  await pressButton('Done');
-  await pressButton('Search cars');
+  await pressAndSettle('Done');
+  await pressAndSettle('Search cars');
 
   expect(getSearchRequest(api)).toMatchObject({
     kind: 'car',
@@ -91,9 +88,9 @@ it('requires the drop-off location of a one-way rental', async () => {
   fillSearchForm(carCriteria);
   await renderApp();
 
-  await pressButton('Same drop-off');
-  await userEvent.press(screen.getByRole('radio', { name: 'Different drop-off' }));
-  await pressButton('Search cars');
+  await pressAndSettle('Same drop-off');
+  await pressAndSettle('Different drop-off', 'radio');
+  await pressAndSettle('Search cars');
 
   expect(
     screen.getByRole('button', { name: /^Drop-off.*Choose where you're dropping it off/ }),
@@ -105,7 +102,7 @@ it("shows the server's error about a time at the times field", async () => {
   fillSearchForm(carCriteria);
   await renderApp({ handlers: { 'post /searches': refuseWith(422, { message: 'Invalid', fieldErrors }) } });
 
-  await pressButton('Search cars');
+  await pressAndSettle('Search cars');
 
   expect(await screen.findByRole('button', { name: /^Times.*already passed in Rome/ })).toBeOnTheScreen();
 });
@@ -114,7 +111,7 @@ it('repeats a recent hotel search while the flight form is selected', async () =
   addRecentSearch(hotelCriteria);
   await renderApp();
 
-  await pressButton(/^Hotels in Rome/);
+  await pressAndSettle(/^Hotels in Rome/);
 
   expect(await screen.findByText('5 hotels')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { refuseWith } from '@dev/api/handlers';
 import { flightCriteria } from '@dev/fixtures/flightResults';
 import { LOCATIONS } from '@dev/fixtures/locations';
 import { multiCityCriteria, nearbyCriteria } from '@dev/fixtures/multiCity';
+import { pressAndSettle } from '@dev/testing/accountActions';
 import { openScreen, renderApp } from '@dev/testing/renderApp';
 
 import { getSearchKey } from '../criteria';
@@ -15,10 +16,6 @@ import { setFlightForm } from '../searchFormStore';
 const { BOS, DUB, FRA, ROM } = LOCATIONS;
 const { legs } = multiCityCriteria;
 const multiCityForm = buildFlightForm(multiCityCriteria);
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('rules', () => {
   it('starts a multi-city trip with the outbound flight and one from its destination', () => {
@@ -77,7 +74,7 @@ describe('screens', () => {
     setFlightForm({ ...multiCityForm, legs: appendLeg(legs) });
     await renderApp();
 
-    await pressButton('Search flights');
+    await pressAndSettle('Search flights');
 
     expect(screen.getByRole('button', { name: 'Flight 4, Date · Choose a date.' })).toBeOnTheScreen();
   });
@@ -87,7 +84,7 @@ describe('screens', () => {
     const refusal = refuseWith(422, { message: 'Too early.', fieldErrors: { 'legs.2.date': 'Too early.' } });
     await renderApp({ handlers: { 'post /searches': refusal } });
 
-    await pressButton('Search flights');
+    await pressAndSettle('Search flights');
 
     expect(await screen.findByRole('button', { name: /^Flight 3, Date.*Too early/ })).toBeOnTheScreen();
   });
@@ -103,8 +100,8 @@ describe('screens', () => {
     setFlightForm(multiCityForm);
     const { api } = await renderApp();
 
-    await pressButton('Remove flight 2');
-    await pressButton('Search flights');
+    await pressAndSettle('Remove flight 2');
+    await pressAndSettle('Search flights');
 
     expect(api.requests.find(({ route }) => route === 'post /searches')?.body).toMatchObject({
       legs: [

@@ -1,15 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Row, TextButton } from '@/components/ui';
-import { spacing } from '@/theme';
-
+import { SearchOptions } from '../components/SearchOptions';
 import { SearchSteps, type SearchStep } from '../components/SearchSteps';
 import { describePickedLocation, formatPickedDates } from '../formPickers';
 import type { CarField, CarFieldErrors, CarForm } from './carForm';
@@ -63,20 +59,15 @@ export function CarFields({ form, errors, onChange }: CarFieldsProps) {
 
   return (
     <>
-      <Row wrap style={styles.options}>
-        <TextButton
-          label={t(`form.rentalTypes.${form.rentalType}`)}
-          color="secondary"
-          trailingIcon={ChevronDown}
-          onPress={() => setOpenPicker('rentalType')}
-        />
-        <TextButton
-          label={t('form.driverAgeValue', { age: form.driverAge })}
-          color="secondary"
-          trailingIcon={ChevronDown}
-          onPress={() => setOpenPicker('driverAge')}
-        />
-      </Row>
+      <SearchOptions
+        options={[
+          { label: t(`form.rentalTypes.${form.rentalType}`), onPress: () => setOpenPicker('rentalType') },
+          {
+            label: t('form.driverAgeValue', { age: form.driverAge }),
+            onPress: () => setOpenPicker('driverAge'),
+          },
+        ]}
+      />
       <SearchSteps steps={steps} />
       <CarPickers
         form={form}
@@ -87,5 +78,3 @@ export function CarFields({ form, errors, onChange }: CarFieldsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ options: { columnGap: spacing.lg } });

@@ -1,8 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Globe from 'lucide-react-native/icons/globe';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
 import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +13,7 @@ import type { Location } from '@/api/schema';
 import { ErrorCard } from '@/components/common';
 import { PopupBody } from '@/components/modals';
 import {
+  Column,
   IconButton,
   IconTile,
   ListRow,
@@ -85,7 +89,7 @@ function Suggestions(props: LocationPickerViewProps) {
   const { t } = useTranslation('search');
   const query = text.trim();
   if (query === '' && recentLocations.length === 0) {
-    return <Message text={t(acceptsTowns ? 'locations.hintWithTowns' : 'locations.hint')} />;
+    return <Message icon={MapPin} text={t(acceptsTowns ? 'locations.hintWithTowns' : 'locations.hint')} />;
   }
   if (query === '') {
     return (
@@ -104,7 +108,7 @@ function Suggestions(props: LocationPickerViewProps) {
     return <LocationSkeleton />;
   }
   if (matches.length === 0) {
-    return <Message text={t('locations.noMatch', { query })} />;
+    return <Message icon={SearchX} text={t('locations.noMatch', { query })} />;
   }
   return <LocationRows locations={matches} onSelect={onSelect} />;
 }
@@ -150,11 +154,14 @@ function LocationSkeleton() {
   );
 }
 
-function Message({ text }: { text: string }) {
+function Message({ icon, text }: { icon: LucideIcon; text: string }) {
   return (
-    <Text color="caption" align="center" style={styles.message}>
-      {text}
-    </Text>
+    <Column gap="md" align="center" style={styles.message}>
+      <IconTile icon={icon} />
+      <Text color="caption" align="center">
+        {text}
+      </Text>
+    </Column>
   );
 }
 

@@ -4,7 +4,7 @@ import { noop } from '@dev/stories/noop';
 
 import { EMPTY_FLIGHT_FORM } from '../flights/flightForm';
 import { BudgetPopup } from './BudgetPopup';
-import { FlightDatesPopup } from './FlightDatesPopup';
+import { TravelDatesPopup } from './TravelDatesPopup';
 
 export default { title: 'Flexible pickers' } satisfies Meta;
 
@@ -12,10 +12,10 @@ const popupProps = { isOpen: true, onClose: noop, onConfirm: noop };
 
 export const Month: StoryObj = {
   render: () => (
-    <FlightDatesPopup
+    <TravelDatesPopup
       {...popupProps}
       title="When?"
-      form={{ ...EMPTY_FLIGHT_FORM, flexibleDates: { month: '2027-05', nights: 7 } }}
+      value={{ ...EMPTY_FLIGHT_FORM, flexibleDates: { month: '2027-05', nights: 7 } }}
     />
   ),
 };

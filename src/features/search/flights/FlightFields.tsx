@@ -1,24 +1,21 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useCurrency } from '@/api/currency';
-import type { Location } from '@/api/schema';
-import { Divider, Row, SwitchRow, TextButton } from '@/components/ui';
+import { Divider, Row, SwitchRow } from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
-import { spacing } from '@/theme';
 
+import { SearchOptions } from '../components/SearchOptions';
 import { SearchSteps, StepField, type SearchStep } from '../components/SearchSteps';
 import { formatBudget } from '../flexible/budget';
 import { formatTripLength, getFlexibleDates } from '../flexible/flexibleSearch';
-import { formatPickedDates } from '../formPickers';
+import { describeFlightLocation, formatPickedDates } from '../formPickers';
 import { MultiCityLegs } from '../multi-city/MultiCityLegs';
 import { formatPartySize } from './describeFlightSearch';
 import {
@@ -44,13 +41,6 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
     return { error: errors[field], onPress: () => setOpenPicker(field) };
   }
 
-  function describeLocation(location: Location | null) {
-    return {
-      value: location?.city,
-      valueDetail: location?.kind === 'city' ? t('locations.allAirports') : location?.code,
-    };
-  }
-
   const budgetStep: SearchStep = {
     label: t('fares:budget.title'),
     value: formatBudget(form.maxBudget, currency),
@@ -66,7 +56,7 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
   const steps: SearchStep[] = [
     {
       ...bindField('origin'),
-      ...describeLocation(form.origin),
+      ...describeFlightLocation(form.origin),
       label: t('from'),
       placeholder: t('originPlaceholder'),
       icon: ArrowUpDown,
@@ -78,7 +68,7 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
     },
     {
       ...bindField('destination'),
-      ...describeLocation(form.destination),
+      ...describeFlightLocation(form.destination),
       ...(form.isAnywhere && { value: t('fares:anywhere.name') }),
       label: t('to'),
       placeholder: t('destinationPlaceholder'),
@@ -105,20 +95,15 @@ export function FlightFields({ form, errors, onChange }: FlightFieldsProps) {
 
   return (
     <>
-      <Row wrap style={styles.options}>
-        <TextButton
-          label={t(`tripType.${form.tripType}`)}
-          color="secondary"
-          trailingIcon={ChevronDown}
-          onPress={() => setOpenPicker('tripType')}
-        />
-        <TextButton
-          label={t('bags.count', { count: form.checkedBags })}
-          color="secondary"
-          trailingIcon={ChevronDown}
-          onPress={() => setOpenPicker('checkedBags')}
-        />
-      </Row>
+      <SearchOptions
+        options={[
+          { label: t(`tripType.${form.tripType}`), onPress: () => setOpenPicker('tripType') },
+          {
+            label: t('bags.count', { count: form.checkedBags }),
+            onPress: () => setOpenPicker('checkedBags'),
+          },
+        ]}
+      />
       {form.tripType === 'multiCity' ? (
         <>
           <MultiCityLegs
@@ -164,5 +149,3 @@ function formatTravelDates(form: FlightForm): string | undefined {
     ? formatDate(dates.startDate, 'withWeekday')
     : formatPickedDates(dates);
 }
-
-const styles = StyleSheet.create({ options: { columnGap: spacing.lg } });

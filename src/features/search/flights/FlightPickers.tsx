@@ -5,9 +5,10 @@ import { OptionPopup } from '@/components/modals';
 
 import { LocationPopup } from '../components/LocationPopup';
 import { BudgetPopup } from '../flexible/BudgetPopup';
-import { FlightDatesPopup } from '../flexible/FlightDatesPopup';
+import { TravelDatesPopup } from '../flexible/TravelDatesPopup';
 import { bindPickers, type FormPickersProps } from '../formPickers';
-import { changeTripType, listMissingFields, type FlightField, type FlightForm } from './flightForm';
+import { CheckedBagsPopup } from './CheckedBagsPopup';
+import { changeTripType, listMissingFlightFields, type FlightField, type FlightForm } from './flightForm';
 import { PartyPopup } from './PartyPopup';
 
 export type FlightPickerName = FlightField | 'tripType' | 'checkedBags' | 'budget';
@@ -19,7 +20,7 @@ interface FlightPickersProps extends FormPickersProps<FlightForm, FlightPickerNa
 export function FlightPickers(props: FlightPickersProps) {
   const { form, locationFooter } = props;
   const { t } = useTranslation(['search', 'fares']);
-  const { getPopupProps, applyAndClose, applyAndOpenNext } = bindPickers(props, listMissingFields);
+  const { getPopupProps, applyAndClose, applyAndOpenNext } = bindPickers(props, listMissingFlightFields);
 
   function applyDates(changes: Partial<FlightForm>) {
     applyAndOpenNext(changes);
@@ -39,13 +40,8 @@ export function FlightPickers(props: FlightPickersProps) {
         value={form.tripType}
         onSelect={tripType => applyAndClose(changeTripType(form, tripType))}
       />
-      <OptionPopup
+      <CheckedBagsPopup
         {...getPopupProps('checkedBags', t('bags.title'))}
-        options={[0, 1, 2].map(count => ({
-          value: count,
-          label: t('bags.count', { count }),
-          detail: count > 0 ? t('bags.detail') : undefined,
-        }))}
         value={form.checkedBags}
         onSelect={checkedBags => applyAndClose({ checkedBags })}
       />
@@ -60,9 +56,10 @@ export function FlightPickers(props: FlightPickersProps) {
         onSelect={destination => applyAndOpenNext({ destination, isAnywhere: false })}
         onSelectAnywhere={() => applyAndOpenNext({ destination: null, isAnywhere: true })}
       />
-      <FlightDatesPopup
+      <TravelDatesPopup
         {...getPopupProps('dates', t('datesPlaceholder'))}
-        form={form}
+        value={form}
+        isFlexibleOnly={form.isAnywhere}
         onConfirm={applyDates}
       />
       <BudgetPopup

@@ -6,7 +6,10 @@ import { Chip, Column, Divider, Row, Stepper, Text } from '@/components/ui';
 
 import { countPassengers, MAX_PASSENGER_COUNT, type FlightParty } from './flightForm';
 
-const CABINS = ['economy', 'premiumEconomy', 'business', 'first'] as const;
+const CABIN_ROWS = [
+  ['economy', 'premiumEconomy'],
+  ['business', 'first'],
+] as const;
 
 interface PartyPickerProps {
   value: FlightParty;
@@ -45,17 +48,19 @@ function PartyPicker({ value, onConfirm }: PartyPickerProps) {
         ))}
         <Divider />
         <Text variant="value">{t('party.cabin')}</Text>
-        <Row gap="sm" wrap>
-          {CABINS.map(cabin => (
-            <Chip
-              key={cabin}
-              role="radio"
-              label={t(`cabins.${cabin}`)}
-              isSelected={party.cabin === cabin}
-              onPress={() => setParty({ ...party, cabin })}
-            />
-          ))}
-        </Row>
+        {CABIN_ROWS.map(cabins => (
+          <Row key={cabins[0]} gap="sm" wrap>
+            {cabins.map(cabin => (
+              <Chip
+                key={cabin}
+                role="radio"
+                label={t(`cabins.${cabin}`)}
+                isSelected={party.cabin === cabin}
+                onPress={() => setParty({ ...party, cabin })}
+              />
+            ))}
+          </Row>
+        ))}
       </Column>
     </PopupBody>
   );

@@ -100,7 +100,7 @@ export function isSingleRouteSearch(criteria: FlightCriteria): boolean {
   return criteria.tripType !== 'multiCity' && !criteria.includeNearbyAirports;
 }
 
-export function listMissingFields(form: FlightForm): RequiredFlightField[] {
+export function listMissingFlightFields(form: FlightForm): RequiredFlightField[] {
   const exactDates = form.tripType === 'roundTrip' ? form.dates?.endDate : form.dates;
   const values = {
     origin: form.origin,

@@ -1,8 +1,6 @@
 import type { HotelSearchRequest, Location } from '@/api/schema';
 import type { DateRange } from '@/components/modals';
 
-export const MAX_GUEST_COUNT = 9;
-
 export interface Occupancy {
   guests: number;
   rooms: number;

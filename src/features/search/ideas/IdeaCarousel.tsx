@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, ProgressBar, Row, Text } from '@/components/ui';
 import { spacing } from '@/theme';
@@ -9,32 +8,19 @@ import { spacing } from '@/theme';
 import { IdeaCard } from './IdeaCard';
 import type { TripIdea } from './useTripIdeas';
 
-const MIN_CARD_HEIGHT = 76;
-const MAX_CARD_HEIGHT = 178;
-// The header, the search card, its button and the tab bar, which have to stay visible on a short phone.
-const RESERVED_SCREEN_HEIGHT = 585;
-const FORM_ROW_HEIGHT = 60;
-
 interface IdeaCarouselProps {
   ideas: TripIdea[];
-  /** The rows of the search card beyond the usual four. */
-  extraFormRowCount: number;
+  cardHeight: number;
   onSelect: (idea: TripIdea) => void;
 }
 
-export function IdeaCarousel({ ideas, extraFormRowCount, onSelect }: IdeaCarouselProps) {
+export function IdeaCarousel({ ideas, cardHeight, onSelect }: IdeaCarouselProps) {
   const { t } = useTranslation('fares');
   const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const [carouselWidth, setCarouselWidth] = useState(window.width);
   const [pageIndex, setPageIndex] = useState(0);
 
-  const reservedHeight = RESERVED_SCREEN_HEIGHT + extraFormRowCount * FORM_ROW_HEIGHT;
-  const availableHeight = window.height - insets.top - insets.bottom - reservedHeight;
-  const cardSize = {
-    width: carouselWidth - 2 * spacing.lg,
-    minHeight: Math.max(MIN_CARD_HEIGHT, Math.min(availableHeight, MAX_CARD_HEIGHT)),
-  };
+  const cardSize = { width: carouselWidth - 2 * spacing.lg, minHeight: cardHeight };
   const pageWidth = cardSize.width + spacing.sm;
   const pageNumber = Math.max(1, Math.min(pageIndex + 1, ideas.length));
   const origin = ideas[0].fare?.origin;

@@ -41,7 +41,7 @@ export function LegRow({ leg, index, isLast, errors, onFieldPress, onRemove }: L
         key={field}
         label={joinDetails(t('multiCity.fieldLabel', { number, name }), detail, value, error)}
         onPress={() => onFieldPress(field)}
-        style={[styles.field, hasLargeText && styles.stackedField]}
+        style={[styles.field, hasLargeText && field === 'date' && styles.fullWidthField]}
       >
         <Text variant="title" weight={value ? 'semibold' : 'regular'} color={error ? 'danger' : validColor}>
           {value ?? name}
@@ -78,5 +78,5 @@ export function LegRow({ leg, index, isLast, errors, onFieldPress, onRemove }: L
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.sm },
   field: { flexGrow: 1, flexBasis: 0, minHeight: size.touchTarget, justifyContent: 'center' },
-  stackedField: { flexBasis: '100%' },
+  fullWidthField: { flexBasis: '100%' },
 });

@@ -38,21 +38,17 @@ export function SearchScreen() {
 
   function submitForm() {
     const criteria = buildCriteria(forms);
-    setIncompleteKind(criteria ? undefined : forms.kind);
+    const flexibleSearch = forms.kind === 'flight' ? buildFlexibleSearch(forms.flightForm) : null;
+    const { isAnywhere, maxBudget, destination } = forms.flightForm;
+    setIncompleteKind(undefined);
     if (criteria) {
       submission.mutate(criteria);
-    } else if (forms.kind === 'flight') {
-      openFlexibleSearch();
-    }
-  }
-
-  function openFlexibleSearch() {
-    const { isAnywhere, maxBudget, destination } = forms.flightForm;
-    const search = buildFlexibleSearch(forms.flightForm);
-    if (search && isAnywhere) {
-      navigation.navigate('BudgetSearch', { ...search, maxBudget });
-    } else if (search && destination) {
-      navigation.navigate('FareCalendar', { ...search, destination });
+    } else if (flexibleSearch && isAnywhere) {
+      navigation.navigate('BudgetSearch', { ...flexibleSearch, maxBudget });
+    } else if (flexibleSearch && destination) {
+      navigation.navigate('FareCalendar', { ...flexibleSearch, destination });
+    } else {
+      setIncompleteKind(forms.kind);
     }
   }
 

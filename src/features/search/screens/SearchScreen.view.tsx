@@ -1,6 +1,8 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import {
   EnvironmentBadge,
@@ -21,13 +23,13 @@ import type { SearchCriteria } from '../criteria';
 import { FlightFields } from '../flights/FlightFields';
 import { HotelFields } from '../hotels/HotelFields';
 import { IdeaCarousel } from '../ideas/IdeaCarousel';
+import { useIdeaLayout } from '../ideas/useIdeaLayout';
 import type { TripIdea } from '../ideas/useTripIdeas';
-import { MIN_LEG_COUNT } from '../multi-city/legDrafts';
 import type { FormErrors, SearchForms } from '../searchForms';
 import { SEARCH_KIND_ICONS } from '../searchKindIcons';
 import { styles } from './SearchScreen.styles';
 
-export interface SearchScreenViewProps {
+interface SearchScreenViewProps {
   forms: SearchForms;
   fieldErrors: FormErrors;
   /** A refusal or failure that belongs to no field. */
@@ -45,6 +47,15 @@ export interface SearchScreenViewProps {
 
 export function SearchScreenView(props: SearchScreenViewProps) {
   const { t } = useTranslation(['search', 'common', 'fares']);
+  const bodyRef = useRef<ScrollView>(null);
+  const { isAboveForm, cardHeight } = useIdeaLayout(props.forms.flightForm);
+
+  function selectIdea(idea: TripIdea) {
+    props.onIdeaSelect(idea);
+    bodyRef.current?.scrollTo({ y: 0 });
+  }
+
+  const ideaCarousel = <IdeaCarousel ideas={props.ideas} cardHeight={cardHeight} onSelect={selectIdea} />;
   return (
     <Screen>
       <TabHeader
@@ -58,12 +69,8 @@ export function SearchScreenView(props: SearchScreenViewProps) {
         }
       />
       {props.isOffline && <OfflineBanner />}
-      <ScreenBody>
-        <IdeaCarousel
-          ideas={props.ideas}
-          extraFormRowCount={countExtraFormRows(props.forms)}
-          onSelect={props.onIdeaSelect}
-        />
+      <ScreenBody ref={bodyRef}>
+        {isAboveForm && ideaCarousel}
         <Card style={styles.formCard}>
           <SegmentedControl
             options={(['flight', 'hotel', 'car'] as const).map(kind => ({
@@ -90,6 +97,7 @@ export function SearchScreenView(props: SearchScreenViewProps) {
           isLoading={props.isSubmitting}
           onPress={props.onSubmit}
         />
+        {!isAboveForm && ideaCarousel}
         <RecentSearches
           searches={props.recentSearches}
           onSelect={props.onRepeatSearch}
@@ -98,12 +106,6 @@ export function SearchScreenView(props: SearchScreenViewProps) {
       </ScreenBody>
     </Screen>
   );
-}
-
-function countExtraFormRows({ flightForm }: SearchForms): number {
-  const addedLegCount = flightForm.tripType === 'multiCity' ? flightForm.legs.length - MIN_LEG_COUNT : 0;
-  // The budget row and the nearby-airports row are never shown together.
-  return addedLegCount + Number(flightForm.isAnywhere || flightForm.includeNearbyAirports);
 }
 
 function getSubmitLabelKey({ kind, flightForm }: SearchForms) {
