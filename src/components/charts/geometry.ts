@@ -13,7 +13,7 @@ export interface Position {
 
 export type Interval = [start: number, end: number];
 
-export interface Scale {
+interface Scale {
   domain: Interval;
   range: Interval;
 }
@@ -34,7 +34,7 @@ export function getPriceDomain(points: ChartPoint[]): Interval {
   if (minPrice === maxPrice) {
     return [Math.ceil(minPrice) - 1, Math.ceil(minPrice) + 1];
   }
-  const unit = Math.max(10 ** Math.floor(Math.log10((maxPrice - minPrice) / 8)), 1);
+  const unit = Math.max(10 ** Math.floor(Math.log10((maxPrice - minPrice) / 4)), 1);
   const start = Math.floor(minPrice / unit) * unit;
   return [start, start + Math.ceil((maxPrice - start) / (2 * unit)) * 2 * unit];
 }

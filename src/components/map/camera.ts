@@ -66,7 +66,7 @@ function findHorizontalRange(xValues: number[]): { start: number; width: number 
   return { start: sortedValues[gaps.indexOf(widestGap)], width: 1 - widestGap };
 }
 
-/** Frames `focus` between `topInset` and `bottomInset`. A focus that circles the world is centred on its first position. */
+/** Frames `focus` between the insets. A focus that spans the world is centred on its first position. */
 export function fitCamera(focus: Coordinates[], viewport: Viewport, bottomInset = 0, topInset = 0): Camera {
   if (focus.length === 0) {
     return clampCamera({ x: 0.5, y: 0.5, worldSize: 0 }, viewport);

@@ -59,8 +59,8 @@ export function selectLabeledMarkers(
   const footprintsByRow: Record<number, Footprint[] | undefined> = {};
   const labeledMarkers: MapMarker[] = [];
   for (const marker of [
-    ...markers.filter(each => each.isSelected),
-    ...markers.filter(each => !each.isSelected),
+    ...markers.filter(({ isSelected }) => isSelected),
+    ...markers.filter(({ isSelected }) => !isSelected),
   ]) {
     const footprint = getFootprint(marker, fontScale);
     const row = Math.floor((footprint.y * worldSize) / getLabeledHeight(fontScale));

@@ -5,7 +5,7 @@ import { countDaysBetween } from '@/i18n/dates';
 const MAX_TYPICAL_DIFFERENCE_PERCENT = 2;
 
 /** The latest fare, compared with the average of the history. */
-export interface FareSummary {
+interface FareSummary {
   latest: ChartPoint;
   level: 'below' | 'typical' | 'above';
   extreme?: 'lowest' | 'highest';

@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { budgetSearchParams, destinationFares, faresUnavailableError } from '@dev/fixtures/fares';
 import { meetUpParams, meetUpResult } from '@dev/fixtures/meetUp';
+import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
 
 import { MeetUpFarePopup } from '../components/MeetUpFarePopup';
@@ -11,18 +12,15 @@ const meta = {
   title: 'Budget search',
   component: BudgetSearchScreenView,
   args: {
+    ...LOADED_STATE,
     search: budgetSearchParams,
     currency: 'USD',
     result: destinationFares,
-    error: null,
-    isRefreshing: false,
-    isOffline: false,
     isCreatingPoll: false,
     onCreatePoll: noop,
     onSearchChange: noop,
     onSelect: noop,
     onFarePress: noop,
-    onRetry: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof BudgetSearchScreenView>;

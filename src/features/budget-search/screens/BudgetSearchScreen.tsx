@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { useIsOffline } from '@/api/connectivity';
 import { useCurrency } from '@/api/currency';
+import type { BudgetSearchResult } from '@/api/schema';
 import { useDestinationFares, useMeetUpFares, useOpenFare } from '@/features/search';
+import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useMeetUpPoll } from '../hooks/useMeetUpPoll';
@@ -20,20 +21,17 @@ export function BudgetSearchScreen({ route, navigation }: RootScreenProps<'Budge
   const singleOriginFares = useDestinationFares(
     meetUpQuery ? null : { origin: origin.code, month, nights, cabin: party.cabin },
   );
-  const destinationFares = meetUpQuery ? meetUpFares : singleOriginFares;
+  const [result, loadState] = useLoadState<BudgetSearchResult>(meetUpQuery ? meetUpFares : singleOriginFares);
   const openFare = useOpenFare(search);
   const { createMeetUpPoll, isCreating } = useMeetUpPoll();
-  const isOffline = useIsOffline();
 
   return (
     <BudgetSearchScreenView
+      {...loadState}
       search={search}
       currency={currency}
-      result={destinationFares.data}
-      error={destinationFares.isFetching ? null : destinationFares.error}
+      result={result}
       selectedCode={selectedCode}
-      isRefreshing={destinationFares.isRefetching}
-      isOffline={isOffline}
       isCreatingPoll={isCreating}
       onCreatePoll={() =>
         meetUpQuery && meetUpFares.data && createMeetUpPoll(meetUpQuery, meetUpFares.data.fares)
@@ -41,7 +39,6 @@ export function BudgetSearchScreen({ route, navigation }: RootScreenProps<'Budge
       onSearchChange={changes => setParams(current => ({ ...current, ...changes }))}
       onSelect={setSelectedCode}
       onFarePress={(fare, fareOrigin) => openFare(fare.destination, fare, fareOrigin)}
-      onRetry={() => destinationFares.refetch()}
       onBack={navigation.goBack}
     />
   );

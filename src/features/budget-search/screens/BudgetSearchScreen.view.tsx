@@ -18,6 +18,7 @@ import {
   MonthPicker,
   type BudgetSearchParams,
 } from '@/features/search';
+import type { LoadState } from '@/hooks/useLoadState';
 import { formatDate } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
@@ -33,27 +34,23 @@ import { OriginChips } from '../components/OriginChips';
 import { isMeetUpFare, isMeetUpSearch, listOrigins } from '../meetUp';
 import { styles } from './BudgetSearchScreen.styles';
 
-export interface BudgetSearchScreenViewProps {
+interface BudgetSearchScreenViewProps extends LoadState {
   search: BudgetSearchParams;
   currency: string;
   /** From one origin it holds every destination, so that the budget can change without a request. */
   result?: BudgetSearchResult;
-  error: Error | null;
   selectedCode?: string;
-  isRefreshing: boolean;
-  isOffline: boolean;
   isCreatingPoll: boolean;
   onCreatePoll: () => void;
   onSearchChange: (changes: Partial<BudgetSearchParams>) => void;
   onSelect: (code: string) => void;
   onFarePress: (fare: DestinationFare, origin: Location) => void;
-  onRetry: () => void;
   onBack: () => void;
 }
 
 export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
   const { t } = useTranslation(['fares', 'search']);
-  const { search, currency, result, error, selectedCode, onSearchChange, onRetry } = props;
+  const { search, currency, result, error, selectedCode, onSearchChange, onRefresh } = props;
   const [openPicker, setOpenPicker] = useState<'dates' | 'budget' | 'traveller' | null>(null);
   const { origin, otherOrigins } = search;
   const origins = useMemo(() => listOrigins({ origin, otherOrigins }), [origin, otherOrigins]);
@@ -84,7 +81,7 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
 
   function renderEmptyState() {
     if (!result) {
-      return error ? <ErrorCard error={error} onRetry={onRetry} /> : <DestinationSkeleton />;
+      return error ? <ErrorCard error={error} onRetry={onRefresh} /> : <DestinationSkeleton />;
     }
     // A site that did not answer may have a fare within the budget; the notice above offers a retry.
     if (result.unansweredProviders.length > 0) {
@@ -155,7 +152,7 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
                 <FareNotices
                   search={search}
                   unansweredProviders={result.unansweredProviders}
-                  onRetry={onRetry}
+                  onRetry={onRefresh}
                 />
               )}
             </Column>
@@ -163,7 +160,7 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
           emptyState={<View style={styles.stateCard}>{renderEmptyState()}</View>}
           bottomPadding={bottomInset}
           isRefreshing={props.isRefreshing}
-          onRefresh={onRetry}
+          onRefresh={onRefresh}
           onFarePress={openFare}
         />
       </>

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { failWithTimeout, type Handlers } from '@dev/api/handlers';
+import { failWithTimeout, refuseWith, type Handlers } from '@dev/api/handlers';
 import type { InMemoryApi } from '@dev/api/inMemoryApi';
 import { fareCalendar, fareCalendarParams } from '@dev/fixtures/fares';
 import { flightCriteria } from '@dev/fixtures/flightResults';
@@ -16,11 +16,16 @@ function getLastRequest(api: InMemoryApi, route: string) {
   return api.requests.filter(request => request.route === route).at(-1);
 }
 
-it('highlights the cheapest day and its saving against the searched date', async () => {
+it('highlights the cheapest day', async () => {
   await renderCalendar();
 
   expect(await screen.findByRole('button', { name: 'Wednesday, March 3, 2027 · $455 · Low' })).toBeSelected();
-  expect(screen.getByText('Leave on Wed, Mar 3 and save $34')).toBeOnTheScreen();
+});
+
+it('shows the saving against the searched date', async () => {
+  await renderCalendar();
+
+  expect(await screen.findByText('Leave on Wed, Mar 3 and save $34')).toBeOnTheScreen();
 });
 
 it('searches the tapped day for the whole party', async () => {
@@ -57,6 +62,30 @@ it('offers a retry after a failure', async () => {
   await userEvent.press(retryButton);
 
   expect(await screen.findByText('from $455')).toBeOnTheScreen();
+});
+
+it('returns to the previous month after a failure', async () => {
+  const api = await renderCalendar();
+  await screen.findByText('from $455');
+  api.handlers['get /fares/calendar'] = failWithTimeout;
+  await userEvent.press(screen.getByRole('button', { name: 'Next month' }));
+  await screen.findByRole('button', { name: 'Try again' });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Previous month' }));
+
+  expect(await screen.findByText('from $455')).toBeOnTheScreen();
+});
+
+it('reports a failed refresh of fares that are already shown', async () => {
+  const api = await renderCalendar(fareCalendarParams, {
+    'get /fares/calendar': () => ({ ...fareCalendar, unansweredProviders: ['Volaro'] }),
+  });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  api.handlers['get /fares/calendar'] = refuseWith(400, { message: 'No fares today.' });
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText('No fares today.')).toBeOnTheScreen();
 });
 
 it('opens from flight results with their month and trip length', async () => {

@@ -51,7 +51,7 @@ export function FareDay({ date, price, shortPrice, level, isSelected, onPress }:
   );
 }
 
-export function EmptyDay({ date, state }: { date: string; state: 'past' | 'loading' | 'noFare' }) {
+export function EmptyDay({ date, state }: { date: string; state: 'blank' | 'loading' | 'noFare' }) {
   const { t } = useTranslation('fares');
   const styles = useStyles();
   return (
@@ -59,9 +59,9 @@ export function EmptyDay({ date, state }: { date: string; state: 'past' | 'loadi
       accessible
       aria-hidden={state !== 'noFare'}
       aria-label={joinDetails(formatDate(date, 'full'), t('calendar.noFare'))}
-      style={[styles.cell, state !== 'past' && styles.typical]}
+      style={[styles.cell, state !== 'blank' && styles.typical]}
     >
-      <Text variant="value" weight={state === 'past' ? 'regular' : 'semibold'} color="caption" isCompact>
+      <Text variant="value" weight={state === 'blank' ? 'regular' : 'semibold'} color="caption" isCompact>
         {Number(date.slice(8))}
       </Text>
       <View style={styles.placeholder}>

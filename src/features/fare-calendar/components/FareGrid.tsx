@@ -18,8 +18,9 @@ const DIGIT_WIDTH = 7.5;
 interface FareGridProps {
   month: string;
   months: string[];
-  /** Undefined while loading. */
+  /** Undefined while loading and after a failure. */
   calendar?: FareCalendar;
+  isLoading: boolean;
   selectedDate?: string;
   onMonthChange: (month: string) => void;
   onFarePress: (fare: DatedFare) => void;
@@ -35,6 +36,7 @@ export function FareGrid({
   month,
   months,
   calendar,
+  isLoading,
   selectedDate,
   onMonthChange,
   onFarePress,
@@ -52,11 +54,11 @@ export function FareGrid({
   function renderDay(date: string) {
     const isPast = date < getToday();
     if (!calendar || !cellPrices) {
-      return <EmptyDay date={date} state={isPast ? 'past' : 'loading'} />;
+      return <EmptyDay date={date} state={isLoading && !isPast ? 'loading' : 'blank'} />;
     }
     const index = calendar.fares.findIndex(fare => fare.departureDate === date);
     if (index < 0) {
-      return <EmptyDay date={date} state={isPast ? 'past' : 'noFare'} />;
+      return <EmptyDay date={date} state={isPast ? 'blank' : 'noFare'} />;
     }
     const fare = calendar.fares[index];
     return (
@@ -80,16 +82,18 @@ export function FareGrid({
         onMonthChange={onMonthChange}
         renderDay={renderDay}
       />
-      <Row wrap gap="sm" justify="center" aria-hidden>
-        {LEVELS.map(level => (
-          <Badge key={level} label={t(`calendar.levels.${level}`)} tone={LEVEL_TONES[level]} />
-        ))}
-        {calendar && !cellPrices?.hasCurrency && (
-          <Text variant="caption" color="caption">
-            {t('calendar.currencyNote', { currency: calendar.currency })}
-          </Text>
-        )}
-      </Row>
+      {(isLoading || Boolean(calendar?.fares.length)) && (
+        <Row wrap gap="sm" justify="center" aria-hidden>
+          {LEVELS.map(level => (
+            <Badge key={level} label={t(`calendar.levels.${level}`)} tone={LEVEL_TONES[level]} />
+          ))}
+          {calendar && !cellPrices?.hasCurrency && (
+            <Text variant="caption" color="caption">
+              {t('calendar.currencyNote', { currency: calendar.currency })}
+            </Text>
+          )}
+        </Row>
+      )}
     </Card>
   );
 }

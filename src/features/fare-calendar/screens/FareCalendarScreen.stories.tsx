@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { fareCalendar, fareCalendarParams, faresUnavailableError } from '@dev/fixtures/fares';
+import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
 
 import { FareCalendarScreenView } from './FareCalendarScreen.view';
@@ -9,16 +10,13 @@ const meta = {
   title: 'Fare calendar',
   component: FareCalendarScreenView,
   args: {
+    ...LOADED_STATE,
     search: fareCalendarParams,
     nightOptions: [null, 3, 7, 14],
     calendar: fareCalendar,
-    error: null,
-    isRefreshing: false,
-    isOffline: false,
     onMonthChange: noop,
     onNightsChange: noop,
     onFarePress: noop,
-    onRefresh: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof FareCalendarScreenView>;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { DatedFare } from '@/api/schema';
-import { useIsOffline } from '@/api/connectivity';
 import { listBookableMonths, useOpenFare } from '@/features/search';
+import { useLoadState } from '@/hooks/useLoadState';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useFareCalendar } from '../hooks/useFareCalendar';
@@ -18,9 +18,8 @@ function listNightOptions(initialNights: number | null): (number | null)[] {
 
 export function FareCalendarScreen({ route, navigation }: RootScreenProps<'FareCalendar'>) {
   const search = route.params;
-  const calendar = useFareCalendar(search);
+  const [calendar, loadState] = useLoadState(useFareCalendar(search));
   const openFare = useOpenFare(search);
-  const isOffline = useIsOffline();
   const [nightOptions] = useState(() => listNightOptions(search.nights));
   const [openedDate, setOpenedDate] = useState<string>();
 
@@ -28,7 +27,7 @@ export function FareCalendarScreen({ route, navigation }: RootScreenProps<'FareC
     // A longer trip may no longer fit in the last month.
     const month =
       listBookableMonths(nights)
-        .filter(each => each <= search.month)
+        .filter(bookableMonth => bookableMonth <= search.month)
         .at(-1) ?? search.month;
     setOpenedDate(undefined);
     navigation.setParams({ nights, month });
@@ -41,17 +40,14 @@ export function FareCalendarScreen({ route, navigation }: RootScreenProps<'FareC
 
   return (
     <FareCalendarScreenView
+      {...loadState}
       search={search}
       nightOptions={nightOptions}
-      calendar={calendar.data}
-      error={calendar.isFetching ? null : calendar.error}
+      calendar={calendar}
       openedDate={openedDate}
-      isRefreshing={calendar.isRefetching}
-      isOffline={isOffline}
       onMonthChange={month => navigation.setParams({ month })}
       onNightsChange={changeNights}
       onFarePress={openDay}
-      onRefresh={() => calendar.refetch()}
       onBack={navigation.goBack}
     />
   );

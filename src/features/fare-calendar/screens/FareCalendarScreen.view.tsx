@@ -1,16 +1,10 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '@/api/errors';
 import type { DatedFare, FareCalendar } from '@/api/schema';
-import {
-  ErrorCard,
-  Notice,
-  OfflineBanner,
-  PriceFooter,
-  Screen,
-  ScreenBody,
-  StackHeader,
-} from '@/components/common';
+import { Notice, OfflineBanner, PriceFooter, Screen, ScreenBody, StackHeader } from '@/components/common';
 import { Chip, ChipRow } from '@/components/ui';
 import {
   FareNotices,
@@ -19,6 +13,7 @@ import {
   listBookableMonths,
   type FareCalendarParams,
 } from '@/features/search';
+import type { LoadState } from '@/hooks/useLoadState';
 import { formatDate, formatDateRange } from '@/i18n/dates';
 import { formatPrice } from '@/i18n/money';
 import { joinDetails } from '@/i18n/text';
@@ -28,19 +23,15 @@ import { SavingCard, SavingSkeleton } from '../components/SavingCard';
 import { findCheapestFare } from '../fareComparison';
 import { styles } from './FareCalendarScreen.styles';
 
-export interface FareCalendarScreenViewProps {
+interface FareCalendarScreenViewProps extends LoadState {
   search: FareCalendarParams;
   nightOptions: (number | null)[];
   calendar?: FareCalendar;
-  error: Error | null;
   /** The day that was opened last. Without one, the cheapest day is highlighted. */
   openedDate?: string;
-  isRefreshing: boolean;
-  isOffline: boolean;
   onMonthChange: (month: string) => void;
   onNightsChange: (nights: number | null) => void;
   onFarePress: (fare: DatedFare) => void;
-  onRefresh: () => void;
   onBack: () => void;
 }
 
@@ -49,6 +40,7 @@ export function FareCalendarScreenView(props: FareCalendarScreenViewProps) {
   const { search, calendar, error, onFarePress, onRefresh } = props;
   const cheapestFare = calendar && findCheapestFare(calendar.fares);
   const selectedFare = calendar?.fares.find(fare => fare.departureDate === props.openedDate) ?? cheapestFare;
+  const isLoading = !calendar && !error;
   const route = t('common:route', { origin: search.origin.city, destination: search.destination.city });
 
   return (
@@ -84,19 +76,24 @@ export function FareCalendarScreenView(props: FareCalendarScreenViewProps) {
             onRetry={onRefresh}
           />
         )}
-        {error && !calendar ? (
-          <ErrorCard error={error} onRetry={onRefresh} />
-        ) : (
-          <FareGrid
-            month={search.month}
-            months={listBookableMonths(search.nights)}
-            calendar={calendar}
-            selectedDate={selectedFare?.departureDate}
-            onMonthChange={props.onMonthChange}
-            onFarePress={onFarePress}
+        {error && !calendar && (
+          <Notice
+            icon={CircleAlert}
+            tone="danger"
+            message={getErrorMessage(error)}
+            action={{ label: t('common:retry'), onPress: onRefresh }}
           />
         )}
-        {!calendar && !error && <SavingSkeleton />}
+        <FareGrid
+          month={search.month}
+          months={listBookableMonths(search.nights)}
+          calendar={calendar}
+          isLoading={isLoading}
+          selectedDate={selectedFare?.departureDate}
+          onMonthChange={props.onMonthChange}
+          onFarePress={onFarePress}
+        />
+        {isLoading && <SavingSkeleton />}
         {calendar && cheapestFare && (
           <SavingCard calendar={calendar} cheapestFare={cheapestFare} searchedDate={search.searchedDate} />
         )}

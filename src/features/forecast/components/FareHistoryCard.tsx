@@ -9,7 +9,7 @@ import { Badge, Card, Row, Text } from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
 import { formatPrice } from '@/i18n/money';
 
-import { countWindowDays, listChartPoints, summarizeFares } from '../fareSummary';
+import { countWindowDays, isHistoryShort, listChartPoints, summarizeFares } from '../fareSummary';
 
 const LEVEL_BADGES = {
   below: { tone: 'success', icon: ArrowDown },
@@ -47,7 +47,7 @@ export function FareHistoryCard({ forecast }: { forecast: PriceForecast }) {
           label={t('history.chart', { days: countWindowDays(forecast) })}
           points={points}
           currency={forecast.currency}
-          startDate={forecast.historyStartDate}
+          startDate={isHistoryShort(forecast) ? undefined : forecast.historyStartDate}
           endDate={forecast.historyEndDate}
         />
       </View>

@@ -1,4 +1,4 @@
-import type { FlightCriteria } from '@/features/search';
+import { countPassengers, type FlightCriteria } from '@/features/search';
 
 import { useForecast } from '../hooks/useForecast';
 import { ForecastBannerView } from './ForecastBanner.view';
@@ -6,12 +6,11 @@ import { ForecastBannerView } from './ForecastBanner.view';
 /** For a one-way or round trip. */
 export function ForecastBanner({ criteria, onPress }: { criteria: FlightCriteria; onPress: () => void }) {
   const { data, isFetching, refetch } = useForecast(criteria);
-  const { adults, children, infants } = criteria.party;
   return (
     <ForecastBannerView
       forecast={data}
       isLoading={isFetching}
-      isSingleTraveller={adults + children + infants === 1}
+      isSingleTraveller={countPassengers(criteria.party) === 1}
       onPress={onPress}
       onRetry={() => refetch()}
     />

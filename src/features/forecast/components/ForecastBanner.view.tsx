@@ -26,7 +26,7 @@ import { listChartPoints } from '../fareSummary';
 // Equal in every state, so that the rows below do not move when the forecast arrives.
 const BANNER_HEIGHT = 68;
 const MAX_SPARKLINE_WIDTH = 92;
-const MIN_SPARKLINE_WIDTH = 36;
+const MIN_SPARKLINE_WIDTH = 56;
 const TEXT_WIDTH = 184;
 // The screen's gutters, the card's padding and gaps, and the chevron.
 const FRAME_WIDTH = 100;

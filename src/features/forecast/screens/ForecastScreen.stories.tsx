@@ -2,9 +2,9 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
 import { WatchPriceButton } from '@/features/alerts';
-import { FIXTURE_NOW } from '@dev/fixtures/clock';
 import { flightCriteria } from '@dev/fixtures/flightResults';
 import { buyForecast, shortHistoryForecast, waitForecast } from '@dev/fixtures/forecasts';
+import { LOADED_STATE } from '@dev/stories/loadState';
 import { noop } from '@dev/stories/noop';
 
 import { ForecastScreenView } from './ForecastScreen.view';
@@ -13,14 +13,10 @@ const meta = {
   title: 'Forecast',
   component: ForecastScreenView,
   args: {
+    ...LOADED_STATE,
     criteria: flightCriteria,
     forecast: buyForecast,
-    error: null,
-    cachedAt: FIXTURE_NOW,
-    isOffline: false,
-    isRefreshing: false,
     watchButton: <WatchPriceButton criteria={flightCriteria} placement="footer" />,
-    onRefresh: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof ForecastScreenView>;

@@ -6,6 +6,7 @@ import type { PriceForecast } from '@/api/schema';
 import { ErrorCard, OfflineBanner, Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
 import { Button, Row } from '@/components/ui';
 import { describeSearch, type FlightCriteria } from '@/features/search';
+import type { LoadState } from '@/hooks/useLoadState';
 import { formatDateRange } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
@@ -14,15 +15,10 @@ import { FareHistoryCard } from '../components/FareHistoryCard';
 import { ForecastSkeleton } from '../components/ForecastSkeleton';
 import { TrackRecordCard } from '../components/TrackRecordCard';
 
-interface ForecastScreenViewProps {
+interface ForecastScreenViewProps extends LoadState {
   criteria: FlightCriteria;
   forecast?: PriceForecast;
-  error: Error | null;
-  cachedAt: number;
-  isOffline: boolean;
-  isRefreshing: boolean;
   watchButton: ReactNode;
-  onRefresh: () => void;
   onBack: () => void;
 }
 
