@@ -14,7 +14,7 @@ export function PriceFooter({ price, caption, action }: PriceFooterProps) {
   return (
     <ScreenFooter>
       <Row gap="md">
-        <View style={styles.half}>
+        <View style={styles.price}>
           <Text variant="headline" isTabular isCompact>
             {price}
           </Text>
@@ -22,7 +22,7 @@ export function PriceFooter({ price, caption, action }: PriceFooterProps) {
             {caption}
           </Text>
         </View>
-        <View style={styles.half}>
+        <View style={styles.action}>
           <Button isCompact {...action} />
         </View>
       </Row>
@@ -30,4 +30,8 @@ export function PriceFooter({ price, caption, action }: PriceFooterProps) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+// Equal halves, except that a long price or caption narrows the button before it wraps.
+const styles = StyleSheet.create({
+  price: { flexShrink: 1, minWidth: '48%' },
+  action: { flexGrow: 1, minWidth: 112, maxWidth: '50%' },
+});

@@ -1,7 +1,6 @@
 export { buildAlertListKey, fetchAlerts } from './api';
 export { AlertSync } from './components/AlertSync';
 export { WatchPriceButton } from './components/WatchPriceButton';
-export { WatchPriceButtonView } from './components/WatchPriceButton.view';
 export { formatAlertTitle, isSoldOut } from './describeAlert';
 export { AlertDetailScreen } from './screens/AlertDetailScreen';
 export { AlertFormScreen } from './screens/AlertFormScreen';

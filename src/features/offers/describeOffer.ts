@@ -12,7 +12,7 @@ import { isMultiCityRoute, listEndAirportCodes } from './flights/routeShape';
 import { getHotelRate } from './hotels/hotelRows';
 import { indexBy } from './resultRows';
 
-export interface OfferDescription {
+interface OfferDescription {
   /** The route, the hotel or the car. */
   title: string;
   /** The dates and the party. */

@@ -151,6 +151,14 @@ it('names the site that did not answer', async () => {
   expect(screen.getByText("Roamkite didn't answer")).toBeOnTheScreen();
 });
 
+it('opens the fare calendar from a flight search without offers', async () => {
+  await renderResults({ handlers: { 'get /offers': () => ({ ...guestFlightResults, offers: [] }) } });
+
+  await userEvent.press(screen.getByRole('button', { name: 'See other dates' }));
+
+  expect(await screen.findByRole('heading', { name: 'Cheapest days' })).toBeOnTheScreen();
+});
+
 it('searches again from the prompt that appears after 15 minutes', async () => {
   const { api } = await renderResults();
   jest.setSystemTime(Date.parse('2027-03-01T15:55:00Z'));

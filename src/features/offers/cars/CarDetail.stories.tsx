@@ -4,6 +4,7 @@ import { ScreenBody, StackHeader } from '@/components/common';
 import { Card, Row } from '@/components/ui';
 import { carCriteria, memberCarResults } from '@dev/fixtures/carResults';
 import { noop } from '@dev/stories/noop';
+import { OFFER_DETAIL_ARGS } from '@dev/stories/offerStories';
 
 import { OfferDetailScreenView } from '../screens/OfferDetailScreen.view';
 import { CAR_CLASSES } from './CarClassFilter';
@@ -19,17 +20,11 @@ const meta = {
   title: 'Car detail',
   component: OfferDetailScreenView<CarRow, CarFilters>,
   args: {
+    ...OFFER_DETAIL_ARGS,
     kind: carResultKind,
     criteria: carCriteria,
     itemId: row.id,
     results: memberCarResults,
-    error: null,
-    isStale: false,
-    isRefreshing: false,
-    isOffline: false,
-    onBook: noop,
-    onRefresh: noop,
-    onBack: noop,
   },
 } satisfies Meta<typeof OfferDetailScreenView<CarRow, CarFilters>>;
 export default meta;

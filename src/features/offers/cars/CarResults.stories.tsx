@@ -2,32 +2,20 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
 import { guestCarResults, carCriteria, memberCarResults } from '@dev/fixtures/carResults';
-import { noop } from '@dev/stories/noop';
+import { buildResultsArgs, ResultsWithFilterSheet } from '@dev/stories/offerStories';
 
-import { FilterSheet } from '../components/FilterSheet';
 import { ResultsScreenView } from '../screens/ResultsScreen.view';
-import { EMPTY_CAR_FILTERS, filterCarRows, type CarFilters } from './carFilters';
-import { CarFilterSections } from './CarFilterSections';
+import { EMPTY_CAR_FILTERS, type CarFilters } from './carFilters';
 import { carResultKind } from './carResultKind';
-import { buildCarRows, type CarRow } from './carRows';
+import type { CarRow } from './carRows';
 
 const meta = {
   title: 'Car results',
   component: ResultsScreenView<CarRow, CarFilters>,
   args: {
+    ...buildResultsArgs(carCriteria, memberCarResults),
     kind: carResultKind,
-    criteria: carCriteria,
-    results: memberCarResults,
-    error: null,
     selection: { sortId: 'cheapest', filters: EMPTY_CAR_FILTERS },
-    isStale: false,
-    isRefreshing: false,
-    isOffline: false,
-    onSelectionChange: noop,
-    onRowPress: noop,
-    onRefresh: noop,
-    onSignIn: noop,
-    onBack: noop,
   },
 } satisfies Meta<typeof ResultsScreenView<CarRow, CarFilters>>;
 export default meta;
@@ -46,29 +34,8 @@ export const SparseListing: Story = {
 };
 
 export const Filters: Story = {
-  render: args => {
-    const filters: CarFilters = { ...EMPTY_CAR_FILTERS, carClasses: ['compact', 'suv'] };
-    const rows = buildCarRows(memberCarResults);
-    return (
-      <>
-        <ResultsScreenView {...args} />
-        <FilterSheet
-          isOpen
-          matchingCount={filterCarRows(rows, filters).length}
-          totalCount={rows.length}
-          formatCount={carResultKind.formatCount}
-          onReset={noop}
-          onClose={noop}
-        >
-          <CarFilterSections
-            section="all"
-            results={memberCarResults}
-            rows={rows}
-            filters={filters}
-            onChange={noop}
-          />
-        </FilterSheet>
-      </>
-    );
+  args: {
+    selection: { sortId: 'cheapest', filters: { ...EMPTY_CAR_FILTERS, carClasses: ['compact', 'suv'] } },
   },
+  render: args => <ResultsWithFilterSheet {...args} />,
 };

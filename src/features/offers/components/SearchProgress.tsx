@@ -42,6 +42,6 @@ export function SearchProgress({ results, countLabel, priceNote }: SearchProgres
 
 const styles = StyleSheet.create({
   // Tall enough for the badge, so that the rows below do not move when the search completes.
-  row: { minHeight: spacing.xxl, marginVertical: -spacing.sm },
+  row: { minHeight: spacing.xxl, marginVertical: -spacing.sm, paddingVertical: spacing.xs },
   bar: { width: 72 },
 });

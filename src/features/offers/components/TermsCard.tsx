@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, Icon, Row, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { spacing } from '@/theme';
 
 export interface Term {
@@ -19,6 +20,7 @@ interface TermsCardProps {
 }
 
 export function TermsCard({ title, badge, terms, footnote }: TermsCardProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <Row gap="sm" justify="space-between" wrap>
@@ -30,12 +32,18 @@ export function TermsCard({ title, badge, terms, footnote }: TermsCardProps) {
       {terms.map(({ icon, label, value, isFavorable }) => (
         <Row key={label} gap="md" accessible>
           <Icon icon={icon} color="caption" />
-          <Row fill wrap justify="space-between" style={styles.texts}>
-            <Text color="secondary">{label}</Text>
-            <Text weight="semibold" color={isFavorable ? 'success' : 'text'}>
+          <View style={[styles.texts, !hasLargeText && styles.inlineTexts]}>
+            <Text color="secondary" style={styles.label}>
+              {label}
+            </Text>
+            <Text
+              weight="semibold"
+              color={isFavorable ? 'success' : 'text'}
+              align={hasLargeText ? 'left' : 'right'}
+            >
               {value}
             </Text>
-          </Row>
+          </View>
         </Row>
       ))}
       {footnote !== undefined && (
@@ -47,4 +55,13 @@ export function TermsCard({ title, badge, terms, footnote }: TermsCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ texts: { columnGap: spacing.md } });
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  inlineTexts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  label: { flexShrink: 0 },
+});

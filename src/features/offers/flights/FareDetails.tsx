@@ -11,7 +11,7 @@ import { formatBagLabel } from './bagLabel';
 import { getFare } from './flightRows';
 
 export function FareDetails({ offer }: { offer: Offer }) {
-  const { t } = useTranslation('flights');
+  const { t } = useTranslation(['flights', 'offers']);
   const fare = getFare(offer);
   const hasBagFee = fare.bagFee === null || Number(fare.bagFee) > 0;
   return (
@@ -22,7 +22,7 @@ export function FareDetails({ offer }: { offer: Offer }) {
         {
           icon: Backpack,
           label: t('detail.cabinBag'),
-          value: t(fare.hasCabinBag ? 'detail.included' : 'detail.personalItemOnly'),
+          value: t(fare.hasCabinBag ? 'offers:detail.included' : 'detail.personalItemOnly'),
           isFavorable: fare.hasCabinBag,
         },
         {

@@ -4,16 +4,18 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Airline, Flight, Leg, Location } from '@/api/schema';
 import { TimeText } from '@/components/common';
-import { Column, Icon, Row, Text } from '@/components/ui';
+import { Column, Row, Text } from '@/components/ui';
 import { OfferLayover } from '@/features/connections';
 import { countDaysBetween, formatDate, formatDuration } from '@/i18n/dates';
 import { getRegionalSettings } from '@/i18n/regionalSettings';
 import { joinDetails } from '@/i18n/text';
-import { COMPACT_FONT_SCALE, createStyles, radius, size, spacing } from '@/theme';
+import { COMPACT_FONT_SCALE, createStyles, radius, spacing, typography } from '@/theme';
 
+import { IconLabel } from '../components/IconLabel';
 import { FLIGHT_AMENITIES } from './amenityIcons';
 
 const DOT_SIZE = 10;
+const LINE_HEIGHT = typography.body.lineHeight;
 
 export interface FlightLookup {
   airportsByCode: Record<string, Location>;
@@ -67,14 +69,22 @@ interface TimelineStopProps extends PropsWithChildren {
 
 function TimelineStop({ time, legStart, airport, line, children }: TimelineStopProps) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
-  const timeWidth = (getRegionalSettings().uses24HourClock ? 46 : 62) * fontScale;
+  const { fontScale } = useWindowDimensions();
+  const timeScale = Math.min(fontScale, COMPACT_FONT_SCALE);
+  const timeWidth = (getRegionalSettings().uses24HourClock ? 46 : 62) * timeScale;
+  // The time and the dot are centred on the city's first line, which scales further than they do.
+  const getTopMargin = (height: number) => (LINE_HEIGHT * fontScale - height) / 2;
   const isOtherDay = countDaysBetween(legStart, time) !== 0;
   return (
     <Row gap="sm" align="stretch">
-      <TimeText isoDateTime={time} weight="bold" isCompact style={{ width: timeWidth }} />
+      <TimeText
+        isoDateTime={time}
+        weight="bold"
+        isCompact
+        style={{ width: timeWidth, marginTop: getTopMargin(LINE_HEIGHT * timeScale) }}
+      />
       <Column align="center" gap="xs">
-        <View style={styles.dot} />
+        <View style={[styles.dot, { marginTop: getTopMargin(DOT_SIZE) }]} />
         {line && <View style={[styles.line, styles[line]]} />}
       </Column>
       <Column fill gap="sm" style={[styles.content, line && styles.spaced]}>
@@ -90,6 +100,7 @@ function TimelineStop({ time, legStart, airport, line, children }: TimelineStopP
 
 function FlightFacts({ flight, airlinesByCode }: Pick<FlightLookup, 'airlinesByCode'> & { flight: Flight }) {
   const { t } = useTranslation('flights');
+  const styles = useStyles();
   return (
     <Column gap="xxs">
       <Text variant="caption" color="caption">
@@ -104,15 +115,10 @@ function FlightFacts({ flight, airlinesByCode }: Pick<FlightLookup, 'airlinesByC
           {t('detail.operatedBy', { airline: airlinesByCode[flight.operatingCarrier].name })}
         </Text>
       )}
-      <Row wrap style={useStyles().amenities}>
+      <Row wrap style={styles.amenities}>
         {FLIGHT_AMENITIES.filter(({ amenity }) => flight.amenities.includes(amenity)).map(
           ({ amenity, icon }) => (
-            <Row key={amenity} gap="xs">
-              <Icon icon={icon} size={size.iconSmall} color="caption" strokeWidth={1.8} />
-              <Text variant="caption" color="caption">
-                {t(`amenities.${amenity}`)}
-              </Text>
-            </Row>
+            <IconLabel key={amenity} variant="caption" icon={icon} label={t(`amenities.${amenity}`)} />
           ),
         )}
       </Row>
@@ -124,7 +130,6 @@ const useStyles = createStyles(colors => ({
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,
-    marginTop: 5,
     borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: colors.accent,

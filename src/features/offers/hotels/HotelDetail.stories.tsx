@@ -3,6 +3,7 @@ import type { Meta, StoryObj } from '@storybook/react';
 import { PhotoViewer, ScreenBody, StackHeader } from '@/components/common';
 import { hotelCriteria, memberHotelResults } from '@dev/fixtures/hotelResults';
 import { noop } from '@dev/stories/noop';
+import { OFFER_DETAIL_ARGS } from '@dev/stories/offerStories';
 
 import { OfferDetailScreenView } from '../screens/OfferDetailScreen.view';
 import type { HotelFilters } from './hotelFilters';
@@ -16,17 +17,11 @@ const meta = {
   title: 'Hotel detail',
   component: OfferDetailScreenView<HotelRow, HotelFilters>,
   args: {
+    ...OFFER_DETAIL_ARGS,
     kind: hotelResultKind,
     criteria: hotelCriteria,
     itemId: row.id,
     results: memberHotelResults,
-    error: null,
-    isStale: false,
-    isRefreshing: false,
-    isOffline: false,
-    onBook: noop,
-    onRefresh: noop,
-    onBack: noop,
   },
 } satisfies Meta<typeof OfferDetailScreenView<HotelRow, HotelFilters>>;
 export default meta;

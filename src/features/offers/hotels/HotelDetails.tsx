@@ -58,7 +58,7 @@ function RoomOptions({ row, offer: selectedOffer, onOfferChange }: OfferDetailPr
             <PricedOption
               key={roomId}
               title={roomName}
-              details={joinDetails(beds, t('detail.sleeps', { count: maxGuests }))}
+              details={joinDetails(t('detail.sleeps', { count: maxGuests }), beds)}
               price={formatPrice(offer.price, offer.currency)}
               isSelected={isSelected}
               onPress={() => onOfferChange(offer)}

@@ -2,32 +2,20 @@ import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
 import { guestHotelResults, hotelCriteria, memberHotelResults } from '@dev/fixtures/hotelResults';
-import { noop } from '@dev/stories/noop';
+import { buildResultsArgs, ResultsWithFilterSheet } from '@dev/stories/offerStories';
 
-import { FilterSheet } from '../components/FilterSheet';
 import { ResultsScreenView } from '../screens/ResultsScreen.view';
-import { EMPTY_HOTEL_FILTERS, filterHotelRows, type HotelFilters } from './hotelFilters';
-import { HotelFilterSections } from './HotelFilterSections';
+import { EMPTY_HOTEL_FILTERS, type HotelFilters } from './hotelFilters';
 import { hotelResultKind } from './hotelResultKind';
-import { buildHotelRows, type HotelRow } from './hotelRows';
+import type { HotelRow } from './hotelRows';
 
 const meta = {
   title: 'Hotel results',
   component: ResultsScreenView<HotelRow, HotelFilters>,
   args: {
+    ...buildResultsArgs(hotelCriteria, memberHotelResults),
     kind: hotelResultKind,
-    criteria: hotelCriteria,
-    results: memberHotelResults,
-    error: null,
     selection: { sortId: 'cheapest', filters: EMPTY_HOTEL_FILTERS },
-    isStale: false,
-    isRefreshing: false,
-    isOffline: false,
-    onSelectionChange: noop,
-    onRowPress: noop,
-    onRefresh: noop,
-    onSignIn: noop,
-    onBack: noop,
   },
 } satisfies Meta<typeof ResultsScreenView<HotelRow, HotelFilters>>;
 export default meta;
@@ -46,29 +34,11 @@ export const SparseListing: Story = {
 };
 
 export const Filters: Story = {
-  render: args => {
-    const filters: HotelFilters = { ...EMPTY_HOTEL_FILTERS, minRating: 8, hasFreeCancellation: true };
-    const rows = buildHotelRows(memberHotelResults);
-    return (
-      <>
-        <ResultsScreenView {...args} />
-        <FilterSheet
-          isOpen
-          matchingCount={filterHotelRows(rows, filters).length}
-          totalCount={rows.length}
-          formatCount={hotelResultKind.formatCount}
-          onReset={noop}
-          onClose={noop}
-        >
-          <HotelFilterSections
-            section="all"
-            results={memberHotelResults}
-            rows={rows}
-            filters={filters}
-            onChange={noop}
-          />
-        </FilterSheet>
-      </>
-    );
+  args: {
+    selection: {
+      sortId: 'cheapest',
+      filters: { ...EMPTY_HOTEL_FILTERS, minRating: 8, hasFreeCancellation: true },
+    },
   },
+  render: args => <ResultsWithFilterSheet {...args} />,
 };

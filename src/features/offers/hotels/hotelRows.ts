@@ -16,7 +16,7 @@ export interface HotelRow extends ResultRow {
   nightCount: number;
 }
 
-/** Moves a rating with few reviews towards the prior, so that a few good reviews do not win. */
+/** Moves a rating with few reviews towards the prior, so that a small sample does not rank first. */
 function estimateRating({ rating, reviewCount }: Hotel): number {
   return (
     ((rating ?? PRIOR_RATING) * reviewCount + PRIOR_RATING * PRIOR_REVIEW_COUNT) /

@@ -4,7 +4,7 @@ import { ApiError } from '@/api/errors';
 import { selfTransferResults } from '@dev/fixtures/connections';
 import { flightCriteria, memberFlightResults } from '@dev/fixtures/flightResults';
 import { multiCityCriteria, multiCityResults } from '@dev/fixtures/multiCity';
-import { noop } from '@dev/stories/noop';
+import { OFFER_DETAIL_ARGS } from '@dev/stories/offerStories';
 
 import type { FlightFilters } from '../flights/flightFilters';
 import { flightResultKind } from '../flights/flightResultKind';
@@ -15,18 +15,11 @@ const meta = {
   title: 'Flight detail',
   component: OfferDetailScreenView<FlightRow, FlightFilters>,
   args: {
+    ...OFFER_DETAIL_ARGS,
     kind: flightResultKind,
     criteria: flightCriteria,
     itemId: 'tap',
     results: memberFlightResults,
-    error: null,
-    isStale: false,
-    isRefreshing: false,
-    isOffline: false,
-    onBook: noop,
-    onShare: noop,
-    onRefresh: noop,
-    onBack: noop,
   },
 } satisfies Meta<typeof OfferDetailScreenView<FlightRow, FlightFilters>>;
 export default meta;

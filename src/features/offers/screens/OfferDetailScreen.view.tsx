@@ -16,9 +16,9 @@ import { Card, Column, Text } from '@/components/ui';
 import type { SearchCriteria } from '@/features/search';
 import { formatPrice } from '@/i18n/money';
 
+import { OfferDetailSkeleton } from '../components/OfferDetailSkeleton';
 import { ProviderOption } from '../components/ProviderOption';
 import { RefreshNotice } from '../components/RefreshNotice';
-import { ResultsSkeleton } from '../components/ResultsEmptyState';
 import { ShareButton } from '../components/ShareButton';
 import { findClosestOffer } from '../offerSelection';
 import type { ResultFilters } from '../resultFilters';
@@ -26,7 +26,7 @@ import type { ResultKind } from '../resultKind';
 import type { ResultRow } from '../resultRows';
 import { getProviderName, type SearchResults } from '../searchResults';
 
-export interface OfferDetailScreenViewProps<Row extends ResultRow, Filters extends ResultFilters> {
+interface OfferDetailScreenViewProps<Row extends ResultRow, Filters extends ResultFilters> {
   kind: ResultKind<Row, Filters>;
   criteria: SearchCriteria;
   itemId: string;
@@ -39,7 +39,7 @@ export interface OfferDetailScreenViewProps<Row extends ResultRow, Filters exten
   isRefreshing: boolean;
   isOffline: boolean;
   onBook: (offer: Offer) => void;
-  onShare?: (offer: Offer) => void;
+  onShare: (offer: Offer) => void;
   onRefresh: () => void;
   onBack: () => void;
 }
@@ -61,7 +61,7 @@ export function OfferDetailScreenView<Row extends ResultRow, Filters extends Res
     <Screen>
       <StackHeader
         {...kind.describeDetail(props.criteria)}
-        actions={selectedOffer && onShare && <ShareButton onPress={() => onShare(selectedOffer)} />}
+        actions={selectedOffer && <ShareButton onPress={() => onShare(selectedOffer)} />}
         onBack={props.onBack}
       />
       {props.isOffline && <OfflineBanner cachedAt={results && Date.parse(results.search.createdAt)} />}
@@ -90,7 +90,7 @@ function MissingOffer<Row extends ResultRow, Filters extends ResultFilters>(
     return <ErrorCard error={props.error} onRetry={props.onRefresh} />;
   }
   if (!props.results?.isComplete) {
-    return <ResultsSkeleton RowSkeleton={props.kind.RowSkeleton} />;
+    return <OfferDetailSkeleton RowSkeleton={props.kind.RowSkeleton} />;
   }
   return (
     <StateCard

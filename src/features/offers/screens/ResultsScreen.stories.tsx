@@ -1,10 +1,9 @@
 import type { Meta, StoryObj } from '@storybook/react';
 
 import { ApiError } from '@/api/errors';
-import { WatchPriceButtonView } from '@/features/alerts';
 import { LaterFlightsBanner } from '@/features/connections';
-import { selfTransferResults } from '@dev/fixtures/connections';
 import { ForecastBanner } from '@/features/forecast';
+import { selfTransferResults } from '@dev/fixtures/connections';
 import {
   buildProviderStatuses,
   flightCriteria,
@@ -13,9 +12,8 @@ import {
 } from '@dev/fixtures/flightResults';
 import { multiCityCriteria, multiCityResults, nearbyCriteria, nearbyResults } from '@dev/fixtures/multiCity';
 import { noop } from '@dev/stories/noop';
+import { buildResultsArgs, ResultsWithFilterSheet } from '@dev/stories/offerStories';
 
-import { FilterSheet } from '../components/FilterSheet';
-import { ShareButton } from '../components/ShareButton';
 import { EMPTY_FLIGHT_FILTERS, type FlightFilters } from '../flights/flightFilters';
 import { flightResultKind } from '../flights/flightResultKind';
 import type { FlightRow } from '../flights/flightRows';
@@ -25,26 +23,11 @@ const meta = {
   title: 'Flight results',
   component: ResultsScreenView<FlightRow, FlightFilters>,
   args: {
+    ...buildResultsArgs(flightCriteria, guestFlightResults),
     kind: flightResultKind,
-    criteria: flightCriteria,
-    results: guestFlightResults,
-    error: null,
     banner: <ForecastBanner criteria={flightCriteria} onPress={noop} />,
-    headerActions: (
-      <>
-        <WatchPriceButtonView placement="header" isWatching={false} isPending={false} onPress={noop} />
-        <ShareButton onPress={noop} />
-      </>
-    ),
     selection: { sortId: 'cheapest', filters: EMPTY_FLIGHT_FILTERS },
-    isStale: false,
-    isRefreshing: false,
-    isOffline: false,
-    onSelectionChange: noop,
-    onRowPress: noop,
-    onRefresh: noop,
-    onSignIn: noop,
-    onBack: noop,
+    onCompareDates: noop,
   },
 } satisfies Meta<typeof ResultsScreenView<FlightRow, FlightFilters>>;
 export default meta;
@@ -62,36 +45,18 @@ export const Arriving: Story = {
 export const Member: Story = { args: { results: memberFlightResults } };
 
 export const Filters: Story = {
-  render: args => {
-    const filters: FlightFilters = {
-      ...EMPTY_FLIGHT_FILTERS,
-      stopCategories: [0],
-      maxPrice: 660,
-      departureWindows: [['day', 'evening']],
-    };
-    const rows = flightResultKind.buildRows(guestFlightResults);
-    return (
-      <>
-        <ResultsScreenView {...args} />
-        <FilterSheet
-          isOpen
-          matchingCount={2}
-          totalCount={rows.length}
-          formatCount={flightResultKind.formatCount}
-          onReset={noop}
-          onClose={noop}
-        >
-          <flightResultKind.FilterSections
-            section="all"
-            results={guestFlightResults}
-            rows={rows}
-            filters={filters}
-            onChange={noop}
-          />
-        </FilterSheet>
-      </>
-    );
+  args: {
+    selection: {
+      sortId: 'cheapest',
+      filters: {
+        ...EMPTY_FLIGHT_FILTERS,
+        stopCategories: [0],
+        maxPrice: 660,
+        departureWindows: [['day', 'evening']],
+      },
+    },
   },
+  render: args => <ResultsWithFilterSheet {...args} />,
 };
 
 export const Loading: Story = { args: { results: undefined } };
@@ -122,24 +87,20 @@ export const TimedOut: Story = { args: { results: undefined, error: new ApiError
 export const Offline: Story = { args: { isOffline: true } };
 
 export const MultiCity: Story = {
-  args: {
-    criteria: multiCityCriteria,
-    headerActions: <ShareButton onPress={noop} />,
-    results: multiCityResults,
-    banner: null,
-  },
+  args: { ...buildResultsArgs(multiCityCriteria, multiCityResults), banner: null, onCompareDates: undefined },
 };
 
 export const NearbyAirports: Story = {
-  args: { criteria: nearbyCriteria, results: nearbyResults, banner: null },
+  args: { ...buildResultsArgs(nearbyCriteria, nearbyResults), banner: null, onCompareDates: undefined },
 };
+
 export const LaterFlights: Story = {
   args: {
     results: selfTransferResults,
     banner: <LaterFlightsBanner criteria={flightCriteria} />,
     selection: {
       sortId: 'cheapest',
-      filters: { ...flightResultKind.emptyFilters, departsAfter: '2027-03-09T17:15:00-05:00' },
+      filters: { ...EMPTY_FLIGHT_FILTERS, departsAfter: '2027-03-09T17:15:00-05:00' },
     },
   },
 };

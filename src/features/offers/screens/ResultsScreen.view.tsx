@@ -5,16 +5,26 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorCard, Notice, OfflineBanner, Screen, ScreenBody, StackHeader } from '@/components/common';
+import {
+  ErrorCard,
+  Notice,
+  OfflineBanner,
+  Screen,
+  ScreenBody,
+  StackHeader,
+  StateCard,
+} from '@/components/common';
 import { Chip, ChipRow, UnderlineTabs } from '@/components/ui';
 import { describeSearch, type SearchCriteria } from '@/features/search';
 import { formatPrice } from '@/i18n/money';
 import { joinDetails } from '@/i18n/text';
 
 import { FilterSheet } from '../components/FilterSheet';
+import { LockedDealsBanner } from '../components/LockedDealsBanner';
+import { NoOffersCard } from '../components/NoOffersCard';
 import { RefreshNotice } from '../components/RefreshNotice';
 import { ResultList } from '../components/ResultList';
-import { ResultsEmptyState, ResultsSkeleton } from '../components/ResultsEmptyState';
+import { ResultsSkeleton } from '../components/ResultsSkeleton';
 import { SearchProgress } from '../components/SearchProgress';
 import { selectRows, type ResultSelection } from '../hooks/useResultSelection';
 import { countActiveFilters, type ResultFilters } from '../resultFilters';
@@ -52,18 +62,37 @@ export function ResultsScreenView<Row extends ResultRow, Filters extends ResultF
     <Screen>
       <StackHeader title={title} subtitle={subtitle} actions={props.headerActions} onBack={props.onBack} />
       {props.isOffline && <OfflineBanner cachedAt={results && Date.parse(results.search.createdAt)} />}
-      {results && (results.offers.length > 0 || !error) ? (
+      {results && (results.offers.length > 0 || !(error || results.isComplete)) ? (
         <LoadedResults {...props} results={results} />
       ) : (
         <ScreenBody>
-          {error ? (
-            <ErrorCard error={error} onRetry={props.onRefresh} />
-          ) : (
-            <ResultsSkeleton RowSkeleton={props.kind.RowSkeleton} />
-          )}
+          <MissingResults {...props} />
         </ScreenBody>
       )}
     </Screen>
+  );
+}
+
+function MissingResults<Row extends ResultRow, Filters extends ResultFilters>(
+  props: ResultsScreenViewProps<Row, Filters>,
+) {
+  const { results, error, onRefresh } = props;
+  if (error) {
+    return <ErrorCard error={error} onRetry={onRefresh} />;
+  }
+  if (!results) {
+    return <ResultsSkeleton RowSkeleton={props.kind.RowSkeleton} />;
+  }
+  return (
+    <>
+      <NoOffersCard
+        results={results}
+        onCompareDates={props.onCompareDates}
+        onChangeSearch={props.onBack}
+        onRetry={onRefresh}
+      />
+      <LockedDealsBanner count={results.lockedDealCount} onSignIn={props.onSignIn} />
+    </>
   );
 }
 
@@ -98,7 +127,7 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
     const names = listUnansweredProviderNames(shownResults).join(', ');
     return (
       <>
-        {(shownResults.offers.length > 0 || !shownResults.isComplete) && props.banner}
+        {props.banner}
         {names !== '' && shownResults.offers.length > 0 && (
           <Notice icon={CircleAlert} message={t('unanswered', { names })} />
         )}
@@ -143,14 +172,16 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
         RowCard={kind.RowCard}
         renderHeader={renderListHeader}
         emptyState={
-          <ResultsEmptyState
-            results={results}
-            unfilteredCountLabel={kind.formatCount(allRows.length)}
-            RowSkeleton={kind.RowSkeleton}
-            onResetFilters={resetFilters}
-            onRetry={onRefresh}
-            onChangeSearch={props.onBack}
-          />
+          results.isComplete ? (
+            <StateCard
+              icon={SlidersHorizontal}
+              title={t('noMatches.title')}
+              message={t('noMatches.message', { results: kind.formatCount(allRows.length) })}
+              action={{ label: t('noMatches.action'), onPress: resetFilters }}
+            />
+          ) : (
+            <ResultsSkeleton RowSkeleton={kind.RowSkeleton} />
+          )
         }
         isRefreshing={props.isRefreshing}
         onRefresh={onRefresh}
