@@ -7,38 +7,16 @@ import { ErrorCard } from '@/components/common';
 import { ListRow, Skeleton, SkeletonBlock, Text, TextField } from '@/components/ui';
 import { spacing } from '@/theme';
 
+import { filterOptions, type SearchableOption } from './optionSearch';
 import { Popup, type PopupProps } from './Popup';
-
-interface Option {
-  value: string;
-  label: string;
-  detail?: string;
-}
 
 interface OptionSearchPopupProps extends PopupProps {
   /** Undefined until the options have loaded. */
-  options?: Option[];
+  options?: SearchableOption[];
   error: Error | null;
   value: string;
   onRetry: () => void;
   onSelect: (value: string) => void;
-}
-
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s.'’-]/g, '')
-    .toLowerCase();
-}
-
-/** Lists first the option whose value is the query, or the selected option while there is no query. */
-function filterOptions(options: Option[], text: string, selectedValue: string): Option[] {
-  const query = normalizeText(text);
-  const isFirst = (option: Option) => normalizeText(option.value) === (query || normalizeText(selectedValue));
-  return [
-    ...options.filter(isFirst),
-    ...options.filter(option => !isFirst(option) && normalizeText(option.label).includes(query)),
-  ];
 }
 
 function EmptyList({ options, error, onRetry }: OptionSearchPopupProps) {

@@ -40,6 +40,16 @@ it('sends a new traveller without a passport', async () => {
   });
 });
 
+it('finds a nationality by another name of the country', async () => {
+  await renderTravellers();
+  await pressAndSettle('Add traveller');
+  await pressAndSettle(/^Nationality/);
+
+  await fillField('Search', 'usa');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('United States');
+});
+
 it('lists a saved change', async () => {
   await renderEditedForm();
 

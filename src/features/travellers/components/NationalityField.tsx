@@ -6,6 +6,7 @@ import { PickerField } from '@/components/form';
 import { OptionSearchPopup } from '@/components/modals';
 
 import { useCountries } from '../api';
+import { COUNTRY_ALIASES } from '../countryAliases';
 import type { TravellerFormValues } from '../travellerForm';
 
 interface NationalityFieldProps {
@@ -40,7 +41,11 @@ export function NationalityField({ control, savedName }: NationalityFieldProps) 
       <OptionSearchPopup
         isOpen={isOpen}
         title={t('fields.nationality')}
-        options={countries.data?.map(({ code, name }) => ({ value: code, label: name }))}
+        options={countries.data?.map(({ code, name }) => ({
+          value: code,
+          label: name,
+          aliases: COUNTRY_ALIASES[code],
+        }))}
         error={countries.error}
         value={field.value}
         onRetry={countries.refetch}
