@@ -21,8 +21,10 @@ interface NoticeProps {
 export function Notice({ icon, message, tone = 'warning', isCompact, action, dismissal }: NoticeProps) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  // The accent tint is indistinguishable from the light page.
+  const backgroundColor = tone === 'accent' ? colors.accentRange : colors[`${tone}Tint`];
   return (
-    <Row style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Row style={[styles.notice, { backgroundColor }]}>
       <Row fill wrap justify="flex-end" style={styles.content}>
         <Row gap="sm" style={[styles.message, hasLargeText && styles.fullWidth]}>
           <Icon icon={icon} color={tone} />

@@ -39,5 +39,5 @@ const useStyles = createStyles(colors => ({
   outerCircle: { padding: spacing.md, borderRadius: radius.pill, backgroundColor: colors.accentTint },
   innerCircle: { padding: spacing.md, borderRadius: radius.pill, backgroundColor: colors.accentRange },
   texts: { alignSelf: 'stretch' },
-  action: { maxWidth: '100%' },
+  action: { minWidth: '40%', maxWidth: '100%' },
 }));

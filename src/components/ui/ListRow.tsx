@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { joinDetails } from '@/i18n/text';
 import { size, spacing, type ColorName } from '@/theme';
 
@@ -34,11 +35,12 @@ export function ListRow({
   selection,
   onPress,
 }: ListRowProps) {
+  const isValueBelow = useHasLargeText() && subtitle !== undefined;
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, isValueBelow && styles.fullWidth]}>
           <Text variant="value" weight={subtitle ? 'semibold' : 'medium'} color={titleColor}>
             {title}
           </Text>
@@ -88,4 +90,5 @@ const styles = StyleSheet.create({
   // The value moves below the titles when it would leave them less than half of the width.
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   titles: { flexGrow: 1, flexBasis: '55%' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -42,7 +42,7 @@ export function formatPollDetails(poll: Poll): string {
   return joinDetails(
     formatOwner(poll),
     t('polls:voteCount', { count: poll.voteCount }),
-    priceTimes.length > 0 && t('polls:pricesFrom', { time: formatInstant(Math.min(...priceTimes)) }),
+    priceTimes.length > 0 && t('polls:pricesAsOf', { time: formatInstant(Math.min(...priceTimes)) }),
   );
 }
 

@@ -12,7 +12,7 @@ interface BreakdownRowProps {
 
 export function BreakdownRow({ label, value, isFavorable, isTotal }: BreakdownRowProps) {
   return (
-    <Row accessible wrap justify="space-between" style={styles.row}>
+    <Row accessible wrap style={styles.row}>
       <Text variant={isTotal ? 'title' : 'body'} color={isTotal ? 'text' : 'secondary'}>
         {label}
       </Text>
@@ -21,6 +21,7 @@ export function BreakdownRow({ label, value, isFavorable, isTotal }: BreakdownRo
         weight={isTotal ? 'bold' : 'semibold'}
         color={isFavorable ? 'success' : 'text'}
         isTabular
+        style={styles.value}
       >
         {value}
       </Text>
@@ -28,4 +29,8 @@ export function BreakdownRow({ label, value, isFavorable, isTotal }: BreakdownRo
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: spacing.lg } });
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.lg },
+  // Keeps an amount in its column when it wraps below the label.
+  value: { marginLeft: 'auto' },
+});

@@ -76,7 +76,7 @@ export function OptionCard(props: OptionCardProps) {
       />
       <ResultLayout gap="sm">
         <Column fill={!hasLargeText}>
-          <Row gap="sm" wrap>
+          <Row gap="xs" wrap>
             <Text variant="headline" isTabular>
               {formatPrice(option.price, option.currency)}
             </Text>

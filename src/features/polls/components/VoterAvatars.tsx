@@ -20,5 +20,5 @@ export function VoterAvatars({ names }: { names: string[] }) {
 
 const useStyles = createStyles(colors => ({
   ring: { padding: spacing.xxs, borderRadius: radius.pill, backgroundColor: colors.card },
-  overlapping: { marginLeft: -spacing.sm },
+  overlapping: { marginLeft: -10 },
 }));
