@@ -3,7 +3,7 @@
 import uuid
 from functools import cache
 
-from sqlalchemy import ColumnElement, ForeignKeyConstraint, Table, or_, select, tuple_
+from sqlalchemy import ColumnElement, ForeignKeyConstraint, Table, select, tuple_, union
 
 from farewing.auth.models import User
 from farewing.models import load_metadata
@@ -42,4 +42,8 @@ def build_owner_condition(table: Table, user_id: uuid.UUID) -> ColumnElement[boo
         parent_columns = [element.column for element in key.elements]
         parent_rows = select(*parent_columns).where(build_owner_condition(key.referred_table, user_id))
         conditions.append(tuple_(*key.columns).in_(parent_rows))
-    return or_(*conditions)
+    if len(conditions) == 1:
+        return conditions[0]
+    # With OR in place of UNION, PostgreSQL scans the rows of every user.
+    owned_rows = union(*(select(*table.primary_key).where(condition) for condition in conditions))
+    return tuple_(*table.primary_key).in_(owned_rows)

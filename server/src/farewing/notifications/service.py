@@ -39,8 +39,9 @@ def create_notifications(context: Context, session: Session, drafts: Sequence[No
         for row in session.scalars(select(MutedCategory).where(MutedCategory.user_id == any_(user_ids)))
     }
     now = datetime.now(UTC)
-    created_ids = session.scalars(
-        insert(StoredNotification).on_conflict_do_nothing().returning(StoredNotification.id),
+    # RETURNING would join the rows into one long statement, which the driver takes far longer to parse.
+    result = session.connection().execute(
+        insert(StoredNotification).on_conflict_do_nothing().execution_options(preserve_rowcount=True),
         [
             {
                 "user_id": draft.user_id,
@@ -56,10 +57,10 @@ def create_notifications(context: Context, session: Session, drafts: Sequence[No
             }
             for draft in drafts
         ],
-    ).all()
-    if created_ids:
+    )
+    if result.rowcount:
         run_after_commit(session, lambda: context.adapters.task_queue.enqueue_task(DELIVERY_TASK_NAME))
-    return len(created_ids)
+    return result.rowcount
 
 
 def create_notification(context: Context, session: Session, draft: NotificationDraft) -> bool:
