@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from farewing.auth.models import User
+from farewing.auth.users import serialize_user_changes
 from farewing.context import Context
 from farewing.errors import ConflictError, NotFoundError
 from farewing.flight_status.models import StoredTrackedFlight
@@ -47,7 +47,7 @@ def save_tracked_flight(
     context: Context, user_id: uuid.UUID, request: TrackFlightRequest, status: FlightStatus
 ) -> TrackedFlight:
     with context.database.begin() as session:
-        session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+        serialize_user_changes(session, user_id)
         rows = load_tracked_rows(session, user_id)
         row = next((row for row in rows if row.flight_key in status.flight_keys), None)
         if row is None:

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from farewing.auth.models import User
+from farewing.auth.users import serialize_user_changes
 from farewing.context import Context
 from farewing.flight_status.watching import watch_trip_flights
 from farewing.realtime.events import TripsChangedEvent
@@ -21,7 +21,7 @@ def change_trips(context: Context, user_id: uuid.UUID) -> Iterator[Session]:
     It locks the user's row, so that concurrent changes cannot create one booking or trip twice.
     """
     with context.database.begin() as session:
-        session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+        serialize_user_changes(session, user_id)
         previous_tokens = load_share_tokens(session, user_id)
         yield session
         watch_trip_flights(session, user_id)
