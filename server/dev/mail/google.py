@@ -89,7 +89,7 @@ class FakeGoogle:
         headers: dict[str, str] | None = None,
         **_: object,
     ) -> tuple[object, bytes]:
-        from httplib2 import Response  # type: ignore[import-untyped]
+        from httplib2 import Response
 
         form = body.decode() if isinstance(body, bytes) else body
         fields = dict(parse_qsl(urlsplit(uri).query) + parse_qsl(form or ""))

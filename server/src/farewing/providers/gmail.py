@@ -7,7 +7,7 @@ from typing import TYPE_CHECKING
 from farewing.settings import GoogleOAuthClient
 
 if TYPE_CHECKING:
-    from httplib2 import Http  # type: ignore[import-untyped]
+    from httplib2 import Http
 
 GMAIL_SCOPE = "https://www.googleapis.com/auth/gmail.readonly"
 REQUEST_TIMEOUT_SECONDS = 15

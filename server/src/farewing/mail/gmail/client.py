@@ -10,10 +10,10 @@ from urllib.parse import urlencode
 
 from google.auth.exceptions import GoogleAuthError, RefreshError
 from google.oauth2.credentials import Credentials
-from google_auth_httplib2 import AuthorizedHttp  # type: ignore[import-untyped]
-from googleapiclient.discovery import build  # type: ignore[import-untyped]
-from googleapiclient.errors import HttpError  # type: ignore[import-untyped]
-from httplib2 import HttpLib2Error  # type: ignore[import-untyped]
+from google_auth_httplib2 import AuthorizedHttp
+from googleapiclient.discovery import build
+from googleapiclient.errors import HttpError
+from httplib2 import HttpLib2Error
 
 from farewing.providers.gmail import GMAIL_SCOPE, GmailEndpoint
 from farewing.providers.http import ProviderError

@@ -3,7 +3,7 @@
 import threading
 from dataclasses import dataclass
 
-import pypdfium2  # type: ignore[import-untyped]
+import pypdfium2
 
 from farewing.mail.extraction.limits import MAX_PDF_PAGE_COUNT
 
