@@ -1,5 +1,6 @@
-@font-face { font-family: Pretendard; font-weight: 400; font-display: swap; src: url(Pretendard-Regular.latin.woff2); }
-@font-face { font-family: Pretendard; font-weight: 700; font-display: swap; src: url(Pretendard-Bold.latin.woff2); }
+/* Subsets of assets/fonts: pyftsubset FILE --unicodes=20-24F,1E00-1EFF,2000-22FF --layout-features+=tnum --flavor=woff2 */
+@font-face { font-family: "Farewing Sans"; font-weight: 400; font-display: swap; src: url(FarewingSans-Regular.latin.woff2); }
+@font-face { font-family: "Farewing Sans"; font-weight: 700; font-display: swap; src: url(FarewingSans-Bold.latin.woff2); }
 
 /* The colours and sizes of the app's theme. */
 :root {
@@ -56,9 +57,7 @@
 body {
   background: var(--page);
   color: var(--text);
-  font: 14px/1.45 Pretendard, system-ui, sans-serif;
-  /* Pretendard would otherwise draw "7x2" with a multiplication sign. */
-  font-variant-ligatures: none;
+  font: 14px/1.45 "Farewing Sans", system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 
