@@ -15,6 +15,7 @@ from tests.polls.factories import (
     submit_form,
     vote_by_email_code,
 )
+from tests.search.factories import DEPARTURE_DATE, StubOfferProvider, build_batch, build_flight, build_offer
 
 
 def test_page_has_a_link_preview(client, poll):
@@ -23,6 +24,31 @@ def test_page_has_a_link_preview(client, poll):
     assert '<meta property="og:title" content="Which flight to Rome?">' in page
     assert '<meta property="og:description" content="Maya is planning a trip.' in page
     assert "/static/poll-preview.png" in page
+
+
+@pytest.fixture
+def self_transfer_page(create_client, owner):
+    flights = [
+        build_flight(carrier="EI", destination="DUB", arrivalAt=f"{DEPARTURE_DATE}T19:00:00Z"),
+        build_flight(
+            carrier="FR",
+            origin="DUB",
+            departureAt=f"{DEPARTURE_DATE}T21:00:00Z",
+            arrivalAt=f"{DEPARTURE_DATE}T23:55:00Z",
+            isSelfTransfer=True,
+        ),
+    ]
+    batch = build_batch(build_offer(), legs=[{"id": "outbound", "flights": flights}])
+    client = create_client(offer_providers=[StubOfferProvider("alpha", batch)])
+    return get_page(client, post_poll(client, owner, find_offer_ids(client, owner, 500)).json()).text
+
+
+def test_flight_option_names_its_airlines(self_transfer_page):
+    assert ">Aer Lingus, Ryanair<" in self_transfer_page
+
+
+def test_flight_option_warns_of_a_self_transfer(self_transfer_page):
+    assert "Self-transfer" in self_transfer_page
 
 
 def test_title_and_names_stay_text(client, owner):

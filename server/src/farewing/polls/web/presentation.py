@@ -50,8 +50,8 @@ def describe_price_age(poll: Poll, now: datetime) -> str | None:
         return None
     age = now - min(option.priced_at for option in poll.options)
     if age < timedelta(minutes=1):
-        return "prices from just now"
-    return f"prices from {format_timedelta(age, threshold=1, locale='en')} ago"
+        return "prices checked just now"
+    return f"prices checked {format_timedelta(age, threshold=1, locale='en')} ago"
 
 
 def describe_result(poll: Poll) -> str:
@@ -77,6 +77,16 @@ def find_main_airline(snapshot: OfferSnapshot, leg: Leg) -> Airline:
     return next(airline for airline in snapshot.airlines if airline.code == carrier)
 
 
+def list_airline_names(snapshot: OfferSnapshot) -> list[str]:
+    names_by_code = {airline.code: airline.name for airline in snapshot.airlines}
+    names = [names_by_code[flight.carrier] for leg in snapshot.legs for flight in leg.flights]
+    return list(dict.fromkeys(names))
+
+
+def has_self_transfer(snapshot: OfferSnapshot) -> bool:
+    return any(flight.is_self_transfer for leg in snapshot.legs for flight in leg.flights)
+
+
 def select_avatar_color(name: str) -> int:
     return sum(map(ord, name)) % AVATAR_COLOR_COUNT
 
@@ -98,5 +108,7 @@ def build_page_values(poll: Poll, now: datetime) -> dict[str, object]:
         "format_dates": format_dates,
         "format_minutes": lambda minutes: format_duration(timedelta(minutes=minutes)),
         "format_price": format_price,
+        "has_self_transfer": has_self_transfer,
+        "list_airline_names": list_airline_names,
         "select_avatar_color": select_avatar_color,
     }

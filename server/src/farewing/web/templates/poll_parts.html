@@ -30,7 +30,11 @@
 
 {% macro flight_item(snapshot) %}
 {% for leg in snapshot.legs %}{{ leg_line(snapshot, leg) }}{% endfor %}
-{% if snapshot.offer.payload.bag_fee is none %}<p><span class="badge warning">Bag fee not included</span></p>{% endif %}
+<p class="row">
+  <span class="caption">{{ list_airline_names(snapshot) | join(", ") }}</span>
+  {% if has_self_transfer(snapshot) %}<span class="badge warning">Self-transfer</span>{% endif %}
+  {% if snapshot.offer.payload.bag_fee is none %}<span class="badge warning">Bag fee not included</span>{% endif %}
+</p>
 {% endmacro %}
 
 {% macro hotel_item(hotel, rate) %}

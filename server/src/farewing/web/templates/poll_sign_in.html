@@ -36,7 +36,7 @@
   <p class="caption">This creates a Farewing account. If you already have one, your vote appears under its name.</p>
   {% else %}
   <h1>Check your e-mail</h1>
-  <p class="secondary">We sent a 6-digit code to <bdi>{{ form.email }}</bdi>.</p>
+  <p class="secondary">We sent a 6-digit code to <bdi>{{ form.email | trim }}</bdi>.</p>
   <input type="hidden" name="name" value="{{ form.name }}">
   <input type="hidden" name="email" value="{{ form.email }}">
   {{ text_field("code", "Code", inputmode="numeric", autocomplete="one-time-code", maxlength=32, autofocus="") }}
