@@ -1,6 +1,7 @@
 import pytest
 
-from farewing.locations.service import search_locations
+from farewing.locations.areas import AREAS
+from farewing.locations.service import find_airport, search_locations
 
 
 def search_codes(query):
@@ -20,6 +21,11 @@ def search_codes(query):
         ("bost", "BOS"),
         ("  Rome ", "ROM"),
         ("münchen", "MUC"),
+        ("roma", "ROM"),
+        ("wien", "VIE"),
+        ("victoria", "YYJ"),
+        ("Maui", "OGG"),
+        ("bali", "DPS"),
         ("heathrow", "LHR"),
         ("guatemala city", "GUA"),
         ("newyork", "NYC"),
@@ -29,6 +35,10 @@ def search_codes(query):
 )
 def test_best_match_is_first(query, expected_code):
     assert search_codes(query)[0] == expected_code
+
+
+def test_every_airport_of_an_area_is_in_the_catalog():
+    assert [code for area in AREAS.values() for code in area.airport_codes if not find_airport(code)] == []
 
 
 def test_city_is_followed_by_its_airports():

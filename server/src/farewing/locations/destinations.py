@@ -4,10 +4,10 @@ from functools import lru_cache
 from typing import Literal
 
 from farewing.errors import InvalidInputError
+from farewing.locations.areas import find_area
 from farewing.locations.catalog import get_catalog
 from farewing.locations.distance import compute_distance_km
 from farewing.locations.index import tokenize_text
-from farewing.locations.main_towns import find_main_towns
 from farewing.locations.schemas import Location
 from farewing.locations.service import MAX_RESULT_COUNT, find_location, search_locations
 from farewing.locations.towns import find_town, search_towns
@@ -29,6 +29,11 @@ def require_destination(code: str, field_name: str) -> Location:
     return destination
 
 
+def find_area_towns(query: str) -> list[Location]:
+    area = find_area(query)
+    return [town for town_query in area.town_queries for town in search_towns(town_query, 1)] if area else []
+
+
 def find_served_towns(airport: Location, query: str) -> list[Location]:
     """Return the airport's town if `query` is part of the airport's name, as an island's name often is."""
     if not set(tokenize_text(query)) <= set(tokenize_text(airport.name)):
@@ -45,7 +50,7 @@ def search_destinations(query: str, kind: Literal["hotel", "car"]) -> list[Locat
         for location in search_locations(query)
         if location.kind == "airport" and get_catalog()[location.code].rank
     ][:MAX_AIRPORT_COUNT]
-    towns = find_main_towns(query) + (find_served_towns(airports[0], query) if airports else [])
+    towns = find_area_towns(query) + (find_served_towns(airports[0], query) if airports else [])
     towns += search_towns(query, MAX_RESULT_COUNT - len(airports) - len(towns))
     if not towns:
         return airports

@@ -16,6 +16,7 @@ from farewing.locations.schemas import Location
 CODE_WEIGHT = 2.0
 CITY_WEIGHT = 1.0
 NAME_WEIGHT = 0.8
+WHOLE_ALIAS_WEIGHT = 0.7
 ALIAS_WEIGHT = 0.55
 AREA_WEIGHT = 0.45
 
@@ -41,8 +42,9 @@ class LocationIndex:
 
     def __init__(self, entries: Iterable[CatalogEntry]) -> None:
         self._entries = {entry.location.code: entry for entry in entries}
-        self._city_tokens = {
-            code: tokenize_text(entry.location.city) for code, entry in self._entries.items()
+        self._city_names = {
+            code: {" ".join(tokenize_text(name)) for name in (entry.location.city, *entry.aliases)}
+            for code, entry in self._entries.items()
         }
         self._weights_by_word: dict[str, dict[str, float]] = defaultdict(dict)
         for entry in self._entries.values():
@@ -53,16 +55,16 @@ class LocationIndex:
         tokens = tokenize_text(query)
         if not tokens:
             return []
+        joined_query = " ".join(tokens)
         token_scores = [self._score_token(token) for token in tokens]
         matching_codes = set(token_scores[0]).intersection(*token_scores[1:])
 
         def score_entry(code: str) -> tuple[float, str]:
             rank = self._entries[code].rank
             score = sum(scores[code] for scores in token_scores) / len(tokens)
-            score += rank**0.5 if rank else -NO_SERVICE_PENALTY
-            if self._city_tokens[code] == tokens:
-                score += WHOLE_CITY_NAME_BONUS
-            return score, code
+            if joined_query in self._city_names[code]:
+                score = max(score, WHOLE_ALIAS_WEIGHT) + WHOLE_CITY_NAME_BONUS
+            return score + (rank**0.5 if rank else -NO_SERVICE_PENALTY), code
 
         return [self._entries[code].location for code in heapq.nlargest(limit, matching_codes, score_entry)]
 
@@ -72,7 +74,7 @@ class LocationIndex:
         for text, weight in [
             (f"{location.country} {location.country_code} {location.region or ''}", AREA_WEIGHT),
             (" ".join(entry.aliases), ALIAS_WEIGHT),
-            ("".join(self._city_tokens[location.code]), NAME_WEIGHT),
+            ("".join(tokenize_text(location.city)), NAME_WEIGHT),
             (location.name, NAME_WEIGHT),
             (location.city, CITY_WEIGHT),
         ]:

@@ -1,5 +1,6 @@
 from functools import cache, lru_cache
 
+from farewing.locations.areas import find_area
 from farewing.locations.catalog import get_catalog
 from farewing.locations.index import LocationIndex
 from farewing.locations.schemas import Location
@@ -30,7 +31,8 @@ def get_location_index() -> LocationIndex:
 @lru_cache(maxsize=10_000)
 def search_locations(query: str) -> list[Location]:
     """Return the best matches first, each city followed by its airports."""
-    codes: list[str] = []
+    area = find_area(query)
+    codes = list(area.airport_codes) if area else []
     for location in get_location_index().search(query, MAX_RESULT_COUNT):
         if len(location.airport_codes) > 1:
             codes.append(location.code)
