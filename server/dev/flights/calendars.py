@@ -1,8 +1,9 @@
 """One fake provider's lowest fares. Each equals the cheapest public offer of the matching search."""
 
 import heapq
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from functools import cache, lru_cache
+from zoneinfo import ZoneInfo
 
 from dev.exchange_rates import convert_from_usd
 from dev.flights.fares import MarketLeg, compute_market_fare_usd, get_provider_markup
@@ -78,10 +79,16 @@ def summarize_cheapest_outbound(legs: list[MarketLeg]) -> LegSummary | None:
     )
 
 
+def list_future_dates(query: FareQuery) -> tuple[date, ...]:
+    """Omit the origin's current date, whose cheapest flight may have left."""
+    local_today = datetime.now(ZoneInfo(get_location(query.origin).tz)).date()
+    return tuple(day for day in query.list_departure_dates() if day > local_today)
+
+
 def generate_fare_calendar(profile: ProviderProfile, query: FareCalendarQuery, today: date) -> FareBatch:
     trips = [
         build_market_legs(query.origin, query.destination, departure_date, query.nights)
-        for departure_date in query.list_departure_dates()
+        for departure_date in list_future_dates(query)
     ]
     return FareBatch(
         fares=[build_fare(profile, legs, query.cabin, today) for legs in trips if has_itineraries(legs)]
@@ -123,7 +130,8 @@ def list_cheapest_trips(
 
 
 def generate_destination_fares(profile: ProviderProfile, query: FareQuery, today: date) -> FareBatch:
-    trips = list_cheapest_trips(query.origin, tuple(query.list_departure_dates()), query.nights, today)
+    departure_dates = list_future_dates(query)
+    trips = list_cheapest_trips(query.origin, departure_dates, query.nights, today) if departure_dates else []
     trips = sorted(trips, key=lambda legs: compute_market_fare_usd(legs, "economy", today))
     fares = [build_fare(profile, legs, query.cabin, today) for legs in trips]
     for fare, legs in zip(fares, trips[:DESCRIBED_FARE_COUNT], strict=False):

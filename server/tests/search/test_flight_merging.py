@@ -1,7 +1,11 @@
-from datetime import timedelta
+import json
+from datetime import datetime, timedelta
 
 import pytest
 
+from farewing.search.flights.merger import FlightMerger
+from farewing.search.flights.query import build_flight_query
+from farewing.search.flights.schemas import FlightSearchRequest
 from tests.search.factories import (
     DEPARTURE_DATE,
     StubOfferProvider,
@@ -101,3 +105,24 @@ def test_provider_with_only_invalid_offers_is_reported_as_failed(create_client_w
 
 def test_provider_without_offers_is_reported_as_answered(create_client_with_batch):
     assert get_provider_states(run_search(create_client_with_batch(build_batch()))) == {"alpha": "answered"}
+
+
+def merge_at(now, batch):
+    query = build_flight_query(FlightSearchRequest.model_validate(build_search_request()), "USD", now)
+    return FlightMerger(query, {}, now).merge_batch(json.dumps(batch).encode())
+
+
+def test_flight_that_has_left_is_omitted():
+    later_leg = build_leg("later", number=617, departureAt=f"{DEPARTURE_DATE}T16:00:00Z")
+    offers = [build_offer(), build_offer(legIds=["later"], reference="later")]
+    now = datetime.fromisoformat(f"{DEPARTURE_DATE}T15:00:00Z")
+
+    merged_batch = merge_at(now, build_batch(*offers, legs=[build_leg(), later_leg]))
+
+    assert [offer.source.reference for offer in merged_batch.offers] == ["later"]
+
+
+def test_response_with_only_departed_flights_counts_as_empty():
+    now = datetime.fromisoformat(f"{DEPARTURE_DATE}T15:00:00Z")
+
+    assert merge_at(now, build_batch(build_offer())).received_offer_count == 0

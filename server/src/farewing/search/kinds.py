@@ -40,7 +40,7 @@ def list_query_locations(query: SearchQuery) -> list[Location]:
 def create_merger(query: SearchQuery, rates: Rates, now: datetime) -> OfferMerger:
     match query.kind:
         case "flight":
-            return FlightMerger(query, rates)
+            return FlightMerger(query, rates, now)
         case "hotel":
             return HotelMerger(query, rates, now)
         case "car":

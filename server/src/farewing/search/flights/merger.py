@@ -1,3 +1,4 @@
+from datetime import datetime
 from decimal import Decimal
 
 from farewing.currency.money import Rates, convert_amount
@@ -25,9 +26,10 @@ def compute_bag_fee(offer: ProviderFlightOffer, query: FlightQuery) -> Decimal |
 
 
 class FlightMerger:
-    def __init__(self, query: FlightQuery, rates: Rates) -> None:
+    def __init__(self, query: FlightQuery, rates: Rates, now: datetime) -> None:
         self._query = query
         self._rates = rates
+        self._now = now
         self._legs: dict[str, Leg] = {}
         self._sent_itinerary_ids: set[str] = set()
         self._sent_leg_ids: set[str] = set()
@@ -36,14 +38,17 @@ class FlightMerger:
 
     def merge_batch(self, response_body: bytes) -> MergedBatch:
         batch = parse_batch(FlightOfferBatch, response_body)
+        departed_leg_ids = {leg.id for leg in batch.legs if leg.flights[0].departure_at <= self._now}
+        # A departed flight is not a fault of the provider, so it does not count as received.
+        current_offers = [offer for offer in batch.offers if departed_leg_ids.isdisjoint(offer.leg_ids)]
         valid_legs = {source.id: leg for source in batch.legs if (leg := self._normalize_leg(source))}
         new_records = OfferCatalog()
         offers = []
-        for offer in batch.offers:
+        for offer in current_offers:
             legs = [valid_legs[source_id] for source_id in offer.leg_ids if source_id in valid_legs]
             if len(legs) == len(offer.leg_ids) and (itinerary_id := self._add_itinerary(legs, new_records)):
                 offers.append(self._build_offer(offer, itinerary_id))
-        return MergedBatch(offers, new_records, received_offer_count=len(batch.offers))
+        return MergedBatch(offers, new_records, received_offer_count=len(current_offers))
 
     def _normalize_leg(self, leg: ProviderLeg) -> Leg | None:
         """Return the first valid description of the same flights, or None if there is none."""
