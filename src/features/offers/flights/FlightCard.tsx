@@ -1,6 +1,5 @@
 import Luggage from 'lucide-react-native/icons/luggage';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Tickets from 'lucide-react-native/icons/tickets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +14,7 @@ import type { RowCardProps } from '../resultKind';
 import { formatBagLabel } from './bagLabel';
 import { getFare, type FlightRow } from './flightRows';
 import { formatLegLabel, LegLine } from './LegLine';
+import { SelfTransferBadge } from './SelfTransferBadge';
 
 export function FlightCard({ row, onPress }: RowCardProps<FlightRow>) {
   const { t } = useTranslation(['offers', 'flights', 'connections']);
@@ -27,7 +27,6 @@ export function FlightCard({ row, onPress }: RowCardProps<FlightRow>) {
     nearbyCount > 0
       ? t('flights:nearbyAirports', { count: nearbyCount, codes: row.nearbyAirportCodes.join(', ') })
       : undefined;
-  const selfTransferLabel = row.hasSelfTransfer ? t('connections:selfTransfer.label') : undefined;
   return (
     <TouchableCard
       testID="result-row"
@@ -35,7 +34,7 @@ export function FlightCard({ row, onPress }: RowCardProps<FlightRow>) {
         price,
         airlineNames,
         ...row.legs.map(formatLegLabel),
-        selfTransferLabel,
+        row.hasSelfTransfer && t('connections:selfTransfer.label'),
         nearbyLabel,
         bagLabel,
       )}
@@ -60,9 +59,7 @@ export function FlightCard({ row, onPress }: RowCardProps<FlightRow>) {
           </Text>
           <Row gap="xs" wrap>
             <DealBadge offer={offer} />
-            {selfTransferLabel !== undefined && (
-              <Badge icon={Tickets} label={selfTransferLabel} tone="warning" />
-            )}
+            {row.hasSelfTransfer && <SelfTransferBadge />}
             {nearbyLabel !== undefined && <Badge icon={MapPin} label={nearbyLabel} tone="warning" />}
             {bagLabel !== undefined && (
               <Badge

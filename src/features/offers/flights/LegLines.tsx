@@ -4,6 +4,7 @@ import { Column, Text } from '@/components/ui';
 import { indexBy } from '../resultRows';
 import { summarizeLeg } from './flightRows';
 import { LegLine } from './LegLine';
+import { SelfTransferBadge } from './SelfTransferBadge';
 
 export function LegLines({ snapshot }: { snapshot: OfferSnapshot }) {
   const airlinesByCode = indexBy(snapshot.airlines, airline => airline.code);
@@ -17,6 +18,7 @@ export function LegLines({ snapshot }: { snapshot: OfferSnapshot }) {
       <Text variant="caption" color="caption">
         {[...airlineNames].join(', ')}
       </Text>
+      {legs.some(leg => leg.hasSelfTransfer) && <SelfTransferBadge />}
     </Column>
   );
 }
