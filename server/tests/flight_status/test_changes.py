@@ -74,6 +74,12 @@ def test_delay_is_compared_with_the_last_notified_delay(delays, expected_delays)
             "Now leaves 7h later",
             "TP 218 to Lisbon leaves at 01:05 on Mar 10 instead of 18:05 on Mar 9.",
         ),
+        (
+            {},
+            {"shift_minutes": -4 * 24 * 60},
+            "Now leaves on Mar 5",
+            "TP 218 to Lisbon leaves at 18:05 on Mar 5 instead of 18:05 on Mar 9.",
+        ),
         ({}, {"state": "diverted"}, "Flight diverted", "TP 218 to Lisbon has been diverted."),
         (
             {"state": "cancelled"},

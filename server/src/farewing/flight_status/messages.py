@@ -57,9 +57,12 @@ def describe_schedule(subject: str, previous: ProviderFlightStatus, current: Pro
         old_at, new_at = previous.arrival.scheduled_at, current.arrival.scheduled_at
     old_date, new_date = format_date(old_at, airport_code), format_date(new_at, airport_code)
     old_text = format_time(old_at, airport_code) + ("" if old_date == new_date else f" on {old_date}")
+    shift_text = f"{format_duration(new_at - old_at)} {'later' if new_at > old_at else 'earlier'}"
     return Message(
         "scheduleChange",
-        f"Now {verb} {format_duration(new_at - old_at)} {'later' if new_at > old_at else 'earlier'}",
+        f"Now {verb} {shift_text}"
+        if abs(new_at - old_at) < timedelta(days=1)
+        else f"Now {verb} on {new_date}",
         f"{subject} {verb} at {format_time(new_at, airport_code)} on {new_date} instead of {old_text}.",
     )
 
