@@ -4,6 +4,7 @@ button { cursor: pointer; }
 .poll-heading .badge { flex: none; margin-top: 4px; }
 .closed { background: var(--border); }
 .live::before { content: ""; display: inline-block; width: 8px; height: 8px; margin-right: 4px; border-radius: 50%; background: currentColor; }
+#offline-notice:not([hidden]) + #live-content .live { visibility: hidden; }
 .notice { padding: 12px; border-radius: 14px; font-weight: 700; }
 
 .option h2 { font-size: 14px; }
