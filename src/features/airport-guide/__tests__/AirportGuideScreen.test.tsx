@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { BUNDLED_AIRPORTS } from '@/assets/airports/bundledAirports';
 import type { PositionUpdate } from '@/device/geolocation';
 import { createFlightStatusHandlers } from '@dev/api/flightStatusHandlers';
 import { failWithNetworkError, refuseWith, type Handlers } from '@dev/api/handlers';
-import { bostonGuide, buildPositionUpdate } from '@dev/fixtures/airportGuides';
+import { bostonGuide, bostonMap, buildPositionUpdate } from '@dev/fixtures/airportGuides';
 import { buildFlightStatus } from '@dev/fixtures/flightStatuses';
 import { outboundFlight, romeTrip } from '@dev/fixtures/trips';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
@@ -11,6 +12,11 @@ import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
 import type { AirportGuideParams } from '../guideFlights';
 
 const status = buildFlightStatus({ depGate: 'C17' });
+const OFFLINE_HANDLERS: Handlers = {
+  'get /health': failWithNetworkError,
+  'get /airports/{iata}': failWithNetworkError,
+  'get /airports/{iata}/security-waits': failWithNetworkError,
+};
 
 async function openGuide(
   params: Partial<AirportGuideParams> = { departureGate: 'C17' },
@@ -40,6 +46,10 @@ function listVenueNames(): string[] {
     .getAllByRole('button', { name: / · (Before|After) security$/ })
     .map(row => row.props.accessibilityLabel.split(' · ')[0]);
 }
+
+afterEach(() => {
+  delete BUNDLED_AIRPORTS.BOS;
+});
 
 it('adds the security wait to the walking time', async () => {
   await openGuide();
@@ -149,12 +159,16 @@ it('opens offline after a restart, with the cache time', async () => {
   screen.unmount();
   jest.setSystemTime(Date.now() + 2 * 60 * 60_000);
 
-  await openGuide(undefined, {
-    'get /health': failWithNetworkError,
-    'get /airports/{iata}': failWithNetworkError,
-    'get /airports/{iata}/security-waits': failWithNetworkError,
-  });
+  await openGuide(undefined, OFFLINE_HANDLERS);
 
   expect(screen.getByText('Terminal C · saved offline 15:45')).toBeOnTheScreen();
+  expect(screen.getByText('6+ min to gate C17')).toBeOnTheScreen();
+});
+
+it('opens a bundled map that was never fetched, offline', async () => {
+  BUNDLED_AIRPORTS.BOS = () => ({ guide: bostonGuide, map: bostonMap, savedAt: Date.now() });
+
+  await openGuide(undefined, OFFLINE_HANDLERS);
+
   expect(screen.getByText('6+ min to gate C17')).toBeOnTheScreen();
 });
