@@ -58,7 +58,7 @@ describe('forwarding', () => {
 
     await pressAndSettle('Replace');
 
-    expect(await screen.findByText('p3xv8nrc65bj@in.farewing.test')).toBeOnTheScreen();
+    expect(await screen.findByText('p3xv8nrc65bj\u200B@in.farewing.test')).toBeOnTheScreen();
   });
 
   it("shows Gmail's confirmation code when it arrives", async () => {

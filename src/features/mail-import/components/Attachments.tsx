@@ -8,12 +8,11 @@ import { ActivityIndicator, Linking } from 'react-native';
 import { useApi } from '@/api/ApiContext';
 import type { Attachment } from '@/api/schema';
 import { showErrorToast } from '@/components/common';
-import { Icon, IconTile, ListRow } from '@/components/ui';
+import { Icon, IconTile, ListRow, RowCard } from '@/components/ui';
 import { joinDetails } from '@/i18n/text';
 import { useTheme } from '@/theme';
 
 import { useBookingAttachments } from '../api';
-import { RowCard } from './RowCard';
 
 function AttachmentRow({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation(['mail', 'common']);

@@ -7,12 +7,21 @@ import { StyleSheet } from 'react-native';
 
 import type { GmailStatus } from '@/api/schema';
 import { FactRows, StateCard } from '@/components/common';
-import { Badge, Card, Column, Divider, IconTile, ListRow, ProgressBar, Row, Text } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  Column,
+  Divider,
+  IconTile,
+  ListRow,
+  ProgressBar,
+  Row,
+  RowCard,
+  Text,
+} from '@/components/ui';
 import { formatInstant } from '@/i18n/dates';
 import { formatEmailAddress } from '@/i18n/text';
 import type { Tone } from '@/theme';
-
-import { RowCard } from './RowCard';
 
 const FACTS = [
   { name: 'travel', icon: MailSearch },

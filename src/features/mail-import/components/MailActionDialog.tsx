@@ -1,10 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiClient } from '@/api/client';
 import { getErrorMessage } from '@/api/errors';
-import { Notice, showToast } from '@/components/common';
+import { ErrorNotice, showToast } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
 
 import { useMailMutation } from '../api';
@@ -55,9 +54,7 @@ export function MailActionDialog({
       }}
       onClose={closeDialog}
     >
-      {mutation.error && (
-        <Notice icon={CircleAlert} tone="danger" message={getErrorMessage(mutation.error)} />
-      )}
+      {mutation.error && <ErrorNotice message={getErrorMessage(mutation.error)} />}
     </ConfirmDialog>
   );
 }

@@ -7,14 +7,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Forwarding } from '@/api/schema';
 import { Notice, StateCard } from '@/components/common';
-import { Card, Column, IconButton, IconTile, LinkRow, ListRow, Text } from '@/components/ui';
+import { Card, Column, IconButton, IconTile, LinkRow, ListRow, RowCard, Text } from '@/components/ui';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatEmailAddress } from '@/i18n/text';
 
 import { AddressField } from '../components/AddressField';
 import { ConfirmationCard } from '../components/ConfirmationCard';
 import { MailScreenFrame, type MailScreenProps } from '../components/MailScreenFrame';
-import { RowCard } from '../components/RowCard';
 
 interface ForwardingScreenViewProps extends MailScreenProps {
   /** Null if the server receives no mail. */

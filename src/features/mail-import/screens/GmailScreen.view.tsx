@@ -1,14 +1,12 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import type { GmailStatus } from '@/api/schema';
-import { Notice } from '@/components/common';
-import { Button, LinkRow, ListRow } from '@/components/ui';
+import { ErrorNotice } from '@/components/common';
+import { Button, LinkRow, ListRow, RowCard } from '@/components/ui';
 
 import { GmailIntro, GmailStatusCard } from '../components/GmailCards';
 import { MailScreenFrame, type MailScreenProps } from '../components/MailScreenFrame';
-import { RowCard } from '../components/RowCard';
 
 interface GmailScreenViewProps extends MailScreenProps {
   /** Null if no mailbox is connected. */
@@ -34,7 +32,7 @@ export function GmailScreenView(props: GmailScreenViewProps) {
       title={t('gmail.title')}
       footer={gmail?.state !== 'importing' && <MainButton {...props} />}
     >
-      {errorMessage ? <Notice icon={CircleAlert} tone="danger" message={errorMessage} /> : null}
+      {errorMessage ? <ErrorNotice message={errorMessage} /> : null}
       {gmail ? (
         <>
           <GmailStatusCard gmail={gmail} />

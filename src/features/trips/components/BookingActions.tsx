@@ -5,14 +5,12 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { SavedBooking, TripBooking, TripDetail } from '@/api/schema';
 import { showToast } from '@/components/common';
 import { ConfirmDialog } from '@/components/modals';
-import { Card, Icon, LinkRow, ListRow } from '@/components/ui';
+import { Icon, LinkRow, ListRow, RowCard } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme';
 
 import { useTripList, useTripsMutation } from '../api';
 import { buildEditPrefill } from '../form/bookingForm';
@@ -60,7 +58,7 @@ export function BookingActions({ trip, booking }: { trip: TripDetail; booking: T
   }
 
   return (
-    <Card style={styles.card}>
+    <RowCard>
       {booking.source === 'inApp' && (
         <LinkRow
           leading={<Icon icon={Receipt} />}
@@ -104,8 +102,6 @@ export function BookingActions({ trip, booking }: { trip: TripDetail; booking: T
         }}
         onClose={closeDialog}
       />
-    </Card>
+    </RowCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: spacing.xs } });

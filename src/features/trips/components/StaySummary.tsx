@@ -5,7 +5,7 @@ import { Linking, Platform, StyleSheet } from 'react-native';
 
 import type { SegmentLocation } from '@/api/schema';
 import { showToast } from '@/components/common';
-import { Badge, Card, Column, Divider, IconTile, LinkRow, Row, Text } from '@/components/ui';
+import { Badge, Card, Column, Divider, IconTile, LinkRow, Row, RowCard, Text } from '@/components/ui';
 import { countDaysBetween, countStartedDays } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { spacing } from '@/theme';
@@ -80,7 +80,7 @@ function StayContacts({ stay }: { stay: OwnedStay }) {
   }
 
   return (
-    <Card style={styles.contacts}>
+    <RowCard>
       {addresses.map((address, index) => (
         <LinkRow
           key={address}
@@ -101,7 +101,7 @@ function StayContacts({ stay }: { stay: OwnedStay }) {
           onPress={() => openUrl(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`)}
         />
       ) : null}
-    </Card>
+    </RowCard>
   );
 }
 
@@ -109,5 +109,4 @@ const styles = StyleSheet.create({
   summary: { gap: 0, padding: 0, overflow: 'hidden' },
   photo: { width: '100%', height: 168 },
   content: { padding: spacing.lg },
-  contacts: { gap: 0, paddingVertical: spacing.sm },
 });
