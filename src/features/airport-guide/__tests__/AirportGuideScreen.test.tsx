@@ -131,7 +131,7 @@ it('filters the venues by type and side of security', async () => {
   await openGuide();
 
   await pressControl('radio', 'Food');
-  await pressControl('button', 'Anywhere');
+  await pressControl('button', 'Security side');
   await pressControl('radio', 'Before security');
 
   expect(listVenueNames()).toEqual(['First Light Coffee']);

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { AirportGuide, TerminalMap } from '@/api/schema';
 import { useViewport } from '@/components/map';
@@ -108,6 +109,7 @@ export function MappedGuide({
         onChange={setSnapIndex}
       >
         <BottomSheetFlatList
+          style={styles.list}
           ListHeaderComponent={
             <>
               <RouteSummary plan={plan} flights={flights} onOpenSheet={setOpenSheet} />
@@ -139,3 +141,6 @@ export function MappedGuide({
     </Column>
   );
 }
+
+// Keeps scrolled rows clear of the sheet's handle.
+const styles = StyleSheet.create({ list: { marginTop: spacing.sm } });

@@ -96,7 +96,7 @@ export function RouteSummary({ plan, flights, onOpenSheet }: RouteSummaryProps) 
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  summary: { paddingHorizontal: spacing.lg },
   headline: { minHeight: size.touchTarget },
   // The venue filters follow with padding of their own.
   chips: { marginTop: -spacing.xs, marginBottom: -spacing.md },

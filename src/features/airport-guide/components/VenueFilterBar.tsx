@@ -19,7 +19,7 @@ export function VenueFilterBar({ filters, onChange }: VenueFilterBarProps) {
       <ChipRow>
         <Chip
           role="button"
-          label={t(`venues.sides.${filters.side}`)}
+          label={t(filters.side === 'any' ? 'venues.sideFilter' : `venues.sides.${filters.side}`)}
           isSelected={filters.side !== 'any'}
           hasChevron
           onPress={() => setIsSidePopupOpen(true)}
