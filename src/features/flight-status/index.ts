@@ -18,6 +18,7 @@ export {
   isFlightOver,
   LIVE_WINDOW_MS,
   sortByRelevance,
+  type FlightPhase,
   type StatusFields,
 } from './liveFlight';
 export { FlightDetailScreen } from './screens/FlightDetailScreen';

@@ -66,6 +66,37 @@ describe('trip screens', () => {
     expect(screen.getByText(/^Tight connection/)).toBeOnTheScreen();
   });
 
+  it('re-renders no other flight when a status changes', async () => {
+    const { publishStatus } = await renderTrip();
+    await openScreen('TripDetail', { tripId: trip.id });
+    await advanceTime(2_000);
+    // React gives an element new props whenever its parent renders.
+    const previousProps = screen.getByText('Lisbon to Rome').props;
+
+    await publishStatus(delayedStatus);
+
+    expect(screen.getByText('Lisbon to Rome').props).toBe(previousProps);
+  });
+
+  it('gives the arrival of a landed flight in the past tense', async () => {
+    const { publishStatus } = await renderTrip();
+    await openScreen('TripDetail', { tripId: trip.id });
+
+    await publishStatus({ ...status, revision: 2, state: 'landed' });
+
+    expect(screen.getByText('Landed 05:35')).toBeOnTheScreen();
+  });
+
+  it('counts down to the delayed departure in the trips list', async () => {
+    jest.setSystemTime(Date.parse('2027-03-09T17:22:00-05:00'));
+    const { publishStatus } = await renderTrip();
+    await openScreen('Tabs', { screen: 'Trips' });
+
+    await publishStatus(delayedStatus);
+
+    expect(screen.getByText('Leaves in 2h 00m')).toBeOnTheScreen();
+  });
+
   it("shows the airline's cancellation of the next flight in the trips list", async () => {
     const { publishStatus } = await renderTrip();
     await openScreen('Tabs', { screen: 'Trips' });

@@ -23,15 +23,24 @@ interface NextTripCardProps {
   onOpenSegment: (segment: Segment) => void;
 }
 
-function TripCountdown({ trip: { startAt, segmentCounts } }: { trip: TripSummary }) {
+/** `segments` have live times, unlike `trip`. */
+function getStartTime(trip: TripSummary, segments: Segment[] = []): number {
+  const startTimes = segments
+    .filter(segment => !segment.isCancelled)
+    .map(segment => Date.parse(segment.startAt));
+  return startTimes.length > 0 ? Math.min(...startTimes) : Date.parse(trip.startAt);
+}
+
+function TripCountdown({ trip, segments }: Pick<NextTripCardProps, 'trip' | 'segments'>) {
   const { t } = useTranslation('trips');
+  const startTime = getStartTime(trip, segments);
   const duration = useClockValue(
-    now => Date.parse(startAt) > now && formatCountdown(countMinutesBetween(now, startAt)),
+    now => startTime > now && formatCountdown(countMinutesBetween(now, startTime)),
   );
   return duration ? (
     <Badge
       tone="accent"
-      label={t(segmentCounts.flight > 0 ? 'list.leavesIn' : 'list.startsIn', { duration })}
+      label={t(trip.segmentCounts.flight > 0 ? 'list.leavesIn' : 'list.startsIn', { duration })}
     />
   ) : (
     <Badge tone="success" label={t('list.underWay')} />
@@ -46,7 +55,7 @@ export function NextTripCard({ trip, segments, onOpenTrip, onOpenSegment }: Next
       <Touchable label={joinDetails(trip.title, description)} onPress={onOpenTrip} style={styles.cover}>
         <TripImage destination={trip.destination} style={StyleSheet.absoluteFill} />
         <Gradient colors={heroGradient} direction="vertical" style={styles.gradient} />
-        <TripCountdown trip={trip} />
+        <TripCountdown trip={trip} segments={segments} />
         <View>
           <Text variant="display" color="onFill" numberOfLines={2}>
             {trip.title}

@@ -10,6 +10,7 @@ import {
   formatOperatingFlight,
   getFlightPhase,
   ScheduledTime,
+  type FlightPhase,
 } from '@/features/flight-status';
 import { useClockValue } from '@/hooks/useClockValue';
 import { countMinutesBetween } from '@/i18n/countdown';
@@ -20,6 +21,14 @@ import { KIND_STYLES } from '../components/kindStyles';
 import { formatReference, formatTerminal, getSegmentTitle, type Flight, type Segment } from '../segments';
 import { RemainingTime, StartCountdown } from './Countdown';
 import { EntryCard, EntryStatus, EntryTitle } from './EntryCard';
+
+/** Only a status confirms a landing. */
+function getArrivalKey({ status }: Flight, phase: FlightPhase): 'lands' | 'landed' | 'arrival' {
+  if (phase !== 'arrived') {
+    return 'lands';
+  }
+  return status?.state === 'landed' ? 'landed' : 'arrival';
+}
 
 export function FlightEntryCard({
   flight,
@@ -36,7 +45,7 @@ export function FlightEntryCard({
   );
   const statusTone = useClockValue(now => describeStatus(flight, now).tone);
   const nextLocation = useClockValue(now => describeNextLocation(flight, now));
-  const arrival = t('timeline.lands', { time: formatTime(endAt) });
+  const arrival = t(`timeline.${getArrivalKey(flight, phase)}`, { time: formatTime(endAt) });
   const details = joinDetails(
     nextLocation,
     phase === 'upcoming' && formatTerminal(flight.departureTerminal),

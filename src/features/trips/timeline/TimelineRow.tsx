@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -45,6 +46,11 @@ function TimelineDot({ at }: { at: string }) {
   return <View style={[styles.dot, hasStarted && styles.startedDot]} />;
 }
 
+/** One new status rebuilds every entry, so the props are compared by value. */
+function arePropsEqual(previousProps: TimelineRowProps, nextProps: TimelineRowProps): boolean {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
+
 /** In a narrow window, the time moves from its own column to above the card. */
 export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowProps) {
   const styles = useStyles();
@@ -86,7 +92,7 @@ export const TimelineRow = memo(function TimelineRowContent(props: TimelineRowPr
       </Column>
     </Row>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createStyles(colors => ({
   time: { width: 66, paddingTop: 14 },
