@@ -18,6 +18,7 @@ if (!existsSync('server/.venv') && !process.env.VIRTUAL_ENV) {
   console.error('server/.venv does not exist. Run: poetry -C server install');
   process.exit(1);
 }
+console.log('Migrating the database and adding sample data...');
 if (spawnSync(buildServerCommand('prepare'), { shell: true, stdio: 'inherit' }).status !== 0) {
   process.exit(1);
 }

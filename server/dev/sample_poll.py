@@ -43,7 +43,7 @@ def create_voter(context: Context, name: str) -> User:
 async def seed_sample_poll(context: Context, today: date) -> None:
     with context.database.begin() as session:
         owner = get_or_create_user(session, SAMPLE_EMAIL)
-    if list_polls(context, owner.id):
+    if any(poll.is_owner for poll in list_polls(context, owner.id)):
         return
     offer_ids = await find_hotel_offer_ids(context, today)
     request = PollRequest(title="Where shall we stay in Singapore?", offer_ids=offer_ids)

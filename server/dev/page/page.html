@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
     <title>Farewing development</title>
     <style>
       * { box-sizing: border-box; }
@@ -10,7 +11,8 @@
       section { margin: 16px 0; padding: 20px; border: 1px solid #e5e7eb; border-radius: 20px; background: #fff; overflow-x: auto; }
       h2 { margin: 0 0 4px; font-size: 18px; }
       p { margin: 0 0 12px; color: #4b5563; }
-      form { display: grid; grid-template-columns: repeat(auto-fill, minmax(200px, 1fr)); gap: 12px; align-items: end; }
+      form { display: grid; grid-template-columns: repeat(auto-fill, minmax(260px, 1fr)); gap: 12px; align-items: end; }
+      form + form, form + p { margin-top: 16px; }
       label { display: grid; gap: 4px; color: #4b5563; font-size: 12px; }
       input, select, textarea, button { width: 100%; min-height: 44px; padding: 0 12px; border: 1px solid #d1d5db; border-radius: 12px; background: #fff; font: 15px system-ui, sans-serif; }
       button { border: 0; background: #1344ff; color: #fff; font-weight: 700; cursor: pointer; }

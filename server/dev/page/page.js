@@ -1,5 +1,6 @@
 // <form data-action="PATH"> posts its non-empty fields as a JSON object of strings.
 // <table data-source="PATH"> lists a JSON array, with one column per <th data-field="a.b">.
+// <th data-time> shows its field as a local time.
 // <select> or <datalist> with data-source lists it as options, from the fields data-value and data-label.
 // <input data-filter> is a query parameter of the sources in its section.
 
@@ -12,17 +13,18 @@ function readField(record, path) {
 }
 
 function renderTable(table, records) {
-  const fields = [...table.querySelectorAll('th')].map(cell => cell.dataset.field);
+  const columns = [...table.querySelectorAll('th')].map(cell => cell.dataset);
   const body = table.tBodies[0] ?? table.createTBody();
   body.replaceChildren();
   for (const record of records.slice(0, MAX_ROW_COUNT)) {
     const row = body.insertRow();
-    for (const field of fields) {
-      row.insertCell().textContent = readField(record, field);
+    for (const column of columns) {
+      const value = readField(record, column.field);
+      row.insertCell().textContent = 'time' in column ? new Date(value).toLocaleTimeString() : value;
     }
   }
   if (records.length === 0) {
-    Object.assign(body.insertRow().insertCell(), { colSpan: fields.length, textContent: 'None yet.' });
+    Object.assign(body.insertRow().insertCell(), { colSpan: columns.length, textContent: 'None yet.' });
   }
 }
 

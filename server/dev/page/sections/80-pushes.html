@@ -4,7 +4,7 @@
   <table data-source="/dev/pushes">
     <thead>
       <tr>
-        <th data-field="notification.createdAt">Created</th>
+        <th data-field="notification.createdAt" data-time>Created</th>
         <th data-field="notification.title">Title</th>
         <th data-field="notification.body">Body</th>
         <th data-field="devices.length">Devices</th>

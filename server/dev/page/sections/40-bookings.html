@@ -4,8 +4,8 @@
   <p>Open an offer's checkout first, then change how its provider quotes and books it.</p>
   <form data-action="/dev/offer-overrides">
     <label>Offer <select name="offerId" required data-source="/dev/quoted-offers" data-value="id" data-label="label"></select></label>
-    <label>Quoted price factor <input name="priceFactor" type="number" min="0.1" max="10" step="0.01" placeholder="1.05" /></label>
-    <label>Seconds until the provider answers <input name="responseDelaySeconds" type="number" min="0" max="3600" placeholder="130" /></label>
+    <label>Quoted price factor <input name="priceFactor" type="number" min="0.1" max="10" step="0.01" placeholder="For example, 1.05" /></label>
+    <label>Seconds until the provider answers <input name="responseDelaySeconds" type="number" min="0" max="3600" placeholder="For example, 130" /></label>
     <label>Availability
       <select name="isSoldOut">
         <option value="false">On sale</option>
