@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
+import { callApi } from './support/api';
 import { getVisibleText } from './support/locators';
-import { pickDateTime } from './support/pickers';
 import { readRowLabels, searchFlights } from './support/search';
-import { createEmail, signIn } from './support/session';
+import { createEmail, signIn, verifyEmail } from './support/session';
+import { test } from './support/test';
+import { fillTravellerForm } from './support/travellers';
 
 async function openProfile(page: Page) {
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -18,26 +20,19 @@ async function openSignIn(page: Page) {
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
-async function enterEmailCode(page: Page, email: string) {
-  await page.getByLabel('E-mail address').fill(email);
-  await page.getByRole('button', { name: 'E-mail me a code' }).click();
-  const subject = await getVisibleText(page, /\d{6} is your Farewing code/).innerText();
-  await page.getByLabel('6-digit code').fill(subject.replace(/\D/g, ''));
-}
-
 async function continueWithApple(page: Page, email: string) {
   await page.route('**/dev/apple/credentials', route => route.continue({ postData: { email } }));
   await page.getByRole('button', { name: 'Continue with Apple' }).click();
 }
 
-async function listAppleGrants(page: Page): Promise<string[]> {
-  return (await page.request.get(`${API_URL}/dev/apple/grants`)).json();
+function listAppleGrants(page: Page): Promise<string[]> {
+  return callApi(page, 'GET', '/dev/apple/grants');
 }
 
 test('an e-mail code starts a session that survives a restart', async ({ page }) => {
   const email = createEmail('code');
   await openSignIn(page);
-  await enterEmailCode(page, email);
+  await verifyEmail(page, email);
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 
   await page.goto('/');
@@ -70,7 +65,7 @@ test('a guest returns from the sign-in prompt to the results with deals revealed
   const prompt = page.getByRole('button', { name: /member deals? on this search/ });
 
   await prompt.click();
-  await enterEmailCode(page, createEmail('deals'));
+  await verifyEmail(page, createEmail('deals'));
 
   await expect(getVisibleText(page, /^(App only|Member deal)$/).first()).toBeVisible();
   await expect(prompt).toHaveCount(0);
@@ -94,15 +89,7 @@ test('a saved traveller is masked in the list and complete in the data download'
   await openProfile(page);
   await page.getByRole('button', { name: 'Travellers · None' }).click();
   await page.getByRole('button', { name: 'Add traveller' }).click();
-  await page.getByLabel('First and middle names').fill('Inês');
-  await page.getByLabel('Last name').fill('Costa');
-  await pickDateTime(page, 'Date of birth', '1988-07-03');
-  await page.getByRole('button', { name: /^Nationality/ }).click();
-  await page.getByRole('textbox', { name: 'Search' }).fill('portu');
-  await page.getByRole('radio', { name: 'Portugal' }).click();
-  await page.getByLabel('Passport number').fill('ca 123456');
-  await pickDateTime(page, 'Expiry date', `${new Date().getFullYear() + 3}-01-15`);
-  await page.getByRole('button', { name: 'Save traveller' }).click();
+  await fillTravellerForm(page);
   await expect(getVisibleText(page, 'Passport ···· 3456')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();

@@ -1,28 +1,25 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import type { FlightStatus, TerminalMap } from '../src/api/schema';
-import { API_URL } from './support/addresses';
+import type { TerminalMap } from '../src/api/schema';
+import { callApi } from './support/api';
+import { getFutureDate } from './support/dates';
+import { addFlight, injectFlightChange } from './support/flights';
 import { getVisibleText } from './support/locators';
+import { restartOffline, waitForStoredQuery } from './support/offline';
 import { createEmail, signIn } from './support/session';
-import { addManualBooking, getFutureDate, openTrip } from './support/trips';
+import { test } from './support/test';
+import { addManualBooking, openTrip } from './support/trips';
 
 async function openBostonGuide(page: Page, query = 'departureGate=C17'): Promise<void> {
   await page.goto(`/?link=${encodeURIComponent(`farewing://airports/BOS?${query}`)}`);
 }
 
-function waitForStoredGuide(page: Page, iata: string): Promise<unknown> {
-  return page.waitForFunction(
-    code => Object.keys(localStorage).some(key => key.includes(`"airportGuide","${code}"`)),
-    iata,
-  );
-}
-
 test('acceptance 8: offline, Trip Detail and the terminal map both open with their cache time', async ({
   page,
 }) => {
-  const token = await signIn(page, createEmail('airport-guide'));
+  const sessionToken = await signIn(page, createEmail('airport-guide'));
   const date = getFutureDate(41);
-  await addManualBooking(page, token, {
+  const tripId = await addManualBooking(page, sessionToken, {
     kind: 'flight',
     segments: [
       {
@@ -43,13 +40,9 @@ test('acceptance 8: offline, Trip Detail and the terminal map both open with the
   });
   // Neither the trip nor the guide is opened while online.
   await page.reload();
-  await waitForStoredGuide(page, 'LIS');
-
-  // The preview's own bundle needs the network, so the cold start only loses the API.
-  await page.route(`${API_URL}/**`, route => route.abort('internetdisconnected'));
-  await page.reload();
-  await page.getByRole('tab', { name: 'Trips' }).waitFor();
-  await page.context().setOffline(true);
+  await waitForStoredQuery(page, tripId);
+  await waitForStoredQuery(page, 'airportGuide', 'LIS');
+  await restartOffline(page);
 
   await openTrip(page, 'Rome');
   await expect(getVisibleText(page, 'Lisbon to Rome')).toBeVisible();
@@ -84,7 +77,7 @@ test('with location permission denied, the map shows the static route without a 
 });
 
 test('the route starts at the live dot inside the terminal', async ({ page }) => {
-  const map: TerminalMap = await (await page.request.get(`${API_URL}/airports/BOS/map`)).json();
+  const map = await callApi<TerminalMap>(page, 'GET', '/airports/BOS/map');
   await page.context().grantPermissions(['geolocation']);
   await page
     .context()
@@ -97,23 +90,11 @@ test('the route starts at the live dot inside the terminal', async ({ page }) =>
 });
 
 test('the route follows a gate change in the status feed', async ({ page }) => {
-  const date = getFutureDate(1);
-  const response = await page.request.post(`${API_URL}/dev/flights`, {
-    data: {
-      carrier: 'TP',
-      number: 9403,
-      origin: 'BOS',
-      destination: 'LIS',
-      departureAt: `${date}T12:00:00Z`,
-      arrivalAt: `${date}T18:30:00Z`,
-      depGate: 'C17',
-    },
-  });
-  const { flightKey }: FlightStatus = await response.json();
+  const { flightKey } = await addFlight(page, { depGate: 'C17' });
   await openBostonGuide(page, `departureFlightKey=${flightKey}`);
   await expect(getVisibleText(page, /min to gate C17/)).toBeVisible();
 
-  await page.request.post(`${API_URL}/dev/flights/changes`, { data: { flightKey, depGate: 'C12' } });
+  await injectFlightChange(page, flightKey, { depGate: 'C12' });
 
   await expect(getVisibleText(page, /min to gate C12/)).toBeVisible();
 });

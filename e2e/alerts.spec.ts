@@ -1,26 +1,26 @@
-import { expect, test } from '@playwright/test';
-import moment from 'moment';
+import { expect } from '@playwright/test';
 
-import { API_URL } from './support/addresses';
-import { changeFlightPrices, createAlert } from './support/alerts';
+import { changePrices, createAlert } from './support/alerts';
+import { callApi } from './support/api';
+import { getTravelMonth } from './support/dates';
 import { getVisibleText } from './support/locators';
-import { allowNotifications, getSystemNotification, listPushTitles } from './support/notifications';
-import { chooseLocation, parsePrice, searchFlights } from './support/search';
+import { listPushTitles, signInWithPushToken, tapSystemNotification } from './support/notifications';
+import { chooseLocation, readPrice, searchFlights, waitForFlightResults } from './support/search';
 import { createEmail, signIn } from './support/session';
+import { test } from './support/test';
 import { readWidgetSnapshot } from './support/widgets';
 
 test('acceptance 11: an 8% drop is pushed once and reaches the widget, and a further drop that day is only listed', async ({
   page,
 }) => {
   const route = { origin: 'HEL', destination: 'SIN' };
-  const pushToken = await allowNotifications(page);
-  const sessionToken = await signIn(page, createEmail('drop'));
+  const { pushToken, sessionToken } = await signInWithPushToken(page, createEmail('drop'));
   await createAlert(page, sessionToken, route);
   await page.getByRole('tab', { name: 'Alerts' }).click();
   const card = page.getByRole('button', { name: /^Helsinki to Singapore ·/ });
   await expect(card).toHaveAccessibleName(/No change yet$/);
 
-  await changeFlightPrices(page, route, -8);
+  await changePrices(page, route, -8);
   await expect(card).toHaveAccessibleName(/Down \$\d+ · 8%$/);
   await expect
     .poll(() => listPushTitles(page, pushToken))
@@ -29,13 +29,11 @@ test('acceptance 11: an 8% drop is pushed once and reaches the widget, and a fur
     .poll(async () => (await readWidgetSnapshot(page))?.alerts.changes)
     .toMatchObject([{ title: 'Helsinki to Singapore', isDrop: true, difference: '8%' }]);
 
-  await changeFlightPrices(page, route, -20);
+  await changePrices(page, route, -20);
   await expect(card).toHaveAccessibleName(/Down \$\d+ · 20%$/);
   // A notification is stored with the price, so the inbox proves that no push is still on its way.
-  const inbox = await page.request.get(`${API_URL}/notifications`, {
-    headers: { Authorization: `Bearer ${sessionToken}` },
-  });
-  expect((await inbox.json()).notifications).toHaveLength(1);
+  const inbox = await callApi<{ notifications: unknown[] }>(page, 'GET', '/notifications', { sessionToken });
+  expect(inbox.notifications).toHaveLength(1);
   expect(await listPushTitles(page, pushToken)).toHaveLength(1);
 });
 
@@ -56,8 +54,7 @@ test('acceptance 12: a 21st active alert is blocked with the limit message', asy
 test("a region alert's notification opens its destinations, and each leads to its search", async ({
   page,
 }) => {
-  await allowNotifications(page);
-  await signIn(page, createEmail('region'));
+  await signInWithPushToken(page, createEmail('region'));
   await page.getByRole('tab', { name: 'Alerts' }).click();
   await page.getByRole('button', { name: 'New alert' }).click();
   await page.getByRole('tab', { name: 'Region' }).click();
@@ -65,22 +62,27 @@ test("a region alert's notification opens its destinations, and each leads to it
   await chooseLocation(page, 'Where from?', 'Vilnius');
   await page.getByRole('radio', { name: 'Europe' }).click();
   await page.getByRole('tab', { name: 'Flexible month' }).click();
-  await page.getByRole('radio', { name: moment.utc().add(2, 'months').format('MMMM YYYY') }).click();
+  await page.getByRole('radio', { name: getTravelMonth().format('MMMM YYYY') }).click();
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Create alert' }).click();
   await expect(
     page.getByRole('button', { name: /^Vilnius to Europe · Any 7 nights .*No change yet$/ }),
   ).toBeVisible();
 
-  await changeFlightPrices(page, { origin: 'VNO', destination: 'VIE' }, -80);
-  await getSystemNotification(page, 'Vilnius to Europe').click();
+  await Promise.all([
+    tapSystemNotification(page, 'Vilnius to Europe'),
+    changePrices(page, { origin: 'VNO', destination: 'VIE' }, -80),
+  ]);
+
   const options = page.getByTestId('alert-option');
   await expect(options).toHaveCount(5);
   await expect(options.first()).toContainText('Vienna');
-  const price = parsePrice((await options.first().getAttribute('aria-label')) ?? '');
+  const price = await readPrice(options.first());
   await options.first().click();
 
   await expect(page.getByRole('heading', { name: 'Vilnius to Vienna' })).toBeVisible();
-  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
-  await expect(page.getByRole('tab', { name: /^Cheapest/ })).toContainText(`$${price}`);
+  await waitForFlightResults(page);
+  await expect(page.getByRole('tab', { name: /^Cheapest/ })).toContainText(
+    `$${price.toLocaleString('en-US')}`,
+  );
 });

@@ -1,22 +1,24 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
+import { changePrices } from './support/alerts';
+import { callApi } from './support/api';
 import {
+  changeQuotedPrice,
   DECLINED_CARD_NUMBER,
   expectConfirmation,
-  EXPIRY_YEAR,
   fillCardForm,
   openCheckout,
-  PASSPORT_NO,
   saveTravellerAndCard,
   submitPayment,
 } from './support/checkout';
 import { searchCars, searchHotels } from './support/hotelsAndCars';
 import { getVisibleText } from './support/locators';
-import { allowNotifications, listPushTitles } from './support/notifications';
-import { pickDateTime } from './support/pickers';
+import { listPushTitles, signInWithPushToken } from './support/notifications';
 import { parsePrice, searchFlights } from './support/search';
 import { createEmail, signIn } from './support/session';
+import { test } from './support/test';
+import { fillTravellerForm, TRAVELLER } from './support/travellers';
 
 const IN_APP_IN_DOLLARS = /Book here(?!.*charged as)/;
 
@@ -28,15 +30,7 @@ test('acceptance 4: the second checkout is prefilled, and a new trip contains th
   await openCheckout(page);
 
   await page.getByRole('button', { name: /^Add traveller/ }).click();
-  await page.getByLabel('First and middle names').fill('Inês');
-  await page.getByLabel('Last name').fill('Costa');
-  await pickDateTime(page, 'Date of birth', '1988-07-03');
-  await page.getByRole('button', { name: /^Nationality/ }).click();
-  await page.getByRole('textbox', { name: 'Search' }).fill('portu');
-  await page.getByRole('radio', { name: 'Portugal' }).click();
-  await page.getByLabel('Passport number').fill(PASSPORT_NO);
-  await pickDateTime(page, 'Expiry date', `${EXPIRY_YEAR}-01-15`);
-  await page.getByRole('button', { name: 'Save traveller' }).click();
+  await fillTravellerForm(page);
   await page.getByRole('button', { name: /^Add card/ }).click();
   await fillCardForm(page);
   await submitPayment(page);
@@ -56,7 +50,7 @@ test('acceptance 4: the second checkout is prefilled, and a new trip contains th
   const storage = await page.evaluate(() => JSON.stringify(localStorage));
   expect(storage).toContain('Dublin');
   expect(storage).not.toMatch(/4242 ?4242/);
-  expect(storage).not.toContain(PASSPORT_NO);
+  expect(storage).not.toContain(TRAVELLER.passportNo);
 });
 
 test('acceptance 5: a higher price is confirmed in a dialog before it is charged', async ({ page }) => {
@@ -67,7 +61,7 @@ test('acceptance 5: a higher price is confirmed in a dialog before it is charged
   page.on('request', request => submittedUrls.push(request.url()));
   const payButton = page.getByRole('button', { name: /^Pay / });
   const listedPrice = parsePrice(await payButton.innerText());
-  await page.request.post(`${API_URL}/dev/offer-overrides`, { data: { offerId, priceFactor: 1.05 } });
+  await changeQuotedPrice(page, offerId, 1.05);
 
   await payButton.click();
 
@@ -78,7 +72,7 @@ test('acceptance 5: a higher price is confirmed in a dialog before it is charged
 
   const bookingId = await submitPayment(page);
   await expectConfirmation(page);
-  const payment = await (await page.request.get(`${API_URL}/dev/payments/${bookingId}`)).json();
+  const payment = await callApi(page, 'GET', `/dev/payments/${bookingId}`);
   expect(payment).toMatchObject({ state: 'captured', amount: newPrice.toFixed(2) });
 });
 
@@ -114,18 +108,16 @@ test("a booking made on the provider's site is added to a trip on return", async
 test('price watch: a refundable hotel that gets cheaper is pushed once and shows both prices', async ({
   page,
 }) => {
-  const pushToken = await allowNotifications(page);
-  await saveTravellerAndCard(page, await signIn(page, createEmail('price-watch')));
+  const { pushToken, sessionToken } = await signInWithPushToken(page, createEmail('price-watch'));
+  await saveTravellerAndCard(page, sessionToken);
   await searchHotels(page, { destination: 'Vienna' });
   await openCheckout(page, /Book here(?!.*charged as).*free cancellation/i);
   const bookingId = await submitPayment(page);
   await expect(getVisibleText(page, "We're watching this price")).toBeVisible();
 
-  await page.request.post(`${API_URL}/dev/prices/changes`, {
-    data: { kind: 'hotel', destination: 'VIE', changePercent: -15 },
-  });
-  await page.request.post(`${API_URL}/dev/bookings/price-checks`, { data: { bookingId } });
-  await page.request.post(`${API_URL}/dev/bookings/price-checks`, { data: { bookingId } });
+  await changePrices(page, { kind: 'hotel', destination: 'VIE' }, -15);
+  await callApi(page, 'POST', '/dev/bookings/price-checks', { data: { bookingId } });
+  await callApi(page, 'POST', '/dev/bookings/price-checks', { data: { bookingId } });
 
   const comparison = await page.getByLabel(/^Was \$/).getAttribute('aria-label');
   const [paidPrice, lowerPrice] = (comparison ?? '').split('now').map(parsePrice);

@@ -1,52 +1,14 @@
-import { expect, test, type Page } from '@playwright/test';
-import moment from 'moment';
+import { expect } from '@playwright/test';
 
-import type { FlightStatus } from '../src/api/schema';
-import { API_URL } from './support/addresses';
-import { addFlight, injectFlightChange } from './support/flights';
-import { getVisibleText } from './support/locators';
-import { allowNotifications, getSystemNotification, listPushTitles } from './support/notifications';
-import { getResultRows, searchFlights } from './support/search';
+import { bookConnection, injectFlightChange } from './support/flights';
+import { listPushTitles, signInWithPushToken, tapSystemNotification } from './support/notifications';
+import { getResultRows, searchFlights, waitForFlightResults } from './support/search';
 import { createEmail, signIn } from './support/session';
-import { addManualBooking, openTrip } from './support/trips';
+import { test } from './support/test';
+import { openTrip } from './support/trips';
 
-function buildFlightInput({ carrier, number, origin, destination, departure, arrival }: FlightStatus) {
-  return {
-    flightNumber: `${carrier}${number}`,
-    origin: origin.code,
-    destination: destination.code,
-    departureLocal: departure.scheduledAt.slice(0, 16),
-    arrivalLocal: arrival.scheduledAt.slice(0, 16),
-  };
-}
-
-/** Books Boston to Rome with 115 minutes in Lisbon. */
-async function bookConnection(page: Page) {
-  const pushToken = await allowNotifications(page);
-  const registration = page.waitForResponse(`${API_URL}/push-token`, { timeout: 0 });
-  const sessionToken = await signIn(page, createEmail('connection'));
-  await registration;
-  const inbound = await addFlight(page, { arrGate: 'N43' });
-  const getTimeAfterLanding = (minutes: number) =>
-    moment(inbound.arrival.scheduledAt).add(minutes, 'minutes').toDate();
-  const outbound = await addFlight(page, {
-    origin: 'LIS',
-    destination: 'FCO',
-    depGate: 'S14',
-    departureAt: getTimeAfterLanding(115),
-    arrivalAt: getTimeAfterLanding(295),
-  });
-  await addManualBooking(page, sessionToken, {
-    kind: 'flight',
-    segments: [inbound, outbound].map(buildFlightInput),
-  });
-  return { pushToken, inboundKey: inbound.flightKey };
-}
-
-test('connection help: a delay updates the open estimate, and its push leads to later flights', async ({
-  page,
-}) => {
-  const { inboundKey } = await bookConnection(page);
+test('connection help: a delay updates the open estimate', async ({ page }) => {
+  const inboundKey = await bookConnection(page, await signIn(page, createEmail('estimate')));
   await openTrip(page, 'Rome');
   await page.getByRole('button', { name: /^Layover in Lisbon · 1h 55m · Needs about/ }).click();
   const sheet = page.getByRole('dialog', { name: 'Connection in Lisbon' });
@@ -55,8 +17,19 @@ test('connection help: a delay updates the open estimate, and its push leads to 
   await injectFlightChange(page, inboundKey, { delayMin: 90 });
 
   await expect(sheet).toContainText(/25 min layover · about \d+ min short/);
-  await getSystemNotification(page, 'Connection at risk in Lisbon').click();
+});
+
+test('connection help: the push for a connection at risk leads to later flights', async ({ page }) => {
+  const { sessionToken } = await signInWithPushToken(page, createEmail('at-risk'));
+  const inboundKey = await bookConnection(page, sessionToken);
+
+  await Promise.all([
+    tapSystemNotification(page, 'Connection at risk in Lisbon'),
+    injectFlightChange(page, inboundKey, { delayMin: 90 }),
+  ]);
+
   await expect(page.getByRole('heading', { name: 'Lisbon to Rome' })).toBeVisible();
+  // Whether the first day has a later flight depends on the time of day.
   await page.getByRole('button', { name: 'Next day' }).click();
   await expect(getResultRows(page).first()).toBeVisible();
 });
@@ -64,13 +37,16 @@ test('connection help: a delay updates the open estimate, and its push leads to 
 test('connection help: a cancellation sends one push that leads to a search for the whole journey', async ({
   page,
 }) => {
-  const { pushToken, inboundKey } = await bookConnection(page);
+  const { pushToken, sessionToken } = await signInWithPushToken(page, createEmail('cancelled'));
+  const inboundKey = await bookConnection(page, sessionToken);
 
-  await injectFlightChange(page, inboundKey, { isCancelled: true });
+  await Promise.all([
+    tapSystemNotification(page, 'Flight cancelled'),
+    injectFlightChange(page, inboundKey, { isCancelled: true }),
+  ]);
 
-  await getSystemNotification(page, 'Flight cancelled').click();
   await expect(page.getByRole('heading', { name: 'Boston to Rome' })).toBeVisible();
-  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
+  await waitForFlightResults(page);
   expect(await listPushTitles(page, pushToken)).toEqual(['Flight cancelled']);
 });
 

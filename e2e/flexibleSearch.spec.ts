@@ -1,29 +1,39 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { getTravelMonth } from './support/dates';
 import {
   chooseMonth,
   chooseOrigin,
   enterBudget,
   expectCheapestResult,
   searchAnywhere,
-  travelMonth,
 } from './support/flexibleSearch';
 import { getVisibleText } from './support/locators';
-import { chooseLocation, parsePrice, searchFlights } from './support/search';
+import { chooseLocation, parsePrice, readPrice, searchFlights } from './support/search';
+import { test } from './support/test';
 
 /** Scrolls through the recycling list and returns the label of every row. */
 async function readAllDestinationLabels(page: Page): Promise<string[]> {
   const destinationCount = parseInt(await getVisibleText(page, /^\d+ destinations?$/).innerText(), 10);
   const rows = page.getByTestId('destination-row');
   const labels = new Set<string>();
-  await rows.first().hover();
-  await expect(async () => {
-    (await rows.evaluateAll(elements => elements.map(row => row.ariaLabel ?? ''))).forEach(label =>
-      labels.add(label),
-    );
-    await page.mouse.wheel(0, 300);
-    expect(labels.size).toBe(destinationCount);
-  }).toPass({ intervals: [300] });
+  await expect
+    .poll(
+      async () => {
+        // Scrolling only to a row that has been read skips none, however slowly the list renders.
+        const mountedLabels = await rows.evaluateAll(elements => {
+          elements.sort(
+            (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+          );
+          elements.at(-1)?.scrollIntoView({ block: 'center' });
+          return elements.map(row => row.ariaLabel ?? '');
+        });
+        mountedLabels.forEach(label => labels.add(label));
+        return labels.size;
+      },
+      { intervals: [100] },
+    )
+    .toBe(destinationCount);
   return [...labels];
 }
 
@@ -85,11 +95,11 @@ test('a day of a flexible month opens flights at its price', async ({ page }) =>
   await page.getByRole('button', { name: 'Find the cheapest days' }).click();
   await page.getByRole('radio', { name: '3 nights' }).click();
 
-  const day = page.getByRole('button', { name: `${travelMonth.format('MMMM [12], YYYY')} · $` });
-  const price = parsePrice((await day.getAttribute('aria-label')) ?? '');
+  const day = page.getByRole('button', { name: `${getTravelMonth().format('MMMM [12], YYYY')} · $` });
+  const price = await readPrice(day);
   await day.click();
 
-  await expect(getVisibleText(page, travelMonth.format('MMM [12 – 15]'))).toBeVisible();
+  await expect(getVisibleText(page, getTravelMonth().format('MMM [12 – 15]'))).toBeVisible();
   await expectCheapestResult(page, price);
 });
 
@@ -97,7 +107,7 @@ test('a trip idea from the last origin fills the form with a search at its price
   await searchFlights(page, { origin: 'Toronto', destination: 'Dublin' });
   await page.getByRole('button', { name: 'Back' }).click();
   const idea = page.getByRole('button', { name: /^Plan a trip to .+ from \$/ }).first();
-  const price = parsePrice((await idea.getAttribute('aria-label')) ?? '');
+  const price = await readPrice(idea);
 
   await idea.click();
   await page.getByRole('button', { name: 'Search flights' }).click();

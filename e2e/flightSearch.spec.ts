@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getVisibleText } from './support/locators';
 import {
@@ -6,9 +6,11 @@ import {
   getResultRows,
   openFirstResult,
   parsePrice,
+  readPrice,
   readRowLabels,
   searchFlights,
 } from './support/search';
+import { test } from './support/test';
 
 async function readFlightCount(page: Page): Promise<number> {
   return parseInt(await getVisibleText(page, /^\d+ flights?$/).innerText(), 10);
@@ -65,9 +67,7 @@ test('a result opens with the price of every provider, cheapest selected', async
   await openFirstResult(page);
 
   await expect(page.getByRole('radio')).toHaveCount(8);
-  expect(
-    parsePrice((await page.getByRole('radio', { checked: true }).getAttribute('aria-label')) ?? ''),
-  ).toBe(parsePrice(rowLabel));
+  expect(await readPrice(page.getByRole('radio', { checked: true }))).toBe(parsePrice(rowLabel));
 });
 
 test("the server's refusal of a same-city search is shown at the destination", async ({ page }) => {

@@ -1,28 +1,18 @@
-import { expect, test, type Page } from '@playwright/test';
-import moment from 'moment';
+import { expect, type Page } from '@playwright/test';
 
 import type { FlightStatus } from '../src/api/schema';
-import { API_URL, PREVIEW_URL } from './support/addresses';
-import { addFlight, injectFlightChange } from './support/flights';
+import { API_URL } from './support/addresses';
+import { callApi } from './support/api';
+import { addFlight, bookConnection, bookFlights, injectFlightChange } from './support/flights';
 import { getVisibleText } from './support/locators';
-import { allowNotifications, getSystemNotification, listPushTitles } from './support/notifications';
+import { getSystemNotification, listPushTitles, signInWithPushToken } from './support/notifications';
 import { pickDateTime } from './support/pickers';
 import { chooseLocation } from './support/search';
-import { createEmail, signIn } from './support/session';
-import { addManualBooking, openTrip } from './support/trips';
+import { createEmail, createSession, signIn } from './support/session';
+import { test } from './support/test';
+import { openTrip } from './support/trips';
 
 const DANGER_COLOR = 'rgb(200, 30, 30)';
-
-function bookFlights(page: Page, token: string, flights: FlightStatus[]): Promise<string> {
-  const segments = flights.map(({ carrier, number, origin, destination, departure, arrival }) => ({
-    flightNumber: `${carrier} ${number}`,
-    origin: origin.code,
-    destination: destination.code,
-    departureLocal: departure.scheduledAt.slice(0, 16),
-    arrivalLocal: arrival.scheduledAt.slice(0, 16),
-  }));
-  return addManualBooking(page, token, { kind: 'flight', segments });
-}
 
 async function openSearchResult(page: Page, flight: FlightStatus): Promise<void> {
   await pickDateTime(page, 'Departure date', flight.departureDate);
@@ -33,9 +23,8 @@ async function openSearchResult(page: Page, flight: FlightStatus): Promise<void>
 test("acceptance 7: a tracked flight's gate change is pushed, and its screen shows the new gate", async ({
   page,
 }) => {
-  const pushToken = await allowNotifications(page);
   const flight = await addFlight(page);
-  await signIn(page, createEmail('tracker'));
+  const { pushToken } = await signInWithPushToken(page, createEmail('tracker'));
   await page.getByRole('tab', { name: 'Flight Status' }).click();
   await page.getByRole('textbox', { name: 'Flight number' }).fill(` tap-${flight.number} `);
   await openSearchResult(page, flight);
@@ -45,10 +34,12 @@ test("acceptance 7: a tracked flight's gate change is pushed, and its screen sho
   await expect(page.getByRole('button', { name: 'Unfollow' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Gate, C12' })).toBeVisible();
 
-  await injectFlightChange(page, flight.flightKey, { depGate: 'C17' });
+  await Promise.all([
+    expect(getSystemNotification(page, 'New gate: C17')).toHaveCount(1),
+    injectFlightChange(page, flight.flightKey, { depGate: 'C17' }),
+  ]);
 
   await expect(page.getByRole('group', { name: 'Gate, C17 · was C12' })).toBeVisible();
-  await expect(getSystemNotification(page, 'New gate: C17')).toHaveCount(1);
   await expect.poll(() => listPushTitles(page, pushToken)).toEqual(['New gate: C17']);
   await page.reload();
   await page.getByRole('tab', { name: 'Flight Status' }).click();
@@ -56,20 +47,11 @@ test("acceptance 7: a tracked flight's gate change is pushed, and its screen sho
 });
 
 test('a delay that shrinks a layover under 45 minutes turns it red without a reload', async ({ page }) => {
-  const token = await signIn(page, createEmail('layover'));
-  const inbound = await addFlight(page);
-  const outbound = await addFlight(page, {
-    origin: 'LIS',
-    destination: 'FCO',
-    departureAt: moment(inbound.arrival.scheduledAt).add(115, 'minutes').toISOString(),
-    arrivalAt: moment(inbound.arrival.scheduledAt).add(5, 'hours').toISOString(),
-    depGate: 'S14',
-  });
-  await bookFlights(page, token, [inbound, outbound]);
+  const inboundKey = await bookConnection(page, await signIn(page, createEmail('layover')));
   await openTrip(page, 'Rome');
   await expect(getVisibleText(page, 'Layover in Lisbon')).toBeVisible();
 
-  await injectFlightChange(page, inbound.flightKey, { delayMin: 77 });
+  await injectFlightChange(page, inboundKey, { delayMin: 77 });
 
   await expect(getVisibleText(page, /^Tight connection$/)).toHaveCSS('color', DANGER_COLOR);
   await expect(getVisibleText(page, /^38 min$/)).toBeVisible();
@@ -78,7 +60,7 @@ test('a delay that shrinks a layover under 45 minutes turns it red without a rel
 
 test('a guest finds a flight by airline and route, and must sign in to follow it', async ({ page }) => {
   const flight = await addFlight(page);
-  await page.goto(PREVIEW_URL);
+  await page.goto('/');
   await page.getByRole('tab', { name: 'Flight Status' }).click();
 
   await page.getByRole('tab', { name: 'Route' }).click();
@@ -97,14 +79,10 @@ test('a guest finds a flight by airline and route, and must sign in to follow it
 });
 
 test('the web page of a shared trip follows its flight until the link is revoked', async ({ page }) => {
-  const session = await page.request.post(`${API_URL}/dev/sessions`, {
-    data: { email: createEmail('viewer') },
-  });
-  const { token } = await session.json();
+  const { token: sessionToken } = await createSession(page, createEmail('viewer'));
   const flight = await addFlight(page);
-  const shareRoute = `${API_URL}/trips/${await bookFlights(page, token, [flight])}/share`;
-  const headers = { Authorization: `Bearer ${token}` };
-  const { shareToken } = await (await page.request.post(shareRoute, { headers })).json();
+  const sharePath = `/trips/${await bookFlights(page, sessionToken, [flight])}/share`;
+  const { shareToken } = await callApi<{ shareToken: string }>(page, 'POST', sharePath, { sessionToken });
   await page.goto(`${API_URL}/t/${shareToken}`);
   await expect(page.getByText('Gate C12')).toBeVisible();
 
@@ -112,6 +90,6 @@ test('the web page of a shared trip follows its flight until the link is revoked
   await expect(page.getByText('Gate C17')).toBeVisible();
   await expect(page.getByText('40 min late')).toBeVisible();
 
-  await page.request.delete(shareRoute, { headers });
+  await callApi(page, 'DELETE', sharePath, { sessionToken });
   await expect(page.getByRole('heading', { name: 'This trip is no longer shared' })).toBeVisible();
 });

@@ -1,8 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import moment from 'moment';
 
 import { getVisibleText } from './support/locators';
 import { searchFlights } from './support/search';
+import { test } from './support/test';
 
 function buildPointPattern(ageDays: number): RegExp {
   return new RegExp(`^${moment.utc().subtract(ageDays, 'days').format('MMM D')} · \\$\\d`);

@@ -1,8 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { searchCars, searchHotels } from './support/hotelsAndCars';
 import { getVisibleText } from './support/locators';
-import { openFirstResult, parsePrice, readRowLabels } from './support/search';
+import { openFirstResult, parsePrice, readPrice, readRowLabels } from './support/search';
+import { test } from './support/test';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -28,7 +29,7 @@ test('hotels are filtered by stars and free cancellation, and open at the advert
   const selectedProvider = page
     .getByRole('radiogroup', { name: 'Book with' })
     .getByRole('radio', { checked: true });
-  expect(parsePrice((await selectedProvider.getAttribute('aria-label')) ?? '')).toBe(prices[0]);
+  expect(await readPrice(selectedProvider)).toBe(prices[0]);
   await expect(getVisibleText(page, /^Free until /)).toBeVisible();
 });
 

@@ -1,10 +1,13 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
+import { getFutureDate } from './support/dates';
 import { getVisibleText } from './support/locators';
 import { pickDateTime } from './support/pickers';
-import { createEmail, signIn } from './support/session';
-import { addManualBooking, getFutureDate, openTrip } from './support/trips';
+import { chooseAirport } from './support/search';
+import { createEmail, signIn, verifyEmail } from './support/session';
+import { test } from './support/test';
+import { addManualBooking, openTrip } from './support/trips';
 
 /** The route sends the sample to the SMTP listener, and fails with the listener's reply if it is refused. */
 function forwardSample(page: Page, email: string, sample: string, sender?: string) {
@@ -25,10 +28,7 @@ test('acceptance 6: a confirmation forwarded by a verified sender appears in the
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: /^Forwarding addresses/ }).click();
   await page.getByRole('button', { name: 'Add an address' }).click();
-  await page.getByRole('textbox', { name: 'E-mail address' }).fill(sender);
-  await page.getByRole('button', { name: 'E-mail me a code' }).click();
-  const mailboxText = await getVisibleText(page, /^Test mailbox: \d{6}/).innerText();
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(mailboxText.replace(/\D/g, ''));
+  await verifyEmail(page, sender);
   await expect(page.getByRole('button', { name: `Remove ${sender}` })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await openTrip(page, 'Copenhagen');
@@ -51,9 +51,7 @@ test('acceptance 6: an unparseable mail shows as unrecognized with manual entry'
   await page.getByRole('button', { name: /^Your flight to Reykjavik/ }).click();
   await expect(getVisibleText(page, /The times will follow/)).toBeVisible();
   await page.getByRole('button', { name: 'Enter booking' }).click();
-  await page.getByRole('button', { name: /^To,/ }).click();
-  await page.getByRole('dialog', { name: 'To' }).getByRole('textbox').fill('KEF');
-  await page.getByRole('dialog', { name: 'To' }).getByRole('button', { name: /KEF/ }).first().click();
+  await chooseAirport(page, 'To', 'KEF');
   await pickDateTime(page, 'Departure time', '20:50');
   await pickDateTime(page, 'Arrival date', getFutureDate(131));
   await pickDateTime(page, 'Arrival time', '06:05');

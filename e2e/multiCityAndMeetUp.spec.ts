@@ -1,21 +1,24 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { expectConfirmation, openCheckout, saveTravellerAndCard, submitPayment } from './support/checkout';
 import { expectCheapestResult, searchAnywhere } from './support/flexibleSearch';
 import { getVisibleText } from './support/locators';
-import { chooseDate, chooseLocation, fillFlightForm, parsePrice, readRowLabels } from './support/search';
+import {
+  chooseDate,
+  chooseLocation,
+  fillFlightForm,
+  parsePrice,
+  readRowLabels,
+  submitFlightSearch,
+} from './support/search';
 import { createEmail, signIn } from './support/session';
+import { test } from './support/test';
 
 async function completeLeg(page: Page, destination: string, daysFromToday: number): Promise<void> {
   await chooseLocation(page, 'Where to?', destination);
   await chooseDate(page, daysFromToday);
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function submitSearch(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Search flights' }).click();
-  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
 }
 
 /** Returns the row of the best destination, with its group total and the two travellers' fares. */
@@ -42,7 +45,7 @@ test('multi-city: three flights are searched, filtered and booked into one trip'
   await completeLeg(page, 'Amsterdam', 45);
   await page.getByRole('button', { name: 'Add another flight' }).click();
   await completeLeg(page, 'Boston', 48);
-  await submitSearch(page);
+  await submitFlightSearch(page);
   await expect(page.getByRole('heading', { name: 'Boston to Madrid, Amsterdam' })).toBeVisible();
 
   await page.getByRole('checkbox', { name: 'Nonstop' }).click();
@@ -69,7 +72,7 @@ test('nearby airports: results use and name airports other than the chosen ones'
   await popup.getByRole('switch', { name: 'Include nearby airports' }).click();
   await popup.getByRole('button', { name: 'Close' }).click();
 
-  await submitSearch(page);
+  await submitFlightSearch(page);
 
   await expect(getVisibleText(page, /^Nearby airports?: .*(SFO|AMS)/).first()).toBeVisible();
 });

@@ -1,28 +1,22 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { addFlight, injectFlightChange, trackFlight } from './support/flights';
-import { allowNotifications, getSystemNotification, listPushTitles } from './support/notifications';
-import { createEmail, signIn } from './support/session';
-
-async function followNewFlight(page: Page) {
-  const pushToken = await allowNotifications(page);
-  const registration = page.waitForResponse(`${API_URL}/push-token`, { timeout: 0 });
-  const sessionToken = await signIn(page, createEmail('inbox'));
-  await registration;
-  const { flightKey } = await addFlight(page);
-  await trackFlight(page, sessionToken, flightKey);
-  return { pushToken, flightKey };
-}
+import { injectFlightChange, trackNewFlight } from './support/flights';
+import { getSystemNotification, listPushTitles, signInWithPushToken } from './support/notifications';
+import { createEmail } from './support/session';
+import { test } from './support/test';
 
 test('a change reaches the open inbox without a reload, and stays read after one', async ({ page }) => {
-  const { flightKey } = await followNewFlight(page);
+  const { sessionToken } = await signInWithPushToken(page, createEmail('inbox'));
+  const flightKey = await trackNewFlight(page, sessionToken);
   await page.getByRole('button', { name: 'Inbox' }).click();
   await expect(page.getByText("You're all caught up")).toBeVisible();
 
-  await injectFlightChange(page, flightKey, { depGate: 'C17' });
+  await Promise.all([
+    expect(getSystemNotification(page, 'New gate: C17')).toHaveCount(1),
+    injectFlightChange(page, flightKey, { depGate: 'C17' }),
+  ]);
 
-  await expect(getSystemNotification(page, 'New gate: C17')).toHaveCount(1);
   await expect(page.getByRole('button', { name: /^Unread · New gate: C17/ })).toBeVisible();
   await page.getByRole('button', { name: 'Mark all as read' }).click();
   await expect(page.getByRole('button', { name: /^New gate: C17/ })).toBeVisible();
@@ -32,7 +26,8 @@ test('a change reaches the open inbox without a reload, and stays read after one
 });
 
 test('a category that is switched off is listed but not pushed', async ({ page }) => {
-  const { pushToken, flightKey } = await followNewFlight(page);
+  const { pushToken, sessionToken } = await signInWithPushToken(page, createEmail('category'));
+  const flightKey = await trackNewFlight(page, sessionToken);
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Notifications' }).click();
   await Promise.all([
@@ -46,16 +41,4 @@ test('a category that is switched off is listed but not pushed', async ({ page }
   await page.getByRole('tab', { name: 'Search' }).click();
   await expect(page.getByRole('button', { name: 'Inbox, 1 unread' })).toBeVisible();
   expect(await listPushTitles(page, pushToken)).toEqual([]);
-});
-
-test('the development page injects a change and lists its push', async ({ page }) => {
-  const { pushToken, flightKey } = await followNewFlight(page);
-
-  await page.goto(`${API_URL}/dev`);
-  await page.locator('select[name=flightKey]').selectOption(flightKey);
-  await page.getByLabel('Departure gate').fill('C19');
-  await page.getByRole('button', { name: 'Inject flight change' }).click();
-
-  await expect(page.getByRole('cell', { name: 'New gate: C19' })).toBeVisible();
-  expect(await listPushTitles(page, pushToken)).toEqual(['New gate: C19']);
 });

@@ -1,11 +1,13 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Poll } from '../src/api/schema';
 import { API_URL } from './support/addresses';
+import { changeQuotedPrice } from './support/checkout';
 import { searchHotels } from './support/hotelsAndCars';
 import { getVisibleText } from './support/locators';
 import { searchFlights } from './support/search';
-import { createEmail, signIn } from './support/session';
+import { createEmail, readLatestCode, signIn, verifyEmail } from './support/session';
+import { test } from './support/test';
 
 function getOption(page: Page, index: number): Locator {
   return page.getByTestId('poll-option').or(page.getByRole('article')).nth(index);
@@ -21,8 +23,13 @@ async function enterName(page: Page, name: string) {
   await popup.getByRole('button', { name: 'Save' }).click();
 }
 
-/** Creates a poll of the first two public offers on the Results screen, and returns its link. */
-async function createPoll(page: Page): Promise<string> {
+async function closePoll(page: Page) {
+  await page.getByRole('button', { name: 'Close poll' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close poll' }).click();
+}
+
+/** Creates a poll of the first two public offers on the Results screen. */
+async function createPoll(page: Page): Promise<Poll> {
   await page.getByRole('button', { name: 'Share', exact: true }).click();
   const publicOffers = page.getByRole('checkbox', { name: /^\$/ }).filter({ hasNotText: /App only|Member/ });
   await publicOffers.nth(0).click();
@@ -31,30 +38,20 @@ async function createPoll(page: Page): Promise<string> {
     response => response.url().startsWith(`${API_URL}/polls`) && response.request().method() === 'POST',
   );
   await page.getByRole('button', { name: 'Create poll and share' }).click();
-  const poll: Poll = await (await creation).json();
-  return poll.url;
-}
-
-async function readLatestCode(page: Page, email: string): Promise<string> {
-  const [mail] = await (await page.request.get(`${API_URL}/dev/mailbox`, { params: { email } })).json();
-  return mail.subject.replace(/\D/g, '');
+  return (await creation).json();
 }
 
 test('acceptance 10: two accounts vote once each, and a second vote moves', async ({ page, browser }) => {
   await signIn(page, createEmail('owner'));
   await searchFlights(page, { destination: 'Vienna' });
-  const url = await createPoll(page);
+  const { url } = await createPoll(page);
   await pressVote(page, 0);
   await enterName(page, 'Maya');
 
   const friendPage = await browser.newPage();
-  const friendEmail = createEmail('friend');
   await friendPage.goto(`/?link=${encodeURIComponent(url)}`);
   await pressVote(friendPage, 1);
-  await friendPage.getByLabel('E-mail address').fill(friendEmail);
-  await friendPage.getByRole('button', { name: 'E-mail me a code' }).click();
-  await friendPage.getByLabel('6-digit code').waitFor();
-  await friendPage.getByLabel('6-digit code').fill(await readLatestCode(friendPage, friendEmail));
+  await verifyEmail(friendPage, createEmail('friend'));
   await enterName(friendPage, 'Jon');
 
   await expect(getOption(page, 0)).toContainText(/1 vote.*Maya/);
@@ -70,7 +67,7 @@ test('acceptance 10: two accounts vote once each, and a second vote moves', asyn
 test('a friend votes on the web page by e-mail code and sees the result live', async ({ page, browser }) => {
   await signIn(page, createEmail('owner'));
   await searchHotels(page, { destination: 'Prague' });
-  const url = await createPoll(page);
+  const { url } = await createPoll(page);
 
   const webPage = await browser.newPage();
   const email = createEmail('web');
@@ -86,8 +83,7 @@ test('a friend votes on the web page by e-mail code and sees the result live', a
   await expect(getOption(webPage, 1)).toContainText('Your vote');
   await expect(getOption(page, 1)).toContainText(/1 vote.*Priya/);
 
-  await page.getByRole('button', { name: 'Close poll' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Close poll' }).click();
+  await closePoll(page);
 
   await expect(getOption(webPage, 0)).toContainText('Winner');
   await webPage.close();
@@ -96,16 +92,14 @@ test('a friend votes on the web page by e-mail code and sees the result live', a
 test('the owner books the winner at its current price', async ({ page }) => {
   await signIn(page, createEmail('owner'));
   await searchFlights(page, { destination: 'Prague' });
-  const url = await createPoll(page);
-  const poll: Poll = await (await page.request.get(url.replace('/p/', '/polls/'))).json();
+  const poll = await createPoll(page);
   const [offerId] = poll.options.flatMap(({ item }) =>
     item.kind === 'meetUp' ? [] : item.snapshot.offer.id,
   );
   await pressVote(page, 0);
   await enterName(page, 'Maya');
-  await page.getByRole('button', { name: 'Close poll' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Close poll' }).click();
-  await page.request.post(`${API_URL}/dev/offer-overrides`, { data: { offerId, priceFactor: 1.2 } });
+  await closePoll(page);
+  await changeQuotedPrice(page, offerId, 1.2);
 
   await page.getByRole('button', { name: 'Book the winner' }).click();
 

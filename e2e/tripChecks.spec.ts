@@ -1,16 +1,18 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { getFutureDate } from './support/dates';
 import { getResultRows } from './support/search';
 import { createEmail, signIn } from './support/session';
-import { addManualBooking, getFutureDate, openTrip } from './support/trips';
+import { test } from './support/test';
+import { addManualBooking, openTrip } from './support/trips';
 
 function getTripTime(dayOffset: number, time: string): string {
   return `${getFutureDate(40 + dayOffset)}T${time}`;
 }
 
 /** The hotel ends a night early, and the car starts before the flight lands. */
-async function addFlawedTrip(page: Page, token: string): Promise<void> {
-  await addManualBooking(page, token, {
+async function addTripWithProblems(page: Page, sessionToken: string): Promise<void> {
+  await addManualBooking(page, sessionToken, {
     kind: 'flight',
     segments: [
       {
@@ -29,7 +31,7 @@ async function addFlawedTrip(page: Page, token: string): Promise<void> {
       },
     ],
   });
-  await addManualBooking(page, token, {
+  await addManualBooking(page, sessionToken, {
     kind: 'hotel',
     segments: [
       {
@@ -40,7 +42,7 @@ async function addFlawedTrip(page: Page, token: string): Promise<void> {
       },
     ],
   });
-  await addManualBooking(page, token, {
+  await addManualBooking(page, sessionToken, {
     kind: 'car',
     segments: [
       {
@@ -53,22 +55,28 @@ async function addFlawedTrip(page: Page, token: string): Promise<void> {
   });
 }
 
-test('trip checks: a dismissed check stays away, and a missing night leads to a hotel search', async ({
-  page,
-}) => {
-  await addFlawedTrip(page, await signIn(page, createEmail('checks')));
+test.beforeEach(async ({ page }) => {
+  await addTripWithProblems(page, await signIn(page, createEmail('checks')));
   await openTrip(page, 'Madrid');
+});
 
+test('trip checks: a dismissed check stays hidden after a restart', async ({ page }) => {
   await Promise.all([
     page.waitForResponse(/dismissed-checks$/),
     page.getByRole('button', { name: /^Dismiss: Car pick-up is at .*, but you land at/ }).click(),
   ]);
+
   await page.reload();
   await openTrip(page, 'Madrid');
 
   const checks = page.getByRole('group', { name: 'Trip checks' });
   await expect(checks).toContainText('No hotel on the night of');
   await expect(checks).not.toContainText('Car pick-up');
-  await checks.getByRole('button', { name: 'Find one' }).click();
+});
+
+test('trip checks: a missing night leads to a hotel search', async ({ page }) => {
+  await page.getByRole('group', { name: 'Trip checks' }).getByRole('button', { name: 'Find one' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Hotels in Madrid' })).toBeVisible();
   await expect(getResultRows(page).first()).toBeVisible();
 });

@@ -1,26 +1,19 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
+import { getFutureDate } from './support/dates';
 import { getVisibleText } from './support/locators';
+import { restartOffline, waitForStoredQuery } from './support/offline';
 import { pickDateTime } from './support/pickers';
-import { chooseLocation } from './support/search';
+import { chooseAirport, chooseLocation } from './support/search';
 import { createEmail, signIn } from './support/session';
-import { addManualBooking, getFutureDate, openTrip } from './support/trips';
+import { test } from './support/test';
+import { addManualBooking, openTrip } from './support/trips';
 
 test.use({ timezoneId: 'America/New_York' });
 
-async function chooseAirport(page: Page, label: string, code: string): Promise<void> {
-  await page.getByRole('button', { name: `${label}, Choose` }).click();
-  const popup = page.getByRole('dialog', { name: label });
-  await popup.getByRole('textbox').fill(code);
-  await popup
-    .getByRole('button', { name: new RegExp(code) })
-    .first()
-    .click();
-}
-
 async function signInWithLisbonTrip(page: Page): Promise<string> {
-  const token = await signIn(page, createEmail('trips'));
+  const sessionToken = await signIn(page, createEmail('trips'));
   const flight = {
     flightNumber: 'TP 9218',
     origin: 'BOS',
@@ -28,7 +21,7 @@ async function signInWithLisbonTrip(page: Page): Promise<string> {
     departureLocal: `${getFutureDate(30)}T18:05`,
     arrivalLocal: `${getFutureDate(31)}T05:35`,
   };
-  const tripId = await addManualBooking(page, token, {
+  const tripId = await addManualBooking(page, sessionToken, {
     kind: 'flight',
     confirmationCode: 'K7QX2M',
     segments: [flight],
@@ -69,16 +62,9 @@ test('a flight and a hotel that are entered by hand form one timeline in local t
 
 test('a trip opens with its cache time after a cold start in airplane mode', async ({ page }) => {
   const tripId = await signInWithLisbonTrip(page);
-  await page.waitForFunction(
-    id => Object.values(localStorage).filter(row => row.includes(id)).length >= 2,
-    tripId,
-  );
+  await waitForStoredQuery(page, tripId);
 
-  // A phone has the app installed, so the preview's own files stay reachable until it has started.
-  await page.route(`${API_URL}/**`, route => route.abort('internetdisconnected'));
-  await page.reload();
-  await page.getByRole('tab', { name: 'Trips' }).waitFor();
-  await page.context().setOffline(true);
+  await restartOffline(page);
   await openTrip(page, 'Lisbon');
 
   await expect(getVisibleText(page, 'Boston to Lisbon')).toBeVisible();

@@ -1,30 +1,23 @@
 import type { Page } from '@playwright/test';
-import moment from 'moment';
 
-import { API_URL } from './addresses';
+import { callApi } from './api';
+import { getFutureDate } from './dates';
 
 interface Route {
   origin: string;
   destination: string;
 }
 
-export async function createAlert(page: Page, sessionToken: string, route: Route): Promise<void> {
-  await page.request.post(`${API_URL}/alerts`, {
-    data: {
-      kind: 'flight',
-      scope: 'route',
-      ...route,
-      startDate: moment.utc().add(60, 'days').format('YYYY-MM-DD'),
-    },
-    headers: { Authorization: `Bearer ${sessionToken}` },
-    failOnStatusCode: true,
-  });
+export function createAlert(page: Page, sessionToken: string, route: Route): Promise<void> {
+  const data = { kind: 'flight', scope: 'route', ...route, startDate: getFutureDate(60) };
+  return callApi(page, 'POST', '/alerts', { data, sessionToken });
 }
 
-/** Changes the route's prices for every user, so each test needs a route of its own. Checks its alerts too. */
-export async function changeFlightPrices(page: Page, route: Route, changePercent: number): Promise<void> {
-  await page.request.post(`${API_URL}/dev/prices/changes`, {
-    data: { ...route, changePercent },
-    failOnStatusCode: true,
-  });
+/** Changes the market's prices for every user, so each test needs a market of its own. Checks its alerts too. */
+export function changePrices(
+  page: Page,
+  market: Route | { kind: 'hotel'; destination: string },
+  changePercent: number,
+): Promise<void> {
+  return callApi(page, 'POST', '/dev/prices/changes', { data: { ...market, changePercent } });
 }

@@ -1,38 +1,29 @@
 import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
+import { callApi } from './api';
 import { getVisibleText } from './locators';
 import { readRowLabels } from './search';
+import { TRAVELLER } from './travellers';
 
-export const APPROVED_CARD_NUMBER = '4242424242424242';
+const APPROVED_CARD_NUMBER = '4242424242424242';
 export const DECLINED_CARD_NUMBER = '4000000000000002';
-export const PASSPORT_NO = 'CA123456';
-export const EXPIRY_YEAR = new Date().getFullYear() + 3;
+const EXPIRY_YEAR = new Date().getFullYear() + 3;
 
 export async function saveTravellerAndCard(
   page: Page,
-  token: string,
+  sessionToken: string,
   number = APPROVED_CARD_NUMBER,
 ): Promise<void> {
-  const post = (path: string, data?: object) =>
-    page.request.post(`${API_URL}${path}`, {
-      data,
-      headers: { Authorization: `Bearer ${token}` },
-      failOnStatusCode: true,
-    });
-  await post('/travellers', {
-    firstName: 'Inês',
-    lastName: 'Costa',
-    birthDate: '1988-07-03',
-    nationality: 'PT',
-    passportNo: PASSPORT_NO,
-    passportExpiry: `${EXPIRY_YEAR}-01-15`,
+  await callApi(page, 'POST', '/travellers', { data: TRAVELLER, sessionToken });
+  const session = await callApi<{ id: string; url: string }>(page, 'POST', '/cards/sessions', {
+    sessionToken,
   });
-  const session = await (await post('/cards/sessions')).json();
   await page.request.post(session.url, {
     data: { number, expMonth: 8, expYear: EXPIRY_YEAR, securityCode: '123', holderName: 'Inês Costa' },
+    failOnStatusCode: true,
   });
-  await post('/cards', { sessionId: session.id });
+  await callApi(page, 'POST', '/cards', { data: { sessionId: session.id }, sessionToken });
 }
 
 export async function fillCardForm(page: Page): Promise<void> {
@@ -60,6 +51,10 @@ export async function openCheckout(page: Page, providerLabel = /Book here/): Pro
   await page.getByRole('button', { name: /^Book/ }).click();
   await expect(getVisibleText(page, 'Price checked just now')).toBeVisible();
   return (await quoteRequest).postDataJSON().offerId;
+}
+
+export function changeQuotedPrice(page: Page, offerId: string, priceFactor: number): Promise<void> {
+  return callApi(page, 'POST', '/dev/offer-overrides', { data: { offerId, priceFactor } });
 }
 
 /** Taps the topmost Pay button, and returns the booking's id. */

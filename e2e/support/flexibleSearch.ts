@@ -1,10 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import moment from 'moment';
 
-import { getVisibleText } from './locators';
-import { chooseLocation, parsePrice, readRowLabels } from './search';
-
-export const travelMonth = moment.utc().add(2, 'months');
+import { getTravelMonth } from './dates';
+import { chooseLocation, parsePrice, readRowLabels, waitForFlightResults } from './search';
 
 export async function chooseOrigin(page: Page, city: string): Promise<void> {
   await page.getByRole('button', { name: /^From,/ }).click();
@@ -13,7 +10,7 @@ export async function chooseOrigin(page: Page, city: string): Promise<void> {
 
 export async function chooseMonth(page: Page): Promise<void> {
   const popup = page.getByRole('dialog', { name: 'When?' });
-  await popup.getByRole('radio', { name: travelMonth.format('MMMM YYYY') }).click();
+  await popup.getByRole('radio', { name: getTravelMonth().format('MMMM YYYY') }).click();
   await popup.getByRole('button', { name: 'Done' }).click();
 }
 
@@ -33,6 +30,6 @@ export async function searchAnywhere(page: Page, origin: string, budget: string)
 }
 
 export async function expectCheapestResult(page: Page, expectedPrice: number): Promise<void> {
-  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
+  await waitForFlightResults(page);
   await expect.poll(async () => parsePrice((await readRowLabels(page))[0])).toBe(expectedPrice);
 }

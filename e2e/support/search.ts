@@ -12,17 +12,28 @@ export async function chooseLocation(page: Page, popupTitle: string, city: strin
     .click();
 }
 
+/** Sets the airport field named `label` of a manual booking. */
+export async function chooseAirport(page: Page, label: string, code: string): Promise<void> {
+  await page.getByRole('button', { name: new RegExp(`^${label},`) }).click();
+  const popup = page.getByRole('dialog', { name: label });
+  await popup.getByRole('textbox').fill(code);
+  await popup
+    .getByRole('button', { name: new RegExp(code) })
+    .first()
+    .click();
+}
+
 /** Taps a day in the open calendar, paging forward to its month first. */
 export async function chooseDate(page: Page, daysFromToday: number): Promise<void> {
-  const day = page.getByRole('button', {
-    name: moment.utc().add(daysFromToday, 'days').format('dddd, MMMM D, YYYY'),
-  });
-  const nextMonthButton = page.getByRole('button', { name: 'Next month' });
-  await nextMonthButton.waitFor();
-  while (!(await day.isVisible())) {
-    await nextMonthButton.click();
+  const date = moment.utc().add(daysFromToday, 'days');
+  const monthHeading = page.getByRole('dialog').getByRole('heading', { name: / \d{4}$/ });
+  let shownMonth = await monthHeading.innerText();
+  while (shownMonth !== date.format('MMMM YYYY')) {
+    await page.getByRole('button', { name: 'Next month' }).click();
+    await expect(monthHeading).not.toHaveText(shownMonth);
+    shownMonth = await monthHeading.innerText();
   }
-  await day.click();
+  await page.getByRole('button', { name: date.format('dddd, MMMM D, YYYY') }).click();
 }
 
 export async function fillFlightForm(
@@ -37,14 +48,22 @@ export async function fillFlightForm(
   await page.getByRole('button', { name: 'Done' }).click();
 }
 
+export async function waitForFlightResults(page: Page): Promise<void> {
+  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
+}
+
+export async function submitFlightSearch(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Search flights' }).click();
+  await waitForFlightResults(page);
+}
+
 /** Searches a seven-night round trip from the Search tab, and waits for every provider. */
 export async function searchFlights(
   page: Page,
   options?: Parameters<typeof fillFlightForm>[1],
 ): Promise<void> {
   await fillFlightForm(page, options);
-  await page.getByRole('button', { name: 'Search flights' }).click();
-  await expect(getVisibleText(page, '8 of 8 sites checked')).toBeVisible();
+  await submitFlightSearch(page);
 }
 
 export function getResultRows(page: Page): Locator {
@@ -63,6 +82,11 @@ export function readRowLabels(page: Page): Promise<string[]> {
 export async function openFirstResult(page: Page): Promise<void> {
   const [label] = await readRowLabels(page);
   await page.getByRole('button', { name: label, exact: true }).first().click();
+}
+
+/** Returns the first dollar amount in the accessibility label of `element`. */
+export async function readPrice(element: Locator): Promise<number> {
+  return parsePrice((await element.getAttribute('aria-label')) ?? '');
 }
 
 export function parsePrice(text: string): number {
