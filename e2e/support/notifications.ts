@@ -6,7 +6,7 @@ import { API_URL } from './addresses';
 import { callApi } from './api';
 import { signIn } from './session';
 
-/** Opens the app signed in with notifications allowed, and waits until it has registered its push token. */
+/** Opens the app signed in with notifications allowed, and waits until it can receive one. */
 export async function signInWithPushToken(page: Page, email: string) {
   const pushToken = randomUUID();
   await page.addInitScript(token => {
@@ -17,6 +17,10 @@ export async function signInWithPushToken(page: Page, email: string) {
     signIn(page, email),
     page.waitForResponse(`${API_URL}/push-token`, { timeout: 0 }),
   ]);
+  // The app displays no notification that its first read of the inbox already finds.
+  await page.waitForFunction(
+    () => JSON.parse(localStorage.getItem('farewing.notificationDelivery') ?? '{}').hasReadInbox,
+  );
   return { pushToken, sessionToken };
 }
 
