@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { navigationRef } from '@/navigation/routes';
 import { CARD_ENTRY_URL, createCheckoutHandlers } from '@dev/api/checkoutHandlers';
@@ -64,6 +65,22 @@ it('books with the saved traveller and card in one tap', async () => {
       },
     },
   ]);
+});
+
+it('shows the return flight before payment', async () => {
+  await renderCheckout();
+
+  expect(screen.getByText('14:35')).toBeOnTheScreen();
+});
+
+it('scrolls to the contact details when the server refuses the phone number', async () => {
+  const fieldErrors = { 'contact.phone': 'Add the country code.' };
+  await renderCheckout({ 'post /bookings': refuseWith(422, { message: 'Invalid', fieldErrors }) });
+  const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+
+  await pressButton('Pay $461.00');
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 it('submits once when Pay is tapped twice', async () => {

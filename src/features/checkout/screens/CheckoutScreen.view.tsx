@@ -2,10 +2,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, getFieldErrors } from '@/api/errors';
 import { MINUTE_MS } from '@/api/queryClient';
 import type { Quote } from '@/api/schema';
 import {
@@ -53,6 +54,15 @@ export function CheckoutScreenView(props: CheckoutScreenViewProps) {
   const { quote, checkedAt, priceChange, error } = confirmation;
   const { existingBookingId } = quote;
   const ageMinutes = Math.floor((useNow(MINUTE_MS) - checkedAt) / MINUTE_MS);
+  const bodyRef = useRef<ScrollView>(null);
+
+  // The contact card is the last one, so the footer's message would cover the field that it refers to.
+  useEffect(() => {
+    if (Object.keys(getFieldErrors(error)).some(path => path.startsWith('contact.'))) {
+      bodyRef.current?.scrollToEnd();
+    }
+  }, [error]);
+
   if (isOfferGoneError(error)) {
     return <CheckoutUnavailableView {...props} error={error} onRetry={props.onSubmit} />;
   }
@@ -66,7 +76,7 @@ export function CheckoutScreenView(props: CheckoutScreenViewProps) {
         onBack={props.onBack}
       />
       {props.isOffline && <OfflineBanner cachedAt={checkedAt} />}
-      <ScreenBody>
+      <ScreenBody ref={bodyRef}>
         <Column gap="md" style={confirmation.isBusy && styles.locked}>
           <ListingChangeNotice quote={quote} />
           {existingBookingId !== null && (
