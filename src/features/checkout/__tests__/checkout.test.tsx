@@ -13,6 +13,7 @@ import {
   TEST_CARD_NUMBER,
 } from '@dev/fixtures/checkout';
 import { flightCriteria } from '@dev/fixtures/flightResults';
+import { flightSnapshot } from '@dev/fixtures/offerSnapshots';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
 
 const higherQuote = buildQuote({ id: 'quote-higher', price: buildPrice(484) });
@@ -71,6 +72,19 @@ it('shows the return flight before payment', async () => {
   await renderCheckout();
 
   expect(screen.getByText('14:35')).toBeOnTheScreen();
+});
+
+it('marks a self-transfer before payment', async () => {
+  const legs = flightSnapshot.legs.map(leg => ({
+    ...leg,
+    flights: leg.flights.map(flight => ({ ...flight, isSelfTransfer: true })),
+  }));
+
+  await renderCheckout({
+    'post /bookings/quote': () => buildQuote({ snapshot: { ...flightSnapshot, legs } }),
+  });
+
+  expect(screen.getByText('Self-transfer')).toBeOnTheScreen();
 });
 
 it('scrolls to the contact details when the server refuses the phone number', async () => {
