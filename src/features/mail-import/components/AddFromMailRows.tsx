@@ -44,7 +44,7 @@ export function AddFromMailRows({ onLeave }: { onLeave: () => void }) {
   if (!forwarding && !isGmailAvailable) {
     return null;
   }
-  const senderEmails = forwarding?.senders.map(sender => formatEmailAddress(sender.email)).join(', ');
+  const senderEmails = forwarding?.senders.map(sender => sender.email).join(', ');
   return (
     <View style={styles.section}>
       <Text variant="caption" weight="semibold" color="caption" role="heading">

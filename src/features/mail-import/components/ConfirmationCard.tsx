@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import type { ForwardingConfirmation } from '@/api/schema';
 import { CopyField } from '@/components/common';
 import { Button, Card, IconTile, Row, Text } from '@/components/ui';
-import { formatEmailAddress } from '@/i18n/text';
 
 interface ConfirmationCardProps {
   confirmation: ForwardingConfirmation;
@@ -26,7 +25,7 @@ export function ConfirmationCard({ confirmation, onOpenUrl, onDismiss }: Confirm
       </Row>
       <Text color="secondary">
         {t('forwarding.confirmation.message', {
-          email: senderEmail ? formatEmailAddress(senderEmail) : t('forwarding.confirmation.unknownSender'),
+          email: senderEmail ?? t('forwarding.confirmation.unknownSender'),
         })}
       </Text>
       {code !== null && (

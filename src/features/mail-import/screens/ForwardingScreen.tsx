@@ -5,7 +5,6 @@ import { Linking } from 'react-native';
 
 import { showErrorToast } from '@/components/common';
 import { useLoadState } from '@/hooks/useLoadState';
-import { formatEmailAddress } from '@/i18n/text';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { useMailImport, useMailMutation } from '../api';
@@ -44,7 +43,7 @@ export function ForwardingScreen({ navigation }: RootScreenProps<'Forwarding'>) 
         isOpen={openModal === 'remove'}
         icon={MailMinus}
         textKey="forwarding.remove"
-        email={formatEmailAddress(selectedSender.email)}
+        email={selectedSender.email}
         sendRequest={api =>
           api.delete('/sender-addresses/{senderId}', { path: { senderId: selectedSender.id } })
         }
