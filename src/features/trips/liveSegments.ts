@@ -1,5 +1,5 @@
 import type { StatusesByKey } from '@/api/useFlightStatus';
-import { applyStatus, type StatusFields } from '@/features/flight-status';
+import { applyStatus, LIVE_WINDOW_MS, type StatusFields } from '@/features/flight-status';
 
 import { listActiveFlights, type Flight, type Segment } from './segments';
 
@@ -23,4 +23,9 @@ export function applyStatuses<Item extends Segment>(
   return segments.map(segment =>
     segment.kind === 'flight' ? applyStatus(segment as Item & Flight, statuses[segment.flightKey]) : segment,
   );
+}
+
+/** True until a day after the departure of a flight that its airline has cancelled. */
+export function needsReplacement(flight: Flight, now: number): boolean {
+  return flight.status?.state === 'cancelled' && now < Date.parse(flight.startAt) + LIVE_WINDOW_MS;
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import type { SharedTrip, TripDetail } from '@/api/schema';
-import { formatFlightRoute, LIVE_WINDOW_MS, type StatusFields } from '@/features/flight-status';
+import type { StatusFields } from '@/features/flight-status';
 
 export type OwnedSegment = TripDetail['segments'][number];
 
@@ -27,11 +27,6 @@ export function listActiveFlights(segments: Segment[]): Flight[] {
   return segments.filter((segment): segment is Flight => segment.kind === 'flight' && !segment.isCancelled);
 }
 
-/** True until a day after the departure of a flight that its airline has cancelled. */
-export function needsReplacement(flight: Flight, now: number): boolean {
-  return flight.status?.state === 'cancelled' && now < Date.parse(flight.startAt) + LIVE_WINDOW_MS;
-}
-
 export function formatTerminal(terminal: string | null): string | null {
   return terminal && t('trips:timeline.terminal', { terminal });
 }
@@ -41,5 +36,7 @@ export function formatReference({ confirmationCode }: Segment): string | null {
 }
 
 export function getSegmentTitle(segment: Segment): string {
-  return segment.kind === 'flight' ? formatFlightRoute(segment) : segment.name;
+  return segment.kind === 'flight'
+    ? t('route', { origin: segment.startLocation.city, destination: segment.endLocation.city })
+    : segment.name;
 }

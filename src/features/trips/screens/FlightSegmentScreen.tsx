@@ -14,7 +14,8 @@ import { BookingDetails } from '../components/BookingDetails';
 import { LaterFlightsButton } from '../components/LaterFlightsButton';
 import { ShareTripSheet } from '../components/ShareTripSheet';
 import { useLiveSegments } from '../hooks/useLiveSegments';
-import { listActiveFlights, needsReplacement } from '../segments';
+import { needsReplacement } from '../liveSegments';
+import { listActiveFlights } from '../segments';
 import { LayoverCard } from '../timeline/LayoverCard';
 import { findLayovers } from '../timeline/layovers';
 

@@ -9,7 +9,8 @@ import { createStyles, radius, spacing } from '@/theme';
 
 import { LaterFlightsButton } from '../components/LaterFlightsButton';
 import { useIsNarrow } from '../hooks/useIsNarrow';
-import { needsReplacement, type Segment } from '../segments';
+import { needsReplacement } from '../liveSegments';
+import type { Segment } from '../segments';
 import type { TimelineEntry } from './buildTimeline';
 import { FlightEntryCard } from './FlightEntryCard';
 import { LayoverCard } from './LayoverCard';
