@@ -19,6 +19,12 @@ it('lists a fare equal to the budget and omits one that is a cent above', async 
   expect(screen.queryByText('Detroit')).not.toBeOnTheScreen();
 });
 
+it('shows the stops and duration of the outbound flights', async () => {
+  await renderBudgetSearch(100);
+
+  expect(await screen.findByText('Mar 9 – 16 · Nonstop · 1h 45m')).toBeOnTheScreen();
+});
+
 it("requests fares in the user's currency", async () => {
   setCurrency('JPY');
 

@@ -5,7 +5,7 @@ import type { DestinationFare } from '@/api/schema';
 import { DestinationImage } from '@/components/map';
 import { Badge, Column, Row, Skeleton, SkeletonBlock, Text, Touchable } from '@/components/ui';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { formatDateRange } from '@/i18n/dates';
+import { formatDateRange, formatDuration } from '@/i18n/dates';
 import { formatPrice } from '@/i18n/money';
 import { joinDetails } from '@/i18n/text';
 import { radius, spacing, useTheme } from '@/theme';
@@ -22,12 +22,16 @@ interface DestinationRowProps {
 }
 
 export function DestinationRow({ fare, currency, isHighlighted, onPress }: DestinationRowProps) {
-  const { t } = useTranslation('fares');
+  const { t } = useTranslation(['fares', 'flights']);
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
-  const { destination } = fare;
+  const { destination, outbound } = fare;
   const area = [destination.region, destination.country].filter(Boolean).join(', ');
-  const dates = formatDateRange(fare.departureDate, fare.returnDate);
+  const itinerary = joinDetails(
+    formatDateRange(fare.departureDate, fare.returnDate),
+    outbound && t('flights:stops', { count: outbound.stopCount }),
+    outbound && formatDuration(outbound.durationMinutes),
+  );
   const price = formatPrice(fare.price, currency);
   const originFares = (isMeetUpFare(fare) ? fare.originFares : []).map(originFare => ({
     code: originFare.origin.code,
@@ -52,7 +56,7 @@ export function DestinationRow({ fare, currency, isHighlighted, onPress }: Desti
       label={joinDetails(
         destination.city,
         area,
-        dates,
+        itinerary,
         price,
         totalCaption,
         ...originFares.map(values => t('meetUp.originFare', values)),
@@ -64,16 +68,20 @@ export function DestinationRow({ fare, currency, isHighlighted, onPress }: Desti
       <Row gap="md">
         <DestinationImage location={destination} style={styles.image} />
         <Column fill>
-          <Text variant="value">{destination.city}</Text>
-          <Text variant="caption" color="caption" numberOfLines={hasLargeText ? undefined : 1}>
-            {area}
-          </Text>
+          <Row gap="md">
+            <Column fill>
+              <Text variant="value">{destination.city}</Text>
+              <Text variant="caption" color="caption" numberOfLines={hasLargeText ? undefined : 1}>
+                {area}
+              </Text>
+            </Column>
+            {!hasLargeText && priceText}
+          </Row>
           <Text variant="caption" weight="medium" color="secondary">
-            {dates}
+            {itinerary}
           </Text>
           {hasLargeText && priceText}
         </Column>
-        {!hasLargeText && priceText}
       </Row>
       {originFares.length > 0 && (
         <Row wrap gap="xs">

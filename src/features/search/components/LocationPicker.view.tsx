@@ -6,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -113,13 +114,13 @@ function Suggestions(props: LocationPickerViewProps) {
   return <LocationRows locations={matches} onSelect={onSelect} />;
 }
 
-function LocationRows({
-  locations,
-  onSelect,
-}: {
+interface LocationRowsProps {
   locations: Location[];
   onSelect: (location: Location) => void;
-}) {
+}
+
+// Memoized because the picker renders on every keystroke, before the matches change.
+const LocationRows = memo(({ locations, onSelect }: LocationRowsProps) => {
   const { t } = useTranslation('search');
 
   function formatSubtitle({ kind, name, region, country }: Location): string {
@@ -139,7 +140,7 @@ function LocationRows({
       onPress={() => onSelect(location)}
     />
   ));
-}
+});
 
 function LocationSkeleton() {
   return (

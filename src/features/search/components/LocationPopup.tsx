@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Location } from '@/api/schema';
@@ -60,10 +60,13 @@ function LocationPicker({
   const isAccepted = (location: Location) =>
     isAirportRequired ? location.kind === 'airport' : location.kind !== excludedLocationKind;
 
-  function selectLocation(location: Location) {
-    addRecentLocation(location);
-    onSelect(location);
-  }
+  const selectLocation = useCallback(
+    (location: Location) => {
+      addRecentLocation(location);
+      onSelect(location);
+    },
+    [onSelect],
+  );
 
   return (
     <LocationPickerView
