@@ -14,6 +14,7 @@ from farewing.polls.voting import cast_vote
 from farewing.search.hotels.schemas import HotelSearchRequest
 from farewing.search.results import get_offer_rank, run_search
 
+SINGAPORE_CODE = "G1880252"
 OPTION_COUNT = 3
 VOTER_NAMES = ("Jonah", "Priya")
 
@@ -23,7 +24,7 @@ async def find_hotel_offer_ids(context: Context, today: date) -> list[str]:
     departure_date = today + timedelta(days=SINGAPORE_DAY_OFFSET)
     request = HotelSearchRequest(
         kind="hotel",
-        destination="SIN",
+        destination=SINGAPORE_CODE,
         start_date=departure_date + timedelta(days=2),
         end_date=departure_date + timedelta(days=SINGAPORE_NIGHT_COUNT),
     )
