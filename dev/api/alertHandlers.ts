@@ -1,7 +1,7 @@
 import type { Alert, AlertRequest } from '@/api/schema';
 
 import { uncheckedAlert } from '../fixtures/alerts';
-import { Refusal, type Handlers } from './handlers';
+import { requireFound, type Handlers } from './handlers';
 
 function readRequest({ targetPrice, ...request }: AlertRequest): Partial<Alert> {
   return { ...(request as Partial<Alert>), targetPrice: targetPrice ? String(targetPrice) : null };
@@ -12,10 +12,7 @@ export function createAlertHandlers(initialAlerts: Alert[] = []): Handlers {
 
   function requireAlert(alertId: string): Alert {
     const alert = alerts.find(({ id }) => id === alertId);
-    if (!alert) {
-      throw new Refusal(404, { code: 'not_found', message: 'This alert has been deleted.' });
-    }
-    return alert;
+    return requireFound(alert, 'This alert has been deleted.');
   }
 
   function updateAlert(alertId: string, changes: Partial<Alert>): Alert {

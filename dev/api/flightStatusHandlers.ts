@@ -1,7 +1,7 @@
 import type { FlightStatus, TrackedFlight } from '@/api/schema';
 
 import { AIRLINES } from '../fixtures/locations';
-import { Refusal, type Handlers } from './handlers';
+import { requireFound, type Handlers } from './handlers';
 
 export function createFlightStatusHandlers(
   statuses: FlightStatus[] = [],
@@ -29,10 +29,10 @@ export function createFlightStatusHandlers(
       ),
     'get /tracked-flights': () => trackedFlights,
     'post /tracked-flights': ({ body }) => {
-      const match = matches.find(({ flightKey }) => flightKey === body.flightKey);
-      if (!match) {
-        throw new Refusal(404, { code: 'not_found', message: "We can't find that flight." });
-      }
+      const match = requireFound(
+        matches.find(({ flightKey }) => flightKey === body.flightKey),
+        "We couldn't find that flight.",
+      );
       const trackedFlight = { ...match, id: match.flightKey, label: body.label ?? '' };
       trackedFlights = [...trackedFlights.filter(({ id }) => id !== trackedFlight.id), trackedFlight];
       return trackedFlight;

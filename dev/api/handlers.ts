@@ -28,6 +28,14 @@ export class Refusal extends Error {
   }
 }
 
+/** Returns `value`, or responds with status 404 and `message` if it is undefined. */
+export function requireFound<Value>(value: Value | undefined, message: string): Value {
+  if (value === undefined) {
+    throw new Refusal(404, { code: 'not_found', message });
+  }
+  return value;
+}
+
 export function refuseWith(...refusalArguments: ConstructorParameters<typeof Refusal>): () => never {
   return () => {
     throw new Refusal(...refusalArguments);

@@ -4,23 +4,24 @@ import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from '
 import type { ApiConnection } from '@/api/client';
 
 import { createAccountHandlers } from './accountHandlers';
-import { createForecastHandlers } from './forecastHandlers';
 import { createAirportHandlers } from './airportHandlers';
 import { createAlertHandlers } from './alertHandlers';
 import { createCheckoutHandlers } from './checkoutHandlers';
 import { createConnectionHandlers } from './connectionHandlers';
 import { createFareHandlers } from './fareHandlers';
 import { createFlightStatusHandlers } from './flightStatusHandlers';
+import { createForecastHandlers } from './forecastHandlers';
 import { Refusal, type Handlers } from './handlers';
 import { createInMemorySockets, type InMemorySockets } from './inMemorySockets';
 import { createMailHandlers } from './mailHandlers';
 import { createNotificationHandlers } from './notificationHandlers';
 import { createPollHandlers } from './pollHandlers';
 import { createSearchHandlers } from './searchHandlers';
+import { createTravellerHandlers } from './travellerHandlers';
 import { createTripCheckHandlers } from './tripCheckHandlers';
 import { createTripHandlers } from './tripHandlers';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The handler's key, such as `get /offers`. */
   route: string;
   path: Record<string, string>;
@@ -42,6 +43,7 @@ function createDefaultHandlers(): Handlers {
   return {
     'get /health': () => ({ status: 'ok' }),
     ...createAccountHandlers(),
+    ...createTravellerHandlers(),
     ...createNotificationHandlers(),
     ...createSearchHandlers(),
     ...createPollHandlers(),

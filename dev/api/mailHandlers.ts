@@ -1,7 +1,7 @@
 import type { Attachment, Forwarding, GmailStatus, MailDetail } from '@/api/schema';
 
 import { FORWARDING, GMAIL } from '../fixtures/mail';
-import { Refusal, type Handlers } from './handlers';
+import { requireFound, type Handlers } from './handlers';
 
 interface MailState {
   forwarding: Forwarding;
@@ -43,10 +43,7 @@ export function createMailHandlers({
     'get /inbound-mails': () => mails,
     'get /inbound-mails/{mailId}': ({ path }) => {
       const mail = mails.find(({ id }) => id === path.mailId);
-      if (!mail) {
-        throw new Refusal(404, { code: 'not_found', message: 'This e-mail has been deleted.' });
-      }
-      return mail;
+      return requireFound(mail, 'This e-mail has been deleted.');
     },
     'put /inbound-mails/{mailId}/booking': ({ path }) => {
       mails = mails.map(mail =>

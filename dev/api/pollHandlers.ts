@@ -3,7 +3,7 @@ import type { Poll, PollOption, PollSelection } from '@/api/schema';
 import { buildQuote } from '../fixtures/checkout';
 import { findOfferSnapshot } from '../fixtures/offerSnapshots';
 import { applyVote, buildPoll, buildPollOption, meetUpPoll, summarizePoll } from '../fixtures/polls';
-import { Refusal, type Handlers } from './handlers';
+import { requireFound, type Handlers } from './handlers';
 
 function buildOptions({ offerIds = [], meetUp }: PollSelection): PollOption[] {
   return [
@@ -16,14 +16,7 @@ export function createPollHandlers(initialPolls: Poll[] = []): Handlers {
   const pollsByToken = new Map(initialPolls.map(poll => [poll.token, poll]));
 
   function requirePoll(token: string): Poll {
-    const poll = pollsByToken.get(token);
-    if (!poll) {
-      throw new Refusal(404, {
-        code: 'not_found',
-        message: 'This poll was deleted, or its link is incomplete.',
-      });
-    }
-    return poll;
+    return requireFound(pollsByToken.get(token), 'This poll was deleted, or its link is incomplete.');
   }
 
   function savePoll(fields: Parameters<typeof buildPoll>[0]): Poll {

@@ -2,7 +2,6 @@ import { guestCarResults, memberCarResults } from '../fixtures/carResults';
 import { guestFlightResults, memberFlightResults } from '../fixtures/flightResults';
 import { guestHotelResults, memberHotelResults } from '../fixtures/hotelResults';
 import { LOCATIONS } from '../fixtures/locations';
-import { findOfferSnapshot } from '../fixtures/offerSnapshots';
 import { TOWNS } from '../fixtures/towns';
 import { refuseWith, type Handlers } from './handlers';
 
@@ -16,6 +15,7 @@ const TOWNS_AND_AIRPORTS = [
 ];
 
 const refuseAsExpired = refuseWith(404, {
+  code: 'search_expired',
   message: 'These results have expired. Search again for current prices.',
 });
 
@@ -35,6 +35,5 @@ export function createSearchHandlers(): Handlers {
       Object.values(token ? MEMBER_RESULTS : GUEST_RESULTS).find(
         ({ search }) => search.id === query.queryId,
       ) ?? refuseAsExpired(),
-    'get /offers/{offer_id}': ({ path }) => findOfferSnapshot(path.offer_id) ?? refuseAsExpired(),
   };
 }

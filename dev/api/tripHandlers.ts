@@ -1,25 +1,19 @@
 import type { SavedBooking, TripDetail } from '@/api/schema';
 
 import { SHARE_LINK, TRIPS } from '../fixtures/trips';
-import { Refusal, type Handlers } from './handlers';
+import { requireFound, type Handlers } from './handlers';
 
 export function createTripHandlers(initialTrips: TripDetail[] = TRIPS): Handlers {
   let trips = initialTrips;
 
-  function requireTrip(isMatch: (trip: TripDetail) => boolean): TripDetail {
-    const trip = trips.find(isMatch);
-    if (!trip) {
-      throw new Refusal(404, {
-        code: 'not_found',
-        message: 'This trip was deleted or merged into another one.',
-      });
-    }
-    return trip;
+  function requireTrip(tripId: string): TripDetail {
+    const trip = trips.find(({ id }) => id === tripId);
+    return requireFound(trip, 'This trip was deleted or merged into another one.');
   }
 
   function updateTrip(tripId: string, changes: Partial<TripDetail>): TripDetail {
     trips = trips.map(trip => (trip.id === tripId ? { ...trip, ...changes } : trip));
-    return requireTrip(({ id }) => id === tripId);
+    return requireTrip(tripId);
   }
 
   function deleteTrip(tripId: string): void {
@@ -39,18 +33,21 @@ export function createTripHandlers(initialTrips: TripDetail[] = TRIPS): Handlers
       upcomingTrips: trips.filter(trip => Date.parse(trip.endAt) > Date.now()),
       mergeSuggestions: [],
     }),
-    'get /trips/{tripId}': ({ path }) => requireTrip(({ id }) => id === path.tripId),
+    'get /trips/{tripId}': ({ path }) => requireTrip(path.tripId),
     'patch /trips/{tripId}': ({ path, body }) =>
       updateTrip(path.tripId, body.title ? { title: body.title } : {}),
     'delete /trips/{tripId}': ({ path }) => deleteTrip(path.tripId),
     'post /trips/{tripId}/merge': ({ path, body }) => {
       deleteTrip(body.otherTripId);
-      return requireTrip(({ id }) => id === path.tripId);
+      return requireTrip(path.tripId);
     },
     'post /trips/{tripId}/share': ({ path }) => updateTrip(path.tripId, SHARE_LINK),
     'delete /trips/{tripId}/share': ({ path }) =>
       updateTrip(path.tripId, { shareToken: null, shareUrl: null }),
-    'get /shared-trips/{token}': ({ path }) => requireTrip(trip => trip.shareToken === path.token),
+    'get /shared-trips/{token}': ({ path }) => {
+      const trip = trips.find(({ shareToken }) => shareToken === path.token);
+      return requireFound(trip, 'Ask the traveller for a new link.');
+    },
     'post /bookings/manual': ({ body }) => getBooking(body.kind === 'flight' ? 'flights' : body.kind),
     'put /bookings/{bookingId}': ({ path }) => getBooking(path.bookingId),
     'post /bookings/{bookingId}/move': ({ path, body }) => {

@@ -5,7 +5,7 @@ import type {
   SystemNotifications,
 } from '@/device/notifications';
 
-export interface FakeNotifications extends SystemNotifications {
+interface FakeNotifications extends SystemNotifications {
   permission: NotificationPermission;
   /** What the user chooses in the system's prompt. */
   promptAnswer: NotificationPermission;

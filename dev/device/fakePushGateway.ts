@@ -2,7 +2,7 @@ import type { PushDevice } from '@/api/schema';
 import type { SystemNotification } from '@/device/notifications';
 import type { PushGateway } from '@/device/pushGateway';
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Null stands for Android. */
   device: PushDevice | null;
   isRegistered: boolean;
