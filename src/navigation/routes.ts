@@ -8,13 +8,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Alert, MailDetail, OfferSnapshot, QuoteRequest, Search } from '@/api/schema';
 import type { AirportGuideParams } from '@/features/airport-guide';
+import type { ResultListParams } from '@/features/offers';
 import type { PollSource } from '@/features/polls';
-import type {
-  BudgetSearchParams,
-  FareCalendarParams,
-  FlightCriteria,
-  SearchCriteria,
-} from '@/features/search';
+import type { BudgetSearchParams, FareCalendarParams, FlightCriteria } from '@/features/search';
 import type { BookingPrefill } from '@/features/trips';
 
 export type TabParamList = {
@@ -27,15 +23,11 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Results: {
-    criteria: SearchCriteria;
-    startedSearch?: Search;
-    laterFlights?: { departsAfter: string | null };
-  };
+  Results: ResultListParams & { startedSearch?: Search };
   Forecast: { criteria: FlightCriteria };
   FareCalendar: FareCalendarParams;
   BudgetSearch: BudgetSearchParams;
-  OfferDetail: { criteria: SearchCriteria; itemId: string; offerId?: string };
+  OfferDetail: ResultListParams & { itemId: string; offerId?: string };
   Checkout: {
     source: QuoteRequest;
     /** Its search is run again if `source` can no longer be quoted. */

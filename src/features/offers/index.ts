@@ -3,6 +3,7 @@ export { OfferSummary, OfferThumbnail } from './components/OfferSummary';
 export { describeOffer } from './describeOffer';
 export { LegLines } from './flights/LegLines';
 export { useListedOffers } from './hooks/useListedOffers';
+export type { ResultListParams } from './hooks/useResultSelection';
 export { SEARCH_RESULTS_KEY } from './hooks/useSearchResults';
 export { buildOfferSnapshot } from './offerSnapshot';
 export { OfferDetailScreen } from './screens/OfferDetailScreen';

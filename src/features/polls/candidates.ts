@@ -1,12 +1,15 @@
 import { t } from 'i18next';
 
 import type { MeetUpRequest, MeetUpResult, Offer, OfferSnapshot, PollOption } from '@/api/schema';
+import type { ResultListParams } from '@/features/offers';
 import type { SearchCriteria } from '@/features/search';
 
 export const MAX_OPTION_COUNT = 10;
 
 /** The search whose results can become options. `offer` is listed first, and selected. */
-export type PollSource = { criteria: SearchCriteria; offer?: Offer } | { meetUp: MeetUpRequest };
+export type OfferPollSource = ResultListParams & { offer?: Offer };
+
+export type PollSource = OfferPollSource | { meetUp: MeetUpRequest };
 
 /** A result that can become an option. Its `id`, an item id or a destination code, survives a refresh. */
 export type Candidate = Pick<PollOption, 'id' | 'item' | 'price' | 'currency'>;

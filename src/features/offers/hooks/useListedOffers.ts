@@ -1,22 +1,21 @@
 import { useMemo } from 'react';
 
 import type { Offer } from '@/api/schema';
-import { getSearchKey, type SearchCriteria } from '@/features/search';
 
 import { findClosestOffer } from '../offerSelection';
 import { getResultKind } from '../resultKinds';
-import { selectRows, useResultSelection } from './useResultSelection';
+import { selectRows, useResultSelection, type ResultListParams } from './useResultSelection';
 import { useSearchResults } from './useSearchResults';
 
 /**
  * The offer of each row of the Results screen, with that screen's current sort and filters. `pinnedOffer`, or its
  * closest match after a refresh, comes first whatever the filters.
  */
-export function useListedOffers(criteria: SearchCriteria, pinnedOffer?: Offer) {
-  const kind = getResultKind(criteria);
-  const searchState = useSearchResults(criteria);
+export function useListedOffers(list: ResultListParams, pinnedOffer?: Offer) {
+  const kind = getResultKind(list.criteria);
+  const searchState = useSearchResults(list.criteria);
   const { results } = searchState;
-  const [{ sortId, filters }] = useResultSelection(getSearchKey(criteria), kind.emptyFilters);
+  const [{ sortId, filters }] = useResultSelection(list);
   const offers = useMemo(() => {
     const rows = results ? kind.buildRows(results) : [];
     const pinnedRow = rows.find(row => row.id === pinnedOffer?.itemId);

@@ -1,10 +1,19 @@
+import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { useCurrency } from '@/api/currency';
+import { getSearchKey, type SearchCriteria } from '@/features/search';
 
 import type { ResultFilters } from '../resultFilters';
 import type { ResultKind } from '../resultKind';
+import { getResultKind } from '../resultKinds';
 import { sortRows, type ResultRow, type ResultSort } from '../resultRows';
+
+/** Identifies one list of results. Later flights keep their own sort and filters. */
+export interface ResultListParams {
+  criteria: SearchCriteria;
+  laterFlights?: { departsAfter: string | null };
+}
 
 export interface ResultSelection<Filters> {
   sortId: ResultSort<ResultRow>['id'];
@@ -23,20 +32,15 @@ export function selectRows<Row extends ResultRow, Filters extends ResultFilters>
 const useSelectionStore = create<Record<string, ResultSelection<ResultFilters> | undefined>>(() => ({}));
 
 /** The sort and filters of one search. They last until the app closes, so a repeated search keeps them. */
-export function useResultSelection<Filters extends ResultFilters>(
-  searchKey: string,
-  initialFilters: Filters,
-) {
+export function useResultSelection({ criteria, laterFlights }: ResultListParams) {
+  const { emptyFilters } = getResultKind(criteria);
   // A price filter is valid only in the currency in which it was set.
-  const key = searchKey + useCurrency();
-  // searchKey includes the product kind, so the stored filters have this kind's type.
-  const storedSelection = useSelectionStore(state => state[key]) as ResultSelection<Filters> | undefined;
-  const selection: ResultSelection<Filters> = storedSelection ?? {
-    sortId: 'cheapest',
-    filters: initialFilters,
-  };
+  const key = getSearchKey(criteria) + (laterFlights?.departsAfter ?? '') + useCurrency();
+  const storedSelection = useSelectionStore(state => state[key]);
+  const initialFilters = useMemo(() => ({ ...emptyFilters, ...laterFlights }), [emptyFilters, laterFlights]);
+  const selection = storedSelection ?? { sortId: 'cheapest', filters: initialFilters };
 
-  function setSelection(newSelection: ResultSelection<Filters>) {
+  function setSelection(newSelection: ResultSelection<ResultFilters>) {
     useSelectionStore.setState({ [key]: newSelection });
   }
 

@@ -9,7 +9,7 @@ import { getResultKind } from '../resultKinds';
 import { OfferDetailScreenView } from './OfferDetailScreen.view';
 
 export function OfferDetailScreen({ route, navigation }: RootScreenProps<'OfferDetail'>) {
-  const { criteria, itemId, offerId } = route.params;
+  const { criteria, laterFlights, itemId, offerId } = route.params;
   const { refresh, ...searchState } = useSearchResults(criteria);
   const isOffline = useIsOffline();
   const isSignedIn = useIsSignedIn();
@@ -32,7 +32,7 @@ export function OfferDetailScreen({ route, navigation }: RootScreenProps<'OfferD
       isOffline={isOffline}
       priceAccuracy={priceAccuracy}
       onBook={openCheckout}
-      onShare={offer => navigation.navigate('CreatePoll', { source: { criteria, offer } })}
+      onShare={offer => navigation.navigate('CreatePoll', { source: { criteria, laterFlights, offer } })}
       onRefresh={refresh}
       onBack={navigation.goBack}
     />

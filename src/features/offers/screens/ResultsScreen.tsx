@@ -1,10 +1,10 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
 import { useIsOffline } from '@/api/connectivity';
 import { WatchPriceButton } from '@/features/alerts';
 import { LaterFlightsBanner } from '@/features/connections';
 import { ForecastBanner } from '@/features/forecast';
-import { buildFareCalendarParams, getSearchKey, isSingleRouteSearch } from '@/features/search';
+import { buildFareCalendarParams, isSingleRouteSearch } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { ShareButton } from '../components/ShareButton';
@@ -18,15 +18,18 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
   const { criteria, startedSearch, laterFlights } = route.params;
   const kind = getResultKind(criteria);
   const { refresh, ...searchState } = useSearchResults(criteria, startedSearch);
-  const initialFilters = useMemo(() => ({ ...kind.emptyFilters, ...laterFlights }), [kind, laterFlights]);
-  const selectionKey = getSearchKey(criteria) + (laterFlights?.departsAfter ?? '');
-  const [selection, setSelection] = useResultSelection(selectionKey, initialFilters);
+  const [selection, setSelection] = useResultSelection(route.params);
   const isOffline = useIsOffline();
   const isSingleRoute = criteria.kind === 'flight' && isSingleRouteSearch(criteria);
   const openRow = useCallback(
     (row: ResultRow) =>
-      navigation.navigate('OfferDetail', { criteria, itemId: row.id, offerId: row.offers[0].id }),
-    [navigation, criteria],
+      navigation.navigate('OfferDetail', {
+        criteria,
+        laterFlights,
+        itemId: row.id,
+        offerId: row.offers[0].id,
+      }),
+    [navigation, criteria, laterFlights],
   );
 
   return (
@@ -45,7 +48,9 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
       headerActions={
         <>
           <WatchPriceButton criteria={criteria} placement="header" />
-          <ShareButton onPress={() => navigation.navigate('CreatePoll', { source: { criteria } })} />
+          <ShareButton
+            onPress={() => navigation.navigate('CreatePoll', { source: { criteria, laterFlights } })}
+          />
         </>
       }
       selection={selection}

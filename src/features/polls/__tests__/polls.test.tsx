@@ -53,6 +53,31 @@ describe('creating', () => {
     expect(services.share.sharedLinks).toMatchObject([{ url: 'https://api.farewing.test/p/created' }]);
   });
 
+  describe('from later flights', () => {
+    const laterFlights = { departsAfter: '2027-03-09T18:00:00-05:00' };
+
+    it('lists no earlier flight', async () => {
+      await renderApp({ isSignedIn: true });
+      await openScreen('Results', { criteria: flightCriteria, laterFlights });
+
+      await pressControl('button', 'Share');
+
+      expect(await screen.findByRole('checkbox', { name: /Delta/ })).toBeOnTheScreen();
+      expect(screen.queryByRole('checkbox', { name: /Aer Lingus/ })).not.toBeOnTheScreen();
+    });
+
+    it('lists no earlier flight beside an opened offer', async () => {
+      await renderApp({ isSignedIn: true });
+      await openScreen('Results', { criteria: flightCriteria, laterFlights });
+
+      await pressControl('button', /TAP Air Portugal/);
+      await pressControl('button', 'Share');
+
+      expect(await screen.findByRole('checkbox', { name: /Delta/ })).toBeOnTheScreen();
+      expect(screen.queryByRole('checkbox', { name: /Aer Lingus/ })).not.toBeOnTheScreen();
+    });
+  });
+
   it('adds the provider that is selected on Offer Detail to an existing poll', async () => {
     const { api } = await renderApp({ isSignedIn: true, handlers: createPollHandlers([flightPoll]) });
     await openScreen('OfferDetail', { criteria: flightCriteria, itemId: flightSnapshot.offer.itemId });

@@ -1,10 +1,15 @@
 import { useState } from 'react';
 
-import type { MeetUpRequest, Offer, PollSelection } from '@/api/schema';
+import type { MeetUpRequest, PollSelection } from '@/api/schema';
 import { buildOfferSnapshot, useListedOffers } from '@/features/offers';
-import { useMeetUpFares, type SearchCriteria } from '@/features/search';
+import { useMeetUpFares } from '@/features/search';
 
-import { buildMeetUpCandidates, buildOfferCandidate, type Candidate } from '../candidates';
+import {
+  buildMeetUpCandidates,
+  buildOfferCandidate,
+  type Candidate,
+  type OfferPollSource,
+} from '../candidates';
 
 const PAGE_SIZE = 12;
 export const DEFAULT_DESTINATION_COUNT = 3;
@@ -21,8 +26,8 @@ export interface CandidateList {
   onRefresh: () => void;
 }
 
-export function useOfferCandidates(criteria: SearchCriteria, sharedOffer?: Offer): CandidateList {
-  const { results, offers, error, refresh } = useListedOffers(criteria, sharedOffer);
+export function useOfferCandidates({ offer: sharedOffer, ...list }: OfferPollSource): CandidateList {
+  const { results, offers, error, refresh } = useListedOffers(list, sharedOffer);
   const [selectedItemIds, setSelectedItemIds] = useState(sharedOffer ? [sharedOffer.itemId] : []);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const selectedOffers = offers.filter(offer => selectedItemIds.includes(offer.itemId));

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api/ApiContext';
 import { useIsOffline } from '@/api/connectivity';
 import { hasErrorCode } from '@/api/errors';
-import type { MeetUpRequest, Offer } from '@/api/schema';
+import type { MeetUpRequest } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session';
 import { applyServerErrors, DiscardDialog, useDiscardGuard } from '@/components/form';
-import type { SearchCriteria } from '@/features/search';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { buildDefaultTitle, MAX_OPTION_COUNT } from '../candidates';
+import { buildDefaultTitle, MAX_OPTION_COUNT, type OfferPollSource } from '../candidates';
 import { usePollList, usePollUpdate } from '../hooks/pollQueries';
 import { useMeetUpCandidates, useOfferCandidates, type CandidateList } from '../hooks/useCandidates';
 import { useCreatePoll } from '../hooks/useCreatePoll';
@@ -23,16 +22,12 @@ export function CreatePollScreen(props: ScreenProps) {
   return 'meetUp' in source ? (
     <MeetUpPollEditor {...props} {...source} />
   ) : (
-    <OfferPollEditor {...props} {...source} />
+    <OfferPollEditor {...props} source={source} />
   );
 }
 
-function OfferPollEditor({
-  criteria,
-  offer,
-  ...props
-}: ScreenProps & { criteria: SearchCriteria; offer?: Offer }) {
-  return <PollEditor {...props} list={useOfferCandidates(criteria, offer)} />;
+function OfferPollEditor({ source, ...props }: ScreenProps & { source: OfferPollSource }) {
+  return <PollEditor {...props} list={useOfferCandidates(source)} />;
 }
 
 function MeetUpPollEditor({ meetUp, ...props }: ScreenProps & { meetUp: MeetUpRequest }) {
