@@ -1,18 +1,15 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { OfferSnapshot } from '@/api/schema';
-import { AirlineTile, RemotePhoto } from '@/components/common';
+import { RemotePhoto } from '@/components/common';
 import { Column, Row, Text } from '@/components/ui';
 import { createStyles, radius, size, spacing } from '@/theme';
 
 import { CarDrawing } from '../cars/CarDrawing';
 import { describeOffer } from '../describeOffer';
-import { summarizeLeg } from '../flights/flightRows';
-import { indexBy } from '../resultRows';
 
-/** A flight, hotel or car offer in three lines, without a card or a price. */
-export function OfferSummary({ snapshot, trailing }: { snapshot: OfferSnapshot; trailing?: ReactNode }) {
+/** A hotel or car offer in three lines, without a card or a price. */
+export function OfferSummary({ snapshot }: { snapshot: OfferSnapshot }) {
   const { title, subtitle, details } = describeOffer(snapshot);
   return (
     <Row gap="md">
@@ -26,27 +23,20 @@ export function OfferSummary({ snapshot, trailing }: { snapshot: OfferSnapshot; 
           {details}
         </Text>
       </Column>
-      {trailing}
     </Row>
   );
 }
 
+/** The picture of a hotel or car offer. */
 export function OfferThumbnail({ snapshot }: { snapshot: OfferSnapshot }) {
   const styles = useStyles();
-  switch (snapshot.query.kind) {
-    case 'flight': {
-      const airlinesByCode = indexBy(snapshot.airlines, airline => airline.code);
-      return <AirlineTile airline={summarizeLeg(snapshot.legs[0], airlinesByCode).mainAirline} />;
-    }
-    case 'hotel':
-      return <RemotePhoto url={snapshot.hotels[0].photoUrls[0]} style={styles.thumbnail} />;
-    case 'car':
-      return (
-        <View style={styles.thumbnail}>
-          <CarDrawing carClass={snapshot.cars[0].carClass} width={size.row - spacing.xs} />
-        </View>
-      );
-  }
+  return snapshot.query.kind === 'hotel' ? (
+    <RemotePhoto url={snapshot.hotels[0].photoUrls[0]} style={styles.thumbnail} />
+  ) : (
+    <View style={styles.thumbnail}>
+      <CarDrawing carClass={snapshot.cars[0].carClass} width={size.row - spacing.xs} />
+    </View>
+  );
 }
 
 const useStyles = createStyles(colors => ({
