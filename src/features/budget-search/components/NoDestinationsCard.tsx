@@ -19,12 +19,12 @@ export function NoDestinationsCard({
   onChangeDates,
 }: NoDestinationsCardProps) {
   const { t } = useTranslation('fares');
-  const cardProps = { icon: MapPinOff, title: t('destinations.empty') };
   const cheapestFare = result.fares.at(0);
   if (!cheapestFare) {
     return (
       <StateCard
-        {...cardProps}
+        icon={MapPinOff}
+        title={t('destinations.noFlights.title')}
         message={t('destinations.noFlights.message', { city: origin.city })}
         action={{ label: t('destinations.noFlights.action'), onPress: onChangeDates }}
       />
@@ -33,7 +33,8 @@ export function NoDestinationsCard({
   const price = formatPrice(cheapestFare.price, result.currency);
   return (
     <StateCard
-      {...cardProps}
+      icon={MapPinOff}
+      title={t('destinations.overBudget.title')}
       message={t('destinations.overBudget.message', { city: cheapestFare.destination.city, price })}
       action={{
         label: t('destinations.overBudget.action', { price }),
