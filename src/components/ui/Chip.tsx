@@ -79,7 +79,9 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.pill,
+    paddingVertical: spacing.xxs,
+    // A pill on one line; a wrapped label would run into a pill's corners.
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -12,12 +12,14 @@ interface TextButtonProps {
   onPress: () => void;
   color?: ColorName;
   trailingIcon?: LucideIcon;
+  /** Limits system font scaling, beside other compact text. */
+  isCompact?: boolean;
 }
 
-export function TextButton({ label, onPress, color = 'accent', trailingIcon }: TextButtonProps) {
+export function TextButton({ label, onPress, color = 'accent', trailingIcon, isCompact }: TextButtonProps) {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.button}>
-      <Text weight="semibold" color={color}>
+      <Text weight="semibold" color={color} isCompact={isCompact}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}

@@ -1,9 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Notice, Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
+import { ErrorNotice, Notice, Screen, ScreenBody, ScreenFooter, StackHeader } from '@/components/common';
 import { Button, Column } from '@/components/ui';
 
 import type { AlertForm, AlertFormErrors } from '../form/alertForm';
@@ -37,11 +35,7 @@ export function AlertFormScreenView(props: AlertFormScreenViewProps) {
       </ScreenBody>
       <ScreenFooter>
         <Column gap="md">
-          {errorMessage !== undefined && (
-            <View accessible role="alert" aria-live="polite">
-              <Notice icon={CircleAlert} tone="danger" message={errorMessage} />
-            </View>
-          )}
+          {errorMessage !== undefined && <ErrorNotice message={errorMessage} />}
           <Button
             label={t(isEditing ? 'form.save' : 'form.create')}
             isLoading={props.isSaving}

@@ -65,7 +65,7 @@ export function DestinationRow({ fare, currency, isHighlighted, onPress }: Desti
       onPress={onPress}
       style={[styles.row, isHighlighted && { backgroundColor: colors.accentTint }]}
     >
-      <Row gap="md">
+      <Row gap="md" align={hasLargeText ? 'flex-start' : 'center'}>
         <DestinationImage location={destination} style={styles.image} />
         <Column fill>
           <Row gap="md">

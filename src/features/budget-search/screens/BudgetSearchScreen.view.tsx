@@ -116,6 +116,7 @@ export function BudgetSearchScreenView(props: BudgetSearchScreenViewProps) {
             <TextButton
               label={isMeetUp && search.maxBudget !== null ? t('meetUp.budget', { budget }) : budget}
               trailingIcon={ChevronDown}
+              isCompact
               onPress={() => setOpenPicker('budget')}
             />
           </Row>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/api/errors';
 import type { DatedFare, FareCalendar } from '@/api/schema';
 import { Notice, OfflineBanner, PriceFooter, Screen, ScreenBody, StackHeader } from '@/components/common';
-import { Chip, ChipRow } from '@/components/ui';
+import { Chip, Row } from '@/components/ui';
 import {
   FareNotices,
   formatFareBasis,
@@ -21,7 +21,6 @@ import { joinDetails } from '@/i18n/text';
 import { FareGrid } from '../components/FareGrid';
 import { SavingCard, SavingSkeleton } from '../components/SavingCard';
 import { findCheapestFare } from '../fareComparison';
-import { styles } from './FareCalendarScreen.styles';
 
 interface FareCalendarScreenViewProps extends LoadState {
   search: FareCalendarParams;
@@ -51,18 +50,18 @@ export function FareCalendarScreenView(props: FareCalendarScreenViewProps) {
         onBack={props.onBack}
       />
       {props.isOffline && <OfflineBanner cachedAt={calendar && Date.parse(calendar.checkedAt)} />}
-      <ChipRow>
-        {props.nightOptions.map(nights => (
-          <Chip
-            key={String(nights)}
-            role="radio"
-            label={formatTripLength(nights)}
-            isSelected={nights === search.nights}
-            onPress={() => props.onNightsChange(nights)}
-          />
-        ))}
-      </ChipRow>
-      <ScreenBody isRefreshing={props.isRefreshing} onRefresh={onRefresh} contentContainerStyle={styles.body}>
+      <ScreenBody isRefreshing={props.isRefreshing} onRefresh={onRefresh}>
+        <Row wrap gap="sm">
+          {props.nightOptions.map(nights => (
+            <Chip
+              key={String(nights)}
+              role="radio"
+              label={formatTripLength(nights)}
+              isSelected={nights === search.nights}
+              onPress={() => props.onNightsChange(nights)}
+            />
+          ))}
+        </Row>
         {calendar && !cheapestFare && (
           <Notice
             icon={CalendarX}

@@ -14,7 +14,7 @@ export function AdviceCard({ forecast }: { forecast: PriceForecast }) {
       <Row wrap gap="sm" justify="space-between">
         <Row gap="sm">
           <IconTile icon={icon} tone={tone} />
-          <Text variant={forecast.advice ? 'display' : 'headline'} role="heading" color={tone} isCompact>
+          <Text variant={forecast.advice ? 'display' : 'headline'} role="heading" color={tone}>
             {title}
           </Text>
         </Row>

@@ -28,7 +28,7 @@ export function FilterSheet({
       isOpen={isOpen}
       title={t('filters')}
       subtitle={t('matchCount', { matching: matchingCount, results: formatCount(totalCount) })}
-      headerAction={<TextButton label={t('reset')} onPress={onReset} />}
+      headerAction={<TextButton label={t('reset')} isCompact onPress={onReset} />}
       footer={<Button label={t('showResults', { results: formatCount(matchingCount) })} onPress={onClose} />}
       onClose={onClose}
     >

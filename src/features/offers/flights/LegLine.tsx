@@ -40,7 +40,7 @@ export function LegLine({ leg }: { leg: LegSummary }) {
   const { departureAt } = leg.flights[0];
   const { arrivalAt } = leg.flights[leg.flights.length - 1];
   const route = (
-    <Column fill={!hasLargeText}>
+    <Column fill={!hasLargeText} style={hasLargeText && styles.stackedRoute}>
       <Text variant="caption" color="caption" align="center">
         {parts.duration}
       </Text>
@@ -86,6 +86,8 @@ export function LegLine({ leg }: { leg: LegSummary }) {
 }
 
 const useStyles = createStyles(colors => ({
+  // Separates the route from the next leg's times.
+  stackedRoute: { marginBottom: spacing.md },
   line: { height: 2, marginVertical: spacing.xxs, borderRadius: radius.pill, backgroundColor: colors.border },
   stop: {
     width: spacing.sm,

@@ -117,6 +117,7 @@ const useStyles = createStyles(colors => ({
     minHeight: size.button,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.inset,
