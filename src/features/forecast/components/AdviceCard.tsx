@@ -12,7 +12,7 @@ export function AdviceCard({ forecast }: { forecast: PriceForecast }) {
   return (
     <Card>
       <Row wrap gap="sm" justify="space-between">
-        <Row gap="sm">
+        <Row gap="sm" style={styles.heading}>
           <IconTile icon={icon} tone={tone} />
           <Text variant={forecast.advice ? 'display' : 'headline'} role="heading" color={tone}>
             {title}
@@ -39,3 +39,5 @@ export function AdviceCard({ forecast }: { forecast: PriceForecast }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { flexShrink: 1 } });
