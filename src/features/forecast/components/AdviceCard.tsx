@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PriceForecast } from '@/api/schema';
 import { Badge, Card, Column, IconTile, ProgressBar, Row, Text } from '@/components/ui';
