@@ -1,5 +1,6 @@
 import { removeAccountQueries } from './api/persistedQueries';
 import type { SignOutStep } from './api/SignOutStepsContext';
+import { clearCachedGuides } from './features/airport-guide';
 import { clearNotifications } from './features/notifications';
 import { clearSearchForms, clearSearchHistory } from './features/search';
 import { publishWidgetSnapshot } from './features/widgets';
@@ -11,6 +12,7 @@ import { publishWidgetSnapshot } from './features/widgets';
 export const SIGN_OUT_STEPS: SignOutStep[] = [
   clearNotifications,
   removeAccountQueries,
+  clearCachedGuides,
   ({ services }) => services.fileShare.deleteSharedFiles(),
   clearSearchForms,
   clearSearchHistory,

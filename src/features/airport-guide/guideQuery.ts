@@ -4,9 +4,10 @@ import type { ApiClient } from '@/api/client';
 import { buildPersistedKey, removePersistedQueries } from '@/api/persistedQueries';
 import { HOUR_MS } from '@/api/queryClient';
 import type { AirportGuide, TerminalMap } from '@/api/schema';
+import { getAccountId } from '@/api/session';
 import { BUNDLED_AIRPORTS } from '@/assets/airports/bundledAirports';
 
-import { recordCachedGuide } from './guideStore';
+import { clearCachedGuideIndex, recordCachedGuide } from './guideStore';
 
 const MAX_PREFETCHED_COUNT = 6;
 
@@ -50,8 +51,8 @@ export function buildGuideQuery(api: ApiClient, iata: string) {
   return queryOptions({
     queryKey: buildGuideKey(iata),
     staleTime: HOUR_MS,
-    async queryFn({ client, queryKey }): Promise<CachedGuide> {
-      const input = { path: { iata } };
+    async queryFn({ client, queryKey, signal }): Promise<CachedGuide> {
+      const input = { path: { iata }, signal };
       let guide = await api.get('/airports/{iata}', input);
       let downloadedMap = client.getQueryData<CachedGuide>(queryKey)?.downloadedMap ?? null;
       if (!guide.mapVersion || guide.mapVersion === findBundledGuide(iata)?.map?.version) {
@@ -78,8 +79,21 @@ export async function prefetchGuides(
   api: ApiClient,
   airportCodes: string[],
 ): Promise<void> {
+  const accountId = getAccountId();
   // The cache evicts the least recently fetched guide, so the first airport is fetched last.
   for (const iata of [...new Set(airportCodes)].slice(0, MAX_PREFETCHED_COUNT).reverse()) {
+    if (accountId !== getAccountId()) {
+      return;
+    }
     await queryClient.prefetchQuery(buildGuideQuery(api, iata));
   }
+}
+
+/** Guides and security waits are public, but the set of cached airports reveals an account's trips. */
+export async function clearCachedGuides({ queryClient }: { queryClient: QueryClient }): Promise<void> {
+  await Promise.all([
+    removePersistedQueries(queryClient, buildPersistedKey(null, 'airportGuide')),
+    removePersistedQueries(queryClient, buildPersistedKey(null, 'securityWaits')),
+    clearCachedGuideIndex(),
+  ]);
 }

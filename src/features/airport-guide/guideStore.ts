@@ -23,11 +23,20 @@ export function setStepFree(isStepFree: boolean): void {
   useGuideStore.setState({ isStepFree });
 }
 
-/** Records a cached guide. Returns the airports whose guides no longer fit, which the caller must remove. */
-export async function recordCachedGuide(iata: string, byteCount: number): Promise<string[]> {
+async function waitForHydration(): Promise<void> {
   if (!useGuideStore.persist.hasHydrated()) {
     await useGuideStore.persist.rehydrate();
   }
+}
+
+export async function clearCachedGuideIndex(): Promise<void> {
+  await waitForHydration();
+  useGuideStore.setState({ cachedGuides: [] });
+}
+
+/** Records a cached guide. Returns the airports whose guides no longer fit, which the caller must remove. */
+export async function recordCachedGuide(iata: string, byteCount: number): Promise<string[]> {
+  await waitForHydration();
   const entries = [
     { iata, byteCount },
     ...useGuideStore.getState().cachedGuides.filter(entry => entry.iata !== iata),

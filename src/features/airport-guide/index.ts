@@ -1,5 +1,5 @@
 export { AirportGuideRow } from './components/AirportGuideRow';
 export type { AirportGuideParams } from './guideFlights';
-export { prefetchGuides } from './guideQuery';
+export { clearCachedGuides, prefetchGuides } from './guideQuery';
 export { useSecurityWait } from './hooks/useSecurityWaits';
 export { AirportGuideScreen } from './screens/AirportGuideScreen';
