@@ -40,6 +40,14 @@ def test_confirmed_booking_is_pushed(customer, worker):
     assert [push.title for push in deliver_pushes(worker)] == ["Your flight to Dublin is booked"]
 
 
+def test_confirmation_push_names_the_booking_reference(customer, worker):
+    customer.submit_booking()
+
+    [push] = deliver_pushes(worker)
+
+    assert " booking reference is " in push.body
+
+
 @pytest.mark.parametrize(("kind", "provider_code"), [("hotel", "staywell"), ("car", "drivano")])
 def test_confirmed_booking_joins_a_trip(customer, worker, kind, provider_code):
     booking = customer.complete_booking(worker, customer.find_offer(build_local_search(kind), provider_code))

@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from dev.airports.seed import seed_sample_airport
+from farewing.connections.monitoring import format_required_time
 from farewing.providers.http import ProviderError
 from farewing.providers.security_waits import CheckpointWait, CheckpointWaits
 from tests.flight_status.factories import add_flight, inject_change, track_flight
@@ -130,6 +131,11 @@ def test_changing_delay_sends_one_connection_push(client, worker, flight_keys):
         worker.run_queued_tasks()
 
     assert [push.title for push in list_connection_pushes(worker)] == ["Connection at risk in Lisbon"]
+
+
+@pytest.mark.parametrize(("minutes", "expected_text"), [(60, "60 min"), (90, "90 min"), (120, "2h 00m")])
+def test_push_formats_the_required_time_like_the_app(minutes, expected_text):
+    assert format_required_time(minutes) == expected_text
 
 
 def test_earlier_outbound_flight_sends_the_push(client, worker, flight_keys):

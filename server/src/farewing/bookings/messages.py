@@ -59,7 +59,7 @@ def build_status_notification(checkout: Checkout) -> NotificationDraft:
         if checkout.refund_amount:
             body += f" {format_charge(checkout, checkout.refund_amount)} is going back to your card."
         return build_notification(checkout, "bookingCancelled", f"Your {item} is cancelled", body)
-    body = f"Your {provider} confirmation code is {checkout.confirmation_code}."
+    body = f"Your {provider} booking reference is {checkout.confirmation_code}."
     return build_notification(checkout, "bookingConfirmed", f"Your {item} is booked", body)
 
 

@@ -17,10 +17,10 @@ from farewing.connections.layover_rules import (
 from farewing.connections.schemas import ConnectionEstimate
 from farewing.connections.service import estimate_connections
 from farewing.context import Context
-from farewing.flight_status.messages import format_duration
 from farewing.notifications.schemas import NotificationTarget
 from farewing.notifications.service import NotificationDraft, create_notifications
 from farewing.trips.layovers import Layover, count_layover_minutes
+from farewing.trips.live_flights import format_duration
 from farewing.trips.live_trips import load_live_trips
 from farewing.trips.matching import MAX_LAYOVER
 from farewing.trips.models import Segment, Trip
@@ -28,9 +28,19 @@ from farewing.trips.models import Segment, Trip
 TRIP_BATCH_SIZE = 500
 # On both sides of now, because a delayed flight lands after its booked time.
 MONITORING_WINDOW = timedelta(hours=24)
+MAX_MINUTES_WITHOUT_HOURS = 90
 
 InboundSegment = aliased(Segment)
 OutboundSegment = aliased(Segment)
+
+
+def format_required_time(minutes: int) -> str:
+    """Format `minutes` by the rule of the app's `formatMinutes`."""
+    return (
+        format_duration(timedelta(minutes=minutes))
+        if minutes > MAX_MINUTES_WITHOUT_HOURS
+        else f"{minutes} min"
+    )
 
 
 def build_notification(
@@ -41,7 +51,7 @@ def build_notification(
     layover_minutes = count_layover_minutes(inbound.current, outbound.current)
     if layover_minutes > 0:
         available_time = format_duration(timedelta(minutes=layover_minutes))
-        required_time = format_duration(timedelta(minutes=estimate.required_minutes))
+        required_time = format_required_time(estimate.required_minutes)
         reason = f"You have {available_time} to reach {subject} and need about {required_time}."
     else:
         reason = f"{subject} leaves before you land."
