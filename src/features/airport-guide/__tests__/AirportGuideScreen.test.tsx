@@ -124,7 +124,8 @@ it('follows a gate change', async () => {
 it('routes a connection from gate to gate without security', async () => {
   await openGuide({ arrivalGate: 'C13', departureGate: 'C20' });
 
-  expect(screen.getByText('5 min walk')).toBeOnTheScreen();
+  expect(screen.getByText('5 min to gate C20')).toBeOnTheScreen();
+  expect(screen.getByText('On foot')).toBeOnTheScreen();
 });
 
 it('filters the venues by type and side of security', async () => {

@@ -15,7 +15,7 @@ export function VenueStatus({ venue, minuteOfWeek }: { venue: AirportVenue; minu
   const { t } = useTranslation('airportGuide');
   const side = getVenueSide(venue);
   return (
-    <Row wrap gap="xxs" style={styles.row}>
+    <Row wrap style={styles.row}>
       <Badge label={t(`venues.sides.${side}`)} tone={SIDE_TONES[side]} />
       {venue.weeklyHours && (
         <Text variant="caption" color="secondary">
@@ -26,4 +26,4 @@ export function VenueStatus({ venue, minuteOfWeek }: { venue: AirportVenue; minu
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ row: { rowGap: spacing.xxs, columnGap: spacing.sm } });

@@ -15,6 +15,11 @@ interface RouteDescription {
   details: string;
 }
 
+/** A route from check-in passes security even on a map that lacks the checkpoint. */
+function passesSecurity(route: PlannedRoute): boolean {
+  return route.checkpointIndex !== null || LANDSIDE_START_KINDS.includes(route.start.kind);
+}
+
 export function describeRouteTime(
   route: PlannedRoute,
   gate: string,
@@ -28,8 +33,7 @@ export function describeRouteTime(
       details: t('airportGuide:route.walkAndWait', { minutes, waitMinutes }),
     };
   }
-  // A route from check-in passes security even on a map that lacks the checkpoint.
-  if (route.checkpointIndex !== null || LANDSIDE_START_KINDS.includes(route.start.kind)) {
+  if (passesSecurity(route)) {
     return {
       title: t('airportGuide:route.titleWithoutWait', { minutes, gate }),
       details: t('airportGuide:route.walkAndUnknownWait', { minutes }),
@@ -64,7 +68,8 @@ export function describePlan(plan: NavigationPlan, flights: GuideFlights): Route
   const { route, gateName, checkpointWaits } = plan;
   if (route && gateName) {
     const { title, details } = describeRouteTime(route, gateName, checkpointWaits);
-    return { title, details: joinDetails(details, describeDeadline(flights)) };
+    const summary = passesSecurity(route) ? details : t('airportGuide:route.onFoot');
+    return { title, details: joinDetails(summary, describeDeadline(flights)) };
   }
   const reason = getMissingRouteReason(plan, flights);
   return {

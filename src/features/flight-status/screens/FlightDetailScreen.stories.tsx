@@ -73,8 +73,22 @@ export const AirborneAndFollowed: Story = {
 export const AcrossThePacific: Story = {
   args: buildArgs({
     ...airborneStatus,
-    origin: { ...LOCATIONS.BOS, code: 'SFO', city: 'San Francisco', lat: 37.62, lon: -122.38 },
-    destination: { ...LOCATIONS.LIS, code: 'HKG', city: 'Hong Kong', lat: 22.31, lon: 113.91 },
+    origin: {
+      ...LOCATIONS.BOS,
+      code: 'SFO',
+      name: 'San Francisco International Airport',
+      city: 'San Francisco',
+      lat: 37.62,
+      lon: -122.38,
+    },
+    destination: {
+      ...LOCATIONS.LIS,
+      code: 'HKG',
+      name: 'Hong Kong International Airport',
+      city: 'Hong Kong',
+      lat: 22.31,
+      lon: 113.91,
+    },
     lat: 50.4,
     lon: 165,
     heading: 252,

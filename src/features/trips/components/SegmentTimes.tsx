@@ -1,5 +1,6 @@
 import { TimeText } from '@/components/common';
 import { Column, Row, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDate } from '@/i18n/dates';
 
 import type { Stay } from '../segments';
@@ -9,7 +10,7 @@ interface EndpointLabels {
   details?: (string | null)[];
 }
 
-/** The start and the end of a segment side by side, each in its own local time. */
+/** The start and the end of a segment in their local times: side by side, or stacked with large text. */
 export function SegmentTimes({
   segment,
   start,
@@ -19,19 +20,26 @@ export function SegmentTimes({
   start: EndpointLabels;
   end: EndpointLabels;
 }) {
+  const hasLargeText = useHasLargeText();
+  const Container = hasLargeText ? Column : Row;
   const endpoints = [
     { ...start, at: segment.startAt, side: 'left' as const },
-    { ...end, at: segment.endAt, side: 'right' as const },
+    { ...end, at: segment.endAt, side: hasLargeText ? ('left' as const) : ('right' as const) },
   ];
   return (
-    <Row gap="md" align="flex-start">
+    <Container gap="md" align="flex-start">
       {endpoints.map(({ title, details = [], at, side }) => (
-        <Column key={side} accessible fill align={side === 'left' ? 'flex-start' : 'flex-end'}>
+        <Column
+          key={title}
+          accessible
+          fill={!hasLargeText}
+          align={side === 'left' ? 'flex-start' : 'flex-end'}
+        >
           <Text variant="caption" color="caption" align={side}>
             {title}
           </Text>
           <TimeText isoDateTime={at} variant="hero" isCompact />
-          <Text weight="semibold" align={side} isCompact>
+          <Text weight="semibold" align={side}>
             {formatDate(at, 'withWeekday')}
           </Text>
           {details.filter(Boolean).map(detail => (
@@ -41,6 +49,6 @@ export function SegmentTimes({
           ))}
         </Column>
       ))}
-    </Row>
+    </Container>
   );
 }

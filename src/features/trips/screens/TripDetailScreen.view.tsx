@@ -11,6 +11,7 @@ import { formatDateRange, formatInstant } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 
 import { TripError, TripsSignedOut } from '../components/TripUnavailable';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { Segment } from '../segments';
 import type { Layover } from '../timeline/layovers';
 import { Timeline } from '../timeline/Timeline';
@@ -30,6 +31,7 @@ interface TripDetailScreenViewProps extends LoadState {
 export function TripDetailScreenView(props: TripDetailScreenViewProps) {
   const { t } = useTranslation('trips');
   const { trip, cachedAt, isOffline, onAddToCalendar, onShare, onBack } = props;
+  const isNarrow = useIsNarrow();
   return (
     <Screen background="card">
       <StackHeader
@@ -38,7 +40,7 @@ export function TripDetailScreenView(props: TripDetailScreenViewProps) {
           trip &&
           joinDetails(
             formatDateRange(trip.startDate, trip.endDate),
-            t('detail.savedOffline', { time: formatInstant(cachedAt) }),
+            t(isNarrow ? 'detail.saved' : 'detail.savedOffline', { time: formatInstant(cachedAt) }),
           )
         }
         onBack={onBack}

@@ -23,7 +23,13 @@ import { RemainingTime, StartCountdown } from './Countdown';
 import { EntryCard, EntryStatus, EntryTitle } from './EntryCard';
 
 /** Only a status confirms a landing. */
-function getArrivalKey({ status }: Flight, phase: FlightPhase): 'lands' | 'landed' | 'arrival' {
+function getArrivalKey(
+  { status }: Flight,
+  phase: FlightPhase,
+): 'lands' | 'landed' | 'arrival' | 'cancelledArrival' {
+  if (phase === 'cancelled') {
+    return 'cancelledArrival';
+  }
   if (phase !== 'arrived') {
     return 'lands';
   }
