@@ -46,3 +46,16 @@ def test_cancelled_flight_has_no_layover(context, read_page):
     save_statuses(context, [build_status(state="cancelled")])
 
     assert "Layover" not in read_page(build_flight(), build_connecting_flight())
+
+
+@pytest.mark.parametrize(
+    ("status_fields", "expected_dates"),
+    [
+        ({"shift_minutes": 24 * 60}, "Mar 10 \u2013 11, 2027"),
+        ({"state": "cancelled"}, "Mar 9 \u2013 10, 2027"),
+    ],
+)
+def test_trip_dates_follow_the_current_times(context, read_page, status_fields, expected_dates):
+    save_statuses(context, [build_status(**status_fields)])
+
+    assert expected_dates in " ".join(read_page(build_flight()).split())

@@ -1,7 +1,8 @@
+import type { TripSummary } from '@/api/schema';
 import type { StatusesByKey } from '@/api/useFlightStatus';
 import { applyStatus, LIVE_WINDOW_MS, type StatusFields } from '@/features/flight-status';
 
-import { listActiveFlights, type Flight, type Segment } from './segments';
+import { isBookedFlight, listActiveFlights, type Flight, type Segment } from './segments';
 
 /** Keeps several open trips within the subscription limit of one socket. */
 const MAX_LIVE_FLIGHT_COUNT = 30;
@@ -23,6 +24,21 @@ export function applyStatuses<Item extends Segment>(
   return segments.map(segment =>
     segment.kind === 'flight' ? applyStatus(segment as Item & Flight, statuses[segment.flightKey]) : segment,
   );
+}
+
+export type TripDates = Pick<TripSummary, 'startDate' | 'endDate'> & { endAt?: string };
+
+/** Replaces the booked dates of `trip` with those of its live `segments`, if any of them is still booked. */
+export function applyLiveDates<Trip extends TripDates>(trip: Trip, segments: Segment[]): Trip {
+  const times = segments
+    .filter(segment => !segment.isCancelled || isBookedFlight(segment))
+    .flatMap(({ startAt, endAt }) => [startAt, endAt]);
+  if (times.length === 0) {
+    return trip;
+  }
+  const dates = times.map(time => time.slice(0, 10)).sort();
+  const endAt = new Date(Math.max(...times.map(Date.parse))).toISOString();
+  return { ...trip, startDate: dates[0], endDate: dates[dates.length - 1], endAt };
 }
 
 /** True until a day after the departure of a flight that its airline has cancelled. */

@@ -16,10 +16,10 @@ import type { StatusFields } from '@/features/flight-status';
 import { buildTripsKey, storeTripDetails } from './api';
 import { applyStatuses, listLiveFlightKeys } from './liveSegments';
 import type { OwnedSegment } from './segments';
-import { isPastTrip } from './tripSummary';
+import { listLiveTripIds } from './tripSummary';
 
 export interface StoredSegments {
-  /** The segments of all trips that have not ended, with the last known status of each flight. */
+  /** The segments of all upcoming and just ended trips, with the last known status of each flight. */
   segments: (OwnedSegment & StatusFields)[];
   /** In epoch milliseconds. */
   storedAt: number;
@@ -38,7 +38,7 @@ export async function loadStoredSegments(
     return null;
   }
   const segments: OwnedSegment[] = [];
-  for (const { id } of list.data.trips.filter(trip => !isPastTrip(trip, Date.now()))) {
+  for (const id of listLiveTripIds(list.data.trips, Date.now())) {
     const trip = await loadPersistedQuery<TripDetail>(queryClient, buildTripsKey(accountId, 'detail', id));
     segments.push(...(trip?.data.segments ?? []));
   }

@@ -7,10 +7,17 @@ import { joinDetails } from '@/i18n/text';
 
 import { SEGMENT_KINDS } from './segments';
 
-// Keeps a trip among the upcoming ones through a delay and the way home from the airport.
+// Keeps a trip among the upcoming ones on the way home from the airport, and through an unreported delay.
 const END_MARGIN_MS = 6 * HOUR_MS;
+/** How long after its booked end the server still sends a trip in full. */
+const LIVE_RETENTION_MS = 24 * HOUR_MS;
 
-export function isPastTrip(trip: TripSummary, now: number): boolean {
+/** Returns the trips whose flights may still be under way. `trips` have their booked times. */
+export function listLiveTripIds(trips: TripSummary[], now: number): string[] {
+  return trips.filter(trip => now <= Date.parse(trip.endAt) + LIVE_RETENTION_MS).map(trip => trip.id);
+}
+
+function isPastTrip(trip: TripSummary, now: number): boolean {
   return Date.parse(trip.endAt) + END_MARGIN_MS < now;
 }
 

@@ -11,11 +11,12 @@ from sqlalchemy.orm import Session
 from farewing.trips.drafts import SegmentDraft, SegmentLocation
 from farewing.trips.matching import split_journeys
 from farewing.trips.models import Booking, Segment, Trip
+from farewing.trips.schemas import SharedSegment
 
 GROUPING_MARGIN = timedelta(days=1)
 
 
-def get_date_range(segments: Sequence[SegmentDraft]) -> tuple[date, date]:
+def get_date_range(segments: Sequence[SegmentDraft | SharedSegment]) -> tuple[date, date]:
     # A flight across the date line can land on the day before its departure.
     dates = [time.date() for segment in segments for time in (segment.start_at, segment.end_at)]
     return min(dates), max(dates)

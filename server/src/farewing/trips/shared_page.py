@@ -8,6 +8,7 @@ from itertools import groupby
 from babel.dates import format_interval
 
 from farewing.flight_status.schemas import FlightStatus
+from farewing.trips.grouping import get_date_range
 from farewing.trips.layovers import Layover
 from farewing.trips.live_flights import (
     StatusSummary,
@@ -84,13 +85,21 @@ def group_by_day(entries: list[PageEntry]) -> list[tuple[date, list[PageEntry]]]
     return [(day, list(group)) for day, group in groups]
 
 
+def format_trip_dates(trip: SharedTrip, entries: Sequence[PageEntry]) -> str:
+    """Format the current dates of the segments that are still booked, or of all if none is."""
+    booked_ids = {segment.id for segment in trip.segments if not segment.is_cancelled}
+    segments = [entry.segment for entry in entries if entry.segment.id in booked_ids]
+    return format_interval(*get_date_range(segments or trip.segments), "yMMMd", locale="en")
+
+
 def build_page_values(
     trip: SharedTrip, statuses: Mapping[str, FlightStatus], layovers: Sequence[Layover], now: datetime
 ) -> dict[str, object]:
+    entries = [build_entry(segment, statuses, now) for segment in trip.segments]
     return {
         "title": trip.title,
-        "dates": format_interval(trip.start_date, trip.end_date, "yMMMd", locale="en"),
-        "days": group_by_day([build_entry(segment, statuses, now) for segment in trip.segments]),
+        "dates": format_trip_dates(trip, entries),
+        "days": group_by_day(entries),
         "layovers_by_inbound_id": {layover.inbound.id: summarize_layover(layover) for layover in layovers},
         "format_duration": format_duration,
     }

@@ -26,6 +26,12 @@ const delayedStatus = {
   departure: { ...status.departure, estimatedAt: '2027-03-09T19:22:00-05:00' },
   arrival: { ...status.arrival, estimatedAt: '2027-03-10T06:52:00Z' },
 };
+const nextDayStatus = {
+  ...status,
+  revision: 2,
+  departure: { ...status.departure, estimatedAt: '2027-03-10T00:15:00-05:00' },
+  arrival: { ...status.arrival, estimatedAt: '2027-03-10T11:45:00Z' },
+};
 const cancelledStatus: FlightStatus = { ...status, revision: 2, state: 'cancelled' };
 
 async function renderTrip(handlers: Handlers = {}) {
@@ -95,6 +101,58 @@ describe('trip screens', () => {
     await publishStatus(delayedStatus);
 
     expect(screen.getByText('Leaves in 2h 00m')).toBeOnTheScreen();
+  });
+
+  it("moves the trip's dates in its header with the first flight", async () => {
+    const { publishStatus } = await renderTrip();
+    await openScreen('TripDetail', { tripId: trip.id });
+
+    await publishStatus(nextDayStatus);
+
+    expect(screen.getByText(/^Mar\s10\s·\ssaved/)).toBeOnTheScreen();
+  });
+
+  it("moves the trip's dates in the trips list with the first flight", async () => {
+    const { publishStatus } = await renderTrip();
+    await openScreen('Tabs', { screen: 'Trips' });
+
+    await publishStatus(nextDayStatus);
+
+    expect(screen.getByText('Mar 10 · 2 flights')).toBeOnTheScreen();
+  });
+
+  it('keeps a trip upcoming while a delay outlasts its booked end', async () => {
+    jest.setSystemTime(Date.parse('2027-03-10T20:00:00Z'));
+    const { publishStatus } = await renderTrip({
+      'get /trips': () => ({ trips: [trip], upcomingTrips: [trip], mergeSuggestions: [] }),
+    });
+    await openScreen('Tabs', { screen: 'Trips' });
+
+    await publishStatus({
+      ...delayedStatus,
+      departure: { ...status.departure, estimatedAt: '2027-03-10T17:00:00-05:00' },
+      arrival: { ...status.arrival, estimatedAt: '2027-03-11T04:30:00Z' },
+    });
+
+    expect(screen.getByRole('tab', { name: 'Upcoming 1' })).toBeOnTheScreen();
+  });
+
+  it('does not say that a cancelled flight lands', async () => {
+    const { publishStatus } = await renderTrip();
+    await openScreen('TripDetail', { tripId: trip.id });
+
+    await publishStatus(cancelledStatus);
+
+    expect(screen.getByText('Was due 05:35')).toBeOnTheScreen();
+  });
+
+  it("keeps the trip's dates when the airline cancels the first flight", async () => {
+    const { publishStatus } = await renderTrip();
+    await openScreen('Tabs', { screen: 'Trips' });
+
+    await publishStatus(cancelledStatus);
+
+    expect(screen.getByText('Mar 9 – 10 · 2 flights')).toBeOnTheScreen();
   });
 
   it("shows the airline's cancellation of the next flight in the trips list", async () => {

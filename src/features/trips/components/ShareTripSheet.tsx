@@ -32,7 +32,8 @@ export function ShareTripSheet({
   const creation = useTripUpdate(api => api.post('/trips/{tripId}/share', { path }));
   const revocation = useTripUpdate(api => api.delete('/trips/{tripId}/share', { path }));
 
-  function sendLink({ title, startDate, endDate, shareUrl }: TripDetail) {
+  function sendLink({ shareUrl }: TripDetail) {
+    const { title, startDate, endDate } = trip;
     if (shareUrl) {
       const message = t('share.message', { title, dates: formatDateRange(startDate, endDate) });
       share.shareLink({ title, message, url: shareUrl }).catch(showErrorToast);

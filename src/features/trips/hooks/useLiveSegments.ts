@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 
 import { HOUR_MS } from '@/api/queryClient';
+import type { TripSummary } from '@/api/schema';
 import { useFlightStatuses } from '@/api/useFlightStatus';
 import type { StatusFields } from '@/features/flight-status';
 import { useClockValue } from '@/hooks/useClockValue';
 
 import { useStoredTrips, useTripList } from '../api';
-import { applyStatuses, listLiveFlightKeys } from '../liveSegments';
+import { applyLiveDates, applyStatuses, listLiveFlightKeys, type TripDates } from '../liveSegments';
 import type { OwnedSegment, Segment } from '../segments';
-import { isPastTrip } from '../tripSummary';
+import { listLiveTripIds } from '../tripSummary';
 
 const NO_SEGMENTS: Segment[] = [];
 
@@ -24,15 +25,28 @@ export function useLiveSegments<Item extends Segment>(segments: Item[]): (Item &
 }
 
 /** The result is for display only: an edit must start from the booked times. */
-export function useLiveTrip<Trip extends { segments: Segment[] }>(trip: Trip | undefined): Trip | undefined {
+export function useLiveTrip<Trip extends TripDates & { segments: Segment[] }>(
+  trip: Trip | undefined,
+): Trip | undefined {
   const segments = useLiveSegments(trip?.segments ?? NO_SEGMENTS);
-  return useMemo(() => trip && { ...trip, segments }, [trip, segments]);
+  return useMemo(() => trip && applyLiveDates({ ...trip, segments }, segments), [trip, segments]);
 }
 
-/** Returns the live segments of all trips that have not ended, trip by trip. */
+/** Returns the live segments of all upcoming and just ended trips, trip by trip. */
 export function useUpcomingSegments(): (OwnedSegment & StatusFields)[] {
   const now = useCurrentHour();
   const summaries = useTripList().data?.trips ?? [];
-  const trips = useStoredTrips(summaries.filter(trip => !isPastTrip(trip, now)).map(trip => trip.id));
+  const trips = useStoredTrips(listLiveTripIds(summaries, now));
   return useLiveSegments(useMemo(() => trips.flatMap(trip => trip.segments), [trips]));
+}
+
+/** Returns `trips` with the dates of their live segments. An older trip keeps its booked dates. */
+export function useLiveSummaries(trips: TripSummary[] | undefined): TripSummary[] | undefined {
+  const segments = useUpcomingSegments();
+  return trips?.map(trip =>
+    applyLiveDates(
+      trip,
+      segments.filter(segment => segment.tripId === trip.id),
+    ),
+  );
 }

@@ -56,8 +56,12 @@ export function TripDetailScreen({ route, navigation }: RootScreenProps<'TripDet
         onShare={() => setIsShareSheetOpen(true)}
         onBack={navigation.goBack}
       />
-      {trip && (
-        <ShareTripSheet trip={trip} isOpen={isShareSheetOpen} onClose={() => setIsShareSheetOpen(false)} />
+      {liveTrip && (
+        <ShareTripSheet
+          trip={liveTrip}
+          isOpen={isShareSheetOpen}
+          onClose={() => setIsShareSheetOpen(false)}
+        />
       )}
       <ConfirmDialog
         isOpen={calendar.isAccessDenied}

@@ -6,7 +6,7 @@ import type { TabScreenProps } from '@/navigation/routes';
 import { useTrip, useTripList } from '../api';
 import { AddBookingSheet } from '../components/AddBookingSheet';
 import { MergeSuggestionCard } from '../components/MergeSuggestionCard';
-import { useCurrentHour, useLiveTrip } from '../hooks/useLiveSegments';
+import { useCurrentHour, useLiveSummaries, useLiveTrip } from '../hooks/useLiveSegments';
 import { SEGMENT_ROUTES, type SegmentKind } from '../segments';
 import { isCancelledTrip, splitTrips } from '../tripSummary';
 import { TripsScreenView, type TripPeriod } from './TripsScreen.view';
@@ -16,7 +16,8 @@ export function TripsScreen({ navigation }: TabScreenProps<'Trips'>) {
   const [period, setPeriod] = useState<TripPeriod>('upcoming');
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
   const now = useCurrentHour();
-  const trips = list && splitTrips(list.trips, now);
+  const summaries = useLiveSummaries(list?.trips);
+  const trips = summaries && splitTrips(summaries, now);
   const nextTripId = trips?.upcoming.find(trip => !isCancelledTrip(trip))?.id;
   const nextTripSegments = useLiveTrip(useTrip(nextTripId).data)?.segments;
 
