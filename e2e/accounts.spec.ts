@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
@@ -9,6 +10,12 @@ import { readRowLabels, searchFlights } from './support/search';
 import { createEmail, signIn, verifyEmail } from './support/session';
 import { test } from './support/test';
 import { fillTravellerForm } from './support/travellers';
+
+function readArchiveFile(archivePath: string, fileName: string): string {
+  const outputDirectory = test.info().outputPath('archive');
+  execFileSync('server/.venv/bin/python', ['-m', 'zipfile', '--extract', archivePath, outputDirectory]);
+  return readFileSync(`${outputDirectory}/${fileName}`, 'utf8');
+}
 
 async function openProfile(page: Page) {
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -96,7 +103,7 @@ test('a saved traveller is masked in the list and complete in the data download'
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download my data' }).click();
 
-  const { data } = JSON.parse(readFileSync(await (await download).path(), 'utf8'));
+  const { data } = JSON.parse(readArchiveFile(await (await download).path(), 'farewing-data.json'));
   expect(data.travellers).toMatchObject([{ firstName: 'Inês', passportNo: 'CA123456' }]);
 });
 

@@ -13,7 +13,6 @@ export const SIGN_OUT_STEPS: SignOutStep[] = [
   clearNotifications,
   removeAccountQueries,
   clearCachedGuides,
-  ({ services }) => services.fileShare.deleteSharedFiles(),
   clearSearchForms,
   clearSearchHistory,
   publishWidgetSnapshot,

@@ -22,7 +22,6 @@ export function createAccountHandlers(): Handlers {
     'get /account': () => account,
     'patch /account': ({ body }) => Object.assign(account, body),
     'delete /account': () => {},
-    'get /account/export': () => ({ exportedAt: new Date().toISOString(), data: { users: [account] } }),
     'post /account/export/link': () => ({ url: 'https://api.farewing.test/account-archives/export-token' }),
   };
 }

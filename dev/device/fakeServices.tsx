@@ -7,7 +7,6 @@ import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
 import { createFakeCalendar } from './fakeCalendar';
 import { createFakeClipboard } from './fakeClipboard';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
-import { createFakeFileShare } from './fakeFileShare';
 import { createFakeGeolocation } from './fakeGeolocation';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeNotifications } from './fakeNotifications';
@@ -43,7 +42,6 @@ export function createFakeServices() {
     backgroundScheduler: createFakeBackgroundScheduler(),
     calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
-    fileShare: createFakeFileShare(),
     geolocation: createFakeGeolocation(),
     links: createFakeLinks(),
     notifications: createFakeNotifications(),

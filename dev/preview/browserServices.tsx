@@ -5,7 +5,6 @@ import type { DeviceServices, GradientProps } from '@/device/services';
 import { createFakeLinks } from '../device/fakeLinks';
 import { createFakeServices } from '../device/fakeServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { browserFileShare } from './browserFileShare';
 import { browserGeolocation } from './browserGeolocation';
 import { createBrowserNotifications } from './browserNotifications';
 import { browserClipboard, browserShare } from './browserSharing';
@@ -31,7 +30,6 @@ export function createBrowserServices(): DeviceServices {
     clipboard: browserClipboard,
     geolocation: browserGeolocation,
     links: createFakeLinks(new URLSearchParams(location.search).get('link')),
-    fileShare: browserFileShare,
     share: browserShare,
     widgets: browserWidgets,
     Gradient: BrowserGradient,

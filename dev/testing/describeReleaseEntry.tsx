@@ -27,7 +27,7 @@ jest.mock('@react-native-community/geolocation', () => ({}));
 jest.mock('@react-native-community/push-notification-ios', () => ({}));
 jest.mock('expo', () => ({ requireNativeModule: () => ({ saveSnapshot: async () => {} }) }));
 jest.mock('expo-calendar/legacy', () => ({}));
-jest.mock('expo-file-system', () => ({}));
+jest.mock('expo-file-system', () => ({ Paths: {}, Directory: jest.fn() }));
 jest.mock('react-native-background-fetch', () => ({ configure: jest.fn(), registerHeadlessTask: jest.fn() }));
 jest.mock('react-native-keychain', () => ({ getGenericPassword: async () => false }));
 jest.mock('react-native-linear-gradient', () => 'LinearGradient');

@@ -8,7 +8,6 @@ import type { BackgroundScheduler } from './backgroundScheduler';
 import type { DeviceCalendar } from './calendar';
 import type { Clipboard } from './clipboard';
 import type { DateTimePickerProps } from './dateTimePicker';
-import type { FileShare } from './fileShare';
 import type { Geolocation } from './geolocation';
 import type { IncomingLinks } from './links';
 import type { SystemNotifications } from './notifications';
@@ -37,7 +36,6 @@ export interface DeviceServices {
   backgroundScheduler: BackgroundScheduler;
   calendar: DeviceCalendar;
   clipboard: Clipboard;
-  fileShare: FileShare;
   geolocation: Geolocation;
   links: IncomingLinks;
   notifications: SystemNotifications;

@@ -4,9 +4,9 @@ import { backgroundScheduler } from './backgroundScheduler';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
-import { fileShare } from './fileShare';
 import { geolocation } from './geolocation';
 import { Gradient } from './Gradient';
+import { deleteLegacyExports } from './legacyExports';
 import { links } from './links';
 import { createSystemNotifications } from './notifications';
 import { pushGateway } from './pushGateway';
@@ -17,6 +17,7 @@ import { WebPage } from './WebPage';
 import { createHomeScreenWidgets } from './widgets';
 
 export function createNativeServices(): DeviceServices {
+  deleteLegacyExports();
   return {
     secureStorage,
     regionalSettings: readRegionalSettings(),
@@ -25,7 +26,6 @@ export function createNativeServices(): DeviceServices {
     backgroundScheduler,
     calendar,
     clipboard,
-    fileShare,
     geolocation,
     links,
     notifications: createSystemNotifications(),

@@ -1,21 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import { Linking } from 'react-native';
 
 import { useApi } from '@/api/ApiContext';
-import { getAccountId } from '@/api/session';
 import { showErrorToast } from '@/components/common';
-import { useDevice } from '@/device/DeviceContext';
 
+/** Has the browser download the account's ZIP archive, so that the app stores no copy. */
 export function useDataExport() {
   const api = useApi();
-  const { fileShare } = useDevice();
   return useMutation({
-    mutationFn: async () => {
-      const accountId = getAccountId();
-      const accountExport = await api.get('/account/export', {});
-      // After a sign-out, nothing would delete the file.
-      if (accountId === getAccountId()) {
-        await fileShare.shareJsonFile('farewing-data.json', JSON.stringify(accountExport, null, 2));
-      }
+    async mutationFn() {
+      const { url } = await api.post('/account/export/link', {});
+      await Linking.openURL(url);
     },
     onError: showErrorToast,
   });
