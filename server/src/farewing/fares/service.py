@@ -5,16 +5,11 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from functools import cache
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import distinct_on
-
 from farewing.auth.models import User
 from farewing.context import Context
-from farewing.currency.money import Rates, convert_amount
 from farewing.currency.service import require_rates, select_currency
 from farewing.fares.fetching import FaresUnavailableError, ensure_fresh_fares
-from farewing.fares.history import LATEST_QUOTE_COLUMNS, get_return_date
-from farewing.fares.models import ONE_WAY_TRIP_DAYS, DailyFare
+from farewing.fares.latest_fares import load_latest_fares
 from farewing.fares.query import build_calendar_query, build_month_query
 from farewing.fares.schemas import (
     BudgetSearchRequest,
@@ -25,8 +20,7 @@ from farewing.fares.schemas import (
     FareResponse,
 )
 from farewing.locations.catalog import get_catalog
-from farewing.locations.service import get_location
-from farewing.providers.fares import FareCalendarQuery, FareQuery, LegSummary
+from farewing.providers.fares import FareQuery
 
 
 async def get_fare_calendar(
@@ -80,52 +74,27 @@ def select_lowest_city_fares(fares: list[DestinationFare]) -> list[DestinationFa
 async def read_fresh_fares(
     context: Context, query: FareQuery, currency: str
 ) -> tuple[FareResponse, list[DestinationFare]]:
-    rates = await require_rates(context, currency)
-    fetch = await ensure_fresh_fares(context, query)
-    fares = await asyncio.to_thread(load_latest_fares, context, query, fetch.started_at, currency, rates)
-    summary = FareResponse(
-        currency=currency, checked_at=fetch.started_at, unanswered_providers=fetch.unanswered_providers
-    )
+    summary, [fares] = await read_fresh_fare_lists(context, [query], currency)
     return summary, fares
 
 
-def load_latest_fares(
-    context: Context, query: FareQuery, since: datetime, currency: str, rates: Rates
-) -> list[DestinationFare]:
-    """Return the fares observed from `since`, which includes those of searches made after the fetch."""
-    trip_days = ONE_WAY_TRIP_DAYS if query.nights is None else query.nights
-    statement = select(DailyFare.destination, DailyFare.departure_date, *LATEST_QUOTE_COLUMNS).where(
-        DailyFare.observed_date == since.date(),
-        DailyFare.origin == query.origin,
-        DailyFare.cabin == query.cabin,
-        DailyFare.trip_days == trip_days,
-        DailyFare.departure_date.in_(query.list_departure_dates()),
-        DailyFare.latest_observed_at >= since,
+async def read_fresh_fare_lists(
+    context: Context, queries: Sequence[FareQuery], currency: str
+) -> tuple[FareResponse, list[list[DestinationFare]]]:
+    """Return one summary of all `queries`, and the fares of each."""
+    rates = await require_rates(context, currency)
+    fetches = await asyncio.gather(*(ensure_fresh_fares(context, query) for query in queries))
+
+    def load_fare_lists() -> list[list[DestinationFare]]:
+        with context.database() as session:
+            return [
+                load_latest_fares(session, query, fetch.started_at, currency, rates)
+                for query, fetch in zip(queries, fetches, strict=True)
+            ]
+
+    summary = FareResponse(
+        currency=currency,
+        checked_at=min(fetch.started_at for fetch in fetches),
+        unanswered_providers=sorted({name for fetch in fetches for name in fetch.unanswered_providers}),
     )
-    if isinstance(query, FareCalendarQuery):
-        statement = statement.where(DailyFare.destination == query.destination)
-    else:
-        group_columns = (DailyFare.destination, DailyFare.latest_currency)
-        statement = statement.ext(distinct_on(*group_columns)).order_by(
-            *group_columns, DailyFare.latest_price, DailyFare.departure_date
-        )
-
-    with context.database() as session:
-        rows = session.execute(statement).all()
-    return [
-        DestinationFare(
-            destination=get_location(row.destination),
-            departure_date=row.departure_date,
-            return_date=get_return_date(row.departure_date, trip_days),
-            price=price,
-            outbound=build_leg_summary(row.latest_stop_count, row.latest_duration_minutes),
-        )
-        for row in rows
-        if (price := convert_amount(row.latest_price, row.latest_currency, currency, rates))
-    ]
-
-
-def build_leg_summary(stop_count: int | None, duration_minutes: int | None) -> LegSummary | None:
-    if stop_count is None or duration_minutes is None:
-        return None
-    return LegSummary(stop_count=stop_count, duration_minutes=duration_minutes)
+    return summary, await asyncio.to_thread(load_fare_lists)
