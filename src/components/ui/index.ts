@@ -25,4 +25,4 @@ export * from './Text';
 export * from './TextButton';
 export * from './TextField';
 export * from './Touchable';
-export * from './UnderlineTabs';
+export * from './ScrollingTabs';

@@ -14,7 +14,7 @@ import {
   StackHeader,
   StateCard,
 } from '@/components/common';
-import { Chip, ChipRow, UnderlineTabs } from '@/components/ui';
+import { Chip, ChipRow, ScrollingTabs } from '@/components/ui';
 import { describeSearch, type SearchCriteria } from '@/features/search';
 import { formatPrice } from '@/i18n/money';
 import { joinDetails } from '@/i18n/text';
@@ -142,7 +142,7 @@ function LoadedResults<Row extends ResultRow, Filters extends ResultFilters>(
 
   return (
     <>
-      <UnderlineTabs
+      <ScrollingTabs
         tabs={sortTabs}
         value={sortId}
         onChange={id => onSelectionChange({ sortId: id, filters })}

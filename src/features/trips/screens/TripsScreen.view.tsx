@@ -16,7 +16,7 @@ import {
   StateCard,
   TabHeader,
 } from '@/components/common';
-import { Button, Column, UnderlineTabs } from '@/components/ui';
+import { Button, Column, ScrollingTabs } from '@/components/ui';
 import { MailNotices } from '@/features/mail-import';
 import type { LoadState } from '@/hooks/useLoadState';
 import { spacing } from '@/theme';
@@ -76,7 +76,7 @@ export function TripsScreenView(props: TripsScreenViewProps) {
 function PeriodTabs({ trips, period, onPeriodChange }: TripsScreenViewProps) {
   const { t } = useTranslation('trips');
   return (
-    <UnderlineTabs
+    <ScrollingTabs
       tabs={PERIODS.map(value => ({
         value,
         label: t(`list.${value}`, { tripCount: trips?.[value].length || '' }).trim(),

@@ -2,7 +2,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text, UnderlineTabs } from '@/components/ui';
+import { Text, ScrollingTabs } from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
 import { spacing } from '@/theme';
 
@@ -76,7 +76,7 @@ export function Timeline({
   return (
     <>
       {days.length > 1 && (
-        <UnderlineTabs
+        <ScrollingTabs
           tabs={days.map(({ key, date }) => ({
             value: key,
             label: formatDate(date, 'weekday'),

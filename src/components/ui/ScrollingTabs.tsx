@@ -10,14 +10,14 @@ import { Touchable } from './Touchable';
 // The fraction leaves part of the next tab visible, which shows that the bar scrolls.
 const MAX_VISIBLE_TAB_COUNT = 5.4;
 
-interface UnderlineTabsProps<Value extends string> {
+interface ScrollingTabsProps<Value extends string> {
   tabs: { value: Value; label: string; detail?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
 /** Tabs that share the screen's width, and scroll horizontally when they do not fit. */
-export function UnderlineTabs<Value extends string>({ tabs, value, onChange }: UnderlineTabsProps<Value>) {
+export function ScrollingTabs<Value extends string>({ tabs, value, onChange }: ScrollingTabsProps<Value>) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const minWidth = width / Math.min(tabs.length, MAX_VISIBLE_TAB_COUNT);
