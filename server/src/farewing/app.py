@@ -39,7 +39,7 @@ from farewing.trip_checks.router import router as trip_checks_router
 from farewing.trips.router import router as trips_router
 from farewing.trips.shared_router import router as shared_trips_router
 from farewing.web.pages import static_files
-from farewing.web.router import router as app_links_router
+from farewing.web.router import router as store_requirements_router
 
 ROUTERS = [
     health_router,
@@ -59,7 +59,7 @@ ROUTERS = [
     bookings_router,
     polls_router,
     poll_pages_router,
-    app_links_router,
+    store_requirements_router,
     photos_router,
     realtime_router,
     notifications_router,

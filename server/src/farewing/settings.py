@@ -81,6 +81,7 @@ class Settings(BaseSettings):
     encryption_key_fallbacks: list[Secret] = []
     operator_key: Secret | None = None
     public_url: HttpUrl
+    privacy_policy_url: HttpUrl | None = None
     android_certificate_fingerprints: list[str] = []
 
     outgoing_smtp: SmtpServer | None = None

@@ -93,6 +93,15 @@ it('opens the link of the export archive', async () => {
   expect(openUrl).toHaveBeenCalledWith('https://api.farewing.test/account-archives/export-token');
 });
 
+it('opens the privacy policy through the server', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await renderProfile();
+
+  await pressAndSettle('Privacy policy');
+
+  expect(openUrl).toHaveBeenCalledWith('https://api.farewing.test/privacy');
+});
+
 it('empties the keychain at sign-out', async () => {
   const { services } = await renderProfile();
 

@@ -24,6 +24,7 @@ const meta = {
     onOpenScreen: noop,
     onEditName: noop,
     onChooseCurrency: noop,
+    onOpenPrivacyPolicy: noop,
     onExport: noop,
     onSignOut: noop,
     onDeleteAccount: noop,

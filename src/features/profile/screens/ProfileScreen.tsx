@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { useApi } from '@/api/ApiContext';
 import { useIsOffline } from '@/api/connectivity';
@@ -69,6 +70,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
         onOpenScreen={name => navigation.navigate(name)}
         onEditName={() => setOpenModal('name')}
         onChooseCurrency={() => setOpenModal('currency')}
+        onOpenPrivacyPolicy={() => Linking.openURL(`${api.baseURL}/privacy`).catch(showErrorToast)}
         onExport={dataExport.mutate}
         onSignOut={() => setOpenModal('signOut')}
         onDeleteAccount={openDeleteDialog}

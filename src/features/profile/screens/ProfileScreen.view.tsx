@@ -27,6 +27,7 @@ interface ProfileScreenViewProps {
   onOpenScreen: (name: LinkedScreenName) => void;
   onEditName: () => void;
   onChooseCurrency: () => void;
+  onOpenPrivacyPolicy: () => void;
   onExport: () => void;
   onSignOut: () => void;
   onDeleteAccount: () => void;
@@ -88,6 +89,7 @@ function AccountRows(props: ProfileScreenViewProps) {
   const { t } = useTranslation('profile');
   return (
     <RowGroup>
+      <LinkRow title={t('privacyPolicy')} onPress={props.onOpenPrivacyPolicy} />
       <LinkRow title={t('credits.title')} onPress={() => props.onOpenScreen('Credits')} />
       {props.isSignedIn && <ExportRow {...props} />}
       {props.account && <ListRow title={t('signOut.action')} onPress={props.onSignOut} />}
