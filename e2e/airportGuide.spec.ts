@@ -52,7 +52,7 @@ test('acceptance 8: offline, Trip Detail and the terminal map both open with the
   await expect(
     page.getByRole('group', { name: 'Terminal map' }).getByRole('button', { name: 'Gate S11' }),
   ).toBeVisible();
-  await expect(getVisibleText(page, /^LIS · saved offline .*\d:\d\d/)).toBeVisible();
+  await expect(getVisibleText(page, /^LIS\s· saved offline .*\d:\d\d/)).toBeVisible();
   await expect(getVisibleText(page, 'Offline — showing last known data')).toBeVisible();
   await expect(getVisibleText(page, 'Beacon Diner')).toBeVisible();
 

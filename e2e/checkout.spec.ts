@@ -38,7 +38,7 @@ test('acceptance 4: the second checkout is prefilled, and a new trip contains th
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: /^Book/ }).click();
-  await expect(getVisibleText(page, /^(Inês Costa|Passport ···· 3456|Visa ···· 4242)$/)).toHaveCount(3);
+  await expect(getVisibleText(page, /^(Inês Costa|Passport ····\s3456|Visa ····\s4242)$/)).toHaveCount(3);
   await submitPayment(page);
   await expectConfirmation(page);
 

@@ -16,7 +16,7 @@ test('connection help: a delay updates the open estimate', async ({ page }) => {
 
   await injectFlightChange(page, inboundKey, { delayMin: 90 });
 
-  await expect(sheet).toContainText(/25 min layover · about \d+ min short/);
+  await expect(sheet).toContainText(/25\smin layover\s· about \d+\smin short/);
 });
 
 test('connection help: the push for a connection at risk leads to later flights', async ({ page }) => {

@@ -14,7 +14,7 @@ import { test } from './support/test';
 
 /** Scrolls through the recycling list and returns the label of every row. */
 async function readAllDestinationLabels(page: Page): Promise<string[]> {
-  const destinationCount = parseInt(await getVisibleText(page, /^\d+ destinations?$/).innerText(), 10);
+  const destinationCount = parseInt(await getVisibleText(page, /^\d+\sdestinations?$/).innerText(), 10);
   const rows = page.getByTestId('destination-row');
   const labels = new Set<string>();
   await expect

@@ -13,7 +13,7 @@ import {
 import { test } from './support/test';
 
 async function readFlightCount(page: Page): Promise<number> {
-  return parseInt(await getVisibleText(page, /^\d+ flights?$/).innerText(), 10);
+  return parseInt(await getVisibleText(page, /^\d+\sflights?$/).innerText(), 10);
 }
 
 test.beforeEach(({ page }) => page.goto('/'));

@@ -54,8 +54,8 @@ test('a delay that shrinks a layover under 45 minutes turns it red without a rel
   await injectFlightChange(page, inboundKey, { delayMin: 77 });
 
   await expect(getVisibleText(page, /^Tight connection$/)).toHaveCSS('color', DANGER_COLOR);
-  await expect(getVisibleText(page, /^38 min$/)).toBeVisible();
-  await expect(getVisibleText(page, /^1h 17m late$/)).toBeVisible();
+  await expect(getVisibleText(page, /^38\smin$/)).toBeVisible();
+  await expect(getVisibleText(page, /^1h\s17m late$/)).toBeVisible();
 });
 
 test('a guest finds a flight by airline and route, and must sign in to follow it', async ({ page }) => {

@@ -103,5 +103,5 @@ test('meet-up search: one tap makes a poll of the best three with their group to
   await expect(options).toHaveCount(3);
   await expect(options.first()).toContainText(city);
   await expect(options.first()).toContainText(`$${total.toLocaleString('en-US')}`);
-  await expect(getVisibleText(page, /Totals for 2 travellers/)).toBeVisible();
+  await expect(getVisibleText(page, 'Totals for 2 travellers')).toBeVisible();
 });

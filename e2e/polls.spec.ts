@@ -54,12 +54,12 @@ test('acceptance 10: two accounts vote once each, and a second vote moves', asyn
   await verifyEmail(friendPage, createEmail('friend'));
   await enterName(friendPage, 'Jon');
 
-  await expect(getOption(page, 0)).toContainText(/1 vote.*Maya/);
-  await expect(getOption(page, 1)).toContainText(/1 vote.*Jon/);
+  await expect(getOption(page, 0)).toContainText(/1\svote.*Maya/);
+  await expect(getOption(page, 1)).toContainText(/1\svote.*Jon/);
 
   await pressVote(friendPage, 0);
 
-  await expect(getOption(page, 0)).toContainText(/2 votes.*Maya, Jon/);
+  await expect(getOption(page, 0)).toContainText(/2\svotes.*Maya, Jon/);
   await expect(getOption(page, 1)).toContainText('No votes');
   await friendPage.close();
 });
@@ -81,7 +81,7 @@ test('a friend votes on the web page by e-mail code and sees the result live', a
   await webPage.getByRole('button', { name: 'Sign in and vote' }).click();
 
   await expect(getOption(webPage, 1)).toContainText('Your vote');
-  await expect(getOption(page, 1)).toContainText(/1 vote.*Priya/);
+  await expect(getOption(page, 1)).toContainText(/1\svote.*Priya/);
 
   await closePoll(page);
 

@@ -1,6 +1,7 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
-import { bindCountsToNouns } from '@/i18n/text';
+import { preventBadLineBreaks } from '@/i18n/text';
 import { COMPACT_FONT_SCALE, fontFamilies, typography, useTheme, type ColorName } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -12,6 +13,13 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
   /** Limits system font scaling, for text in a container that cannot grow. */
   isCompact?: boolean;
+}
+
+function formatChildren(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) {
+    return children.map(formatChildren);
+  }
+  return typeof children === 'string' ? preventBadLineBreaks(children) : children;
 }
 
 export function Text({
@@ -41,7 +49,7 @@ export function Text({
       style={[textStyle, style]}
       {...props}
     >
-      {typeof children === 'string' ? bindCountsToNouns(children) : children}
+      {props.selectable ? children : formatChildren(children)}
     </NativeText>
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '../dates';
 import { formatExactPrice, formatPrice } from '../money';
 import { setRegionalSettings } from '../regionalSettings';
-import { bindCountsToNouns, formatEmailAddress } from '../text';
+import { formatEmailAddress, preventBadLineBreaks } from '../text';
 
 beforeEach(() => setRegionalSettings({ locale: 'en-US', uses24HourClock: true }));
 
@@ -67,6 +67,18 @@ it('allows a line break before the domain of an e-mail address', () => {
   expect(formatEmailAddress('maya@example.com')).toBe('maya\u200B@example.com');
 });
 
-it('prevents a line break between a count and its noun in joined details', () => {
-  expect(bindCountsToNouns('Mar 9 · 2 guests · 1 room')).toBe('Mar 9 · 2\u00A0guests · 1\u00A0room');
+it.each([
+  ['before a separator', 'Boston · Economy', 'Boston\u00A0· Economy'],
+  ['before the dash of a range', '10:00 – 12:00', '10:00\u00A0– 12:00'],
+  ['inside a duration', 'Delayed 1h 25m', 'Delayed 1h\u00A025m'],
+  ['between a count and its noun', '2 adults with 1 bag', '2\u00A0adults with 1\u00A0bag'],
+  ['between a month and its day', 'Leave on Mar 3 and save', 'Leave on Mar\u00A03 and save'],
+  ['between a day and its month', 'Leave on 3 Mar', 'Leave on 3\u00A0Mar'],
+  ['inside a masked number', 'Visa ···· 4242', 'Visa ····\u00A04242'],
+])('prevents a line break %s', (_position, text, expected) => {
+  expect(preventBadLineBreaks(text)).toBe(expected);
+});
+
+it('allows a line break after a price or a gate', () => {
+  expect(preventBadLineBreaks('$40 less at C17 today')).toBe('$40 less at C17 today');
 });

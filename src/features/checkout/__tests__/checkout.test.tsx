@@ -286,8 +286,8 @@ it('removes a saved card after a confirmation', async () => {
   await pressButton('Remove');
 
   expect(screen.getAllByText(/····/).map(text => text.props.children)).toEqual([
-    'Mastercard ···· 4444',
-    'Amex ···· 0005',
+    'Mastercard ····\u00A04444',
+    'Amex ····\u00A00005',
   ]);
 });
 

@@ -31,7 +31,7 @@ it('re-renders only the countdown when a minute passes', async () => {
   await advanceTime(65_000);
 
   const renderedProps = listTextProps().filter(props => !previousProps.includes(props));
-  expect(renderedProps.map(props => props.children)).toEqual(['in 2h 13m']);
+  expect(renderedProps.map(props => props.children)).toEqual(['in 2h\u00A013m']);
 });
 
 describe('a layover of 38 minutes that has begun', () => {
