@@ -2,40 +2,18 @@ import { act, fireEvent, screen, userEvent, within } from '@testing-library/reac
 import { ScrollView } from 'react-native';
 
 import { navigationRef } from '@/navigation/routes';
-import { CARD_ENTRY_URL, createCheckoutHandlers } from '@dev/api/checkoutHandlers';
-import { failWithTimeout, refuseWith, type Handlers } from '@dev/api/handlers';
-import type { InMemoryApi } from '@dev/api/inMemoryApi';
-import {
-  buildInAppBooking,
-  buildPrice,
-  buildQuote,
-  handOffQuote,
-  TEST_CARD_NUMBER,
-} from '@dev/fixtures/checkout';
+import { failWithTimeout, refuseWith } from '@dev/api/handlers';
+import { buildInAppBooking, buildPrice, buildQuote, handOffQuote } from '@dev/fixtures/checkout';
 import { flightCriteria } from '@dev/fixtures/flightResults';
 import { flightSnapshot } from '@dev/fixtures/offerSnapshots';
 import { advanceTime, openScreen, renderApp } from '@dev/testing/renderApp';
 
+import { listSubmissions, pressButton, renderCheckout } from './checkoutActions';
+
 const higherQuote = buildQuote({ id: 'quote-higher', price: buildPrice(484) });
-
-async function renderCheckout(handlers?: Handlers, offerId = 'tap.aerobook') {
-  const { api } = await renderApp({ isSignedIn: true, handlers });
-  await openScreen('Checkout', { source: { offerId } });
-  await advanceTime(100);
-  return api;
-}
-
-async function pressButton(name: string | RegExp, container: Pick<typeof screen, 'getByRole'> = screen) {
-  await userEvent.press(container.getByRole('button', { name }));
-  await advanceTime(300);
-}
 
 function getPriceDialog() {
   return within(screen.getByLabelText('The price has changed'));
-}
-
-function listSubmissions(api: InMemoryApi) {
-  return api.requests.filter(({ route }) => route === 'post /bookings');
 }
 
 it('polls a pending booking until it is confirmed', async () => {
@@ -166,61 +144,6 @@ it('does not pay for an international flight without a passport', async () => {
   expect(listSubmissions(api)).toEqual([]);
 });
 
-async function addCard() {
-  await pressButton(/^Add card/);
-  fireEvent.changeText(screen.getByLabelText('Card number'), TEST_CARD_NUMBER);
-  fireEvent.changeText(screen.getByLabelText('Expiry'), '829');
-  fireEvent.changeText(screen.getByLabelText('Security code'), '123');
-  fireEvent.changeText(screen.getByLabelText('Name on card'), 'Maya Okafor');
-  await pressButton('Save card');
-}
-
-it('selects a card that is added during checkout', async () => {
-  await renderCheckout(createCheckoutHandlers([]));
-
-  await addCard();
-
-  expect(screen.getByText('Visa ···· 4242')).toBeOnTheScreen();
-});
-
-it('sends a new card only to the processor, without the session token', async () => {
-  const api = await renderCheckout(createCheckoutHandlers([]));
-
-  await addCard();
-
-  expect(api.requests.filter(request => JSON.stringify(request).includes(TEST_CARD_NUMBER))).toMatchObject([
-    { route: `post ${CARD_ENTRY_URL}`, token: null, body: { expMonth: 8, expYear: 2029 } },
-  ]);
-});
-
-it('pays with the card that the user changes to', async () => {
-  const api = await renderCheckout();
-
-  await pressButton(/^Visa.*Change$/);
-  await userEvent.press(screen.getByRole('radio', { name: /^Mastercard/ }));
-  await advanceTime(300);
-  await pressButton('Pay $461.00');
-
-  expect(listSubmissions(api)).toMatchObject([{ body: { cardId: 'card-mastercard' } }]);
-});
-
-it('pays with another card under a new key after a decline', async () => {
-  const api = await renderCheckout({
-    'get /bookings/{bookingId}': () => buildInAppBooking({ status: 'failed', failureReason: 'cardDeclined' }),
-  });
-  await pressButton('Pay $461.00');
-
-  await pressButton('Use another card');
-  await userEvent.press(screen.getByRole('radio', { name: /^Mastercard/ }));
-  await advanceTime(300);
-  await pressButton('Pay $461.00');
-
-  expect(listSubmissions(api)[1]).toMatchObject({
-    header: { 'Idempotency-Key': 'quote-3' },
-    body: { cardId: 'card-mastercard' },
-  });
-});
-
 it('leads from a sold-out offer to a new search', async () => {
   const api = await renderCheckout();
   api.handlers['post /bookings/quote'] = refuseWith(409, { code: 'offer_sold_out', message: 'Sold out' });
@@ -275,20 +198,6 @@ it('returns to a booking that was pending when the app was closed', async () => 
   await advanceTime(1100);
 
   expect(await screen.findByText('Booking with Aerobook')).toBeOnTheScreen();
-});
-
-it('removes a saved card after a confirmation', async () => {
-  await renderApp({ isSignedIn: true });
-  await openScreen('Cards');
-  await advanceTime(100);
-
-  await pressButton('Remove Visa ···· 4242');
-  await pressButton('Remove');
-
-  expect(screen.getAllByText(/····/).map(text => text.props.children)).toEqual([
-    'Mastercard ····\u00A04444',
-    'Amex ····\u00A00005',
-  ]);
 });
 
 async function renderOfferDetail() {
