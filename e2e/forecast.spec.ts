@@ -6,7 +6,8 @@ import { searchFlights } from './support/search';
 import { test } from './support/test';
 
 function buildPointPattern(ageDays: number): RegExp {
-  return new RegExp(`^${moment.utc().subtract(ageDays, 'days').format('MMM D')} · \\$\\d`);
+  const date = moment.utc().subtract(ageDays, 'days');
+  return new RegExp(`^${date.format('MMM')}\\s${date.date()}\\s· \\$\\d`);
 }
 
 test.beforeEach(({ page }) => page.goto('/'));
