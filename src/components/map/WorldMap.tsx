@@ -11,6 +11,7 @@ import type { MapMarker } from './labels';
 import { PlaneMarker, type MapPlane } from './PlaneMarker';
 import { ShapeLayer, type MapLine } from './ShapeLayer';
 import { TileLayer } from './TileLayer';
+import { useLabelCamera } from './useLabelCamera';
 import { useMapCamera } from './useMapCamera';
 import { useViewport } from './useViewport';
 import { ZoomButtons } from './ZoomButtons';
@@ -64,6 +65,7 @@ function MapContent({
     [focus, viewport, bottomInset, topInset],
   );
   const { camera, layoutCamera, gesture, zoomBy } = useMapCamera(fittedCamera, viewport, isInteractive);
+  const labelCamera = useLabelCamera(fittedCamera, layoutCamera);
   const layerProps = { camera, viewport };
   return (
     <>
@@ -75,7 +77,7 @@ function MapContent({
           </View>
           <LabelLayer
             markers={markers}
-            layoutCamera={layoutCamera}
+            layoutCamera={labelCamera}
             onMarkerPress={onMarkerPress}
             {...layerProps}
           />

@@ -23,9 +23,9 @@ export interface LayerProps {
 /** How far the camera can pan, in dp, before React renders the tiles and labels again. */
 export const LAYOUT_STEP = 64;
 const LAYOUT_STEPS_PER_ZOOM_LEVEL = 6;
-const MOVE_TIMING = { duration: 400, easing: Easing.out(Easing.cubic) };
+export const MOVE_TIMING = { duration: 400, easing: Easing.out(Easing.cubic) };
 
-function roundDownWorldSize(camera: Camera): Camera {
+export function roundDownWorldSize(camera: Camera): Camera {
   'worklet';
   const step = Math.floor(Math.log2(camera.worldSize) * LAYOUT_STEPS_PER_ZOOM_LEVEL);
   return { ...camera, worldSize: 2 ** (step / LAYOUT_STEPS_PER_ZOOM_LEVEL) };
